@@ -1,0 +1,33 @@
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
+
+const USD_FORMAT = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
+const INTEGER_FORMAT = new Intl.NumberFormat('en-US');
+
+/** Formats cents as "$1,234.50", and a null price as a dash. */
+export function formatCents(cents: number | null): string {
+  return cents === null ? '—' : USD_FORMAT.format(cents / 100);
+}
+
+export function formatInteger(value: number): string {
+  return INTEGER_FORMAT.format(value);
+}
+
+/** Formats a count with its noun: "1 card", "3,214 cards". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** Formats `timestamp` with the precision that its distance from `currentTime` requires. */
+export function formatTimestamp(timestamp: number, currentTime: number): string {
+  if (isSameDay(timestamp, currentTime)) {
+    return format(timestamp, 'h:mm a');
+  }
+  return format(timestamp, isSameYear(timestamp, currentTime) ? 'MMM d, h:mm a' : 'MMM d, yyyy');
+}
+
+/** Formats a printing's identifier: "DMU #107". */
+export function formatPrintingCode(printing: { setCode: string; collectorNumber: string }): string {
+  return `${printing.setCode.toUpperCase()} #${printing.collectorNumber}`;
+}

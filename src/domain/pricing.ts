@@ -1,0 +1,17 @@
+import { FINISHES, type Finish, type Prices } from './types/catalogue';
+
+export function getUnitPriceCents(prices: Prices, finish: Finish): number | null {
+  return prices[`${finish}Cents`];
+}
+
+/** Returns nonfoil, or the first available finish of a printing that has no nonfoil version. */
+export function getDefaultFinish(finishes: readonly Finish[]): Finish {
+  return FINISHES.find(finish => finishes.includes(finish)) ?? 'nonfoil';
+}
+
+/** Returns the price in the printing's default finish, which decks, sets and search use. */
+export function getDefaultPriceCents(
+  printing: Prices & { finishes: readonly Finish[] },
+): number | null {
+  return getUnitPriceCents(printing, getDefaultFinish(printing.finishes));
+}

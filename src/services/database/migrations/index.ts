@@ -1,0 +1,13 @@
+import { createCatalogue } from './createCatalogue';
+import { createStoredValues } from './createStoredValues';
+import { createUserData } from './createUserData';
+
+/**
+ * Each migration is a list of single statements. `PRAGMA user_version` holds the number applied,
+ * so a released migration is never edited or reordered: append a new one.
+ */
+export const MIGRATIONS: readonly (readonly string[])[] = [
+  createStoredValues,
+  createCatalogue,
+  createUserData,
+];
