@@ -1,0 +1,148 @@
+import { getSimilarity, toMatchKey } from './similarity';
+
+/** `front`: the name or its first face. `secondary`: another face. `alternative`: a printing's own title. */
+export type TitleKind = 'front' | 'secondary' | 'alternative';
+
+export interface IndexedTitle {
+  /** `toMatchKey` of the title. */
+  key: string;
+  /** `Card.normalizedName` of the cards that carry the title. */
+  normalizedName: string;
+  kind: TitleKind;
+}
+
+export interface TitleMatch extends IndexedTitle {
+  /** 0 to 1, where 1 is an equal key. */
+  similarity: number;
+}
+
+export const FACE_SEPARATOR = ' // ';
+
+const MIN_SIMILARITY = 0.6;
+/** Number of titles, taken by shared trigrams, whose edit distance is computed. */
+const SHORTLIST_LENGTH = 24;
+const MIN_SHARED_TRIGRAM_RATIO = 0.25;
+/** Longer text is no title. The limit also keeps the shared trigram counts within a byte. */
+const MAX_QUERY_LENGTH = 160;
+/** Text of at least this length may be the beginning of a title that glare cuts off. */
+const MIN_PREFIX_LENGTH = 8;
+const PREFIX_SIMILARITY_FACTOR = 0.85;
+const TRIGRAM_HASH_MASK = 0x7fff;
+
+/** Hashes each trigram of `key`, padded at both ends, to 5 bits a character. */
+function hashTrigrams(key: string): number[] {
+  const hashes: number[] = [];
+  let hash = key.charCodeAt(0) & 31;
+  for (let index = 1; index <= key.length; index++) {
+    hash = ((hash << 5) | (key.charCodeAt(index) & 31)) & TRIGRAM_HASH_MASK;
+    hashes.push(hash);
+  }
+  return hashes;
+}
+
+function getTitleSimilarity(queryKey: string, titleKey: string): number {
+  const similarity = getSimilarity(queryKey, titleKey);
+  if (queryKey.length < MIN_PREFIX_LENGTH || queryKey.length >= titleKey.length) {
+    return similarity;
+  }
+  const prefixSimilarity = getSimilarity(queryKey, titleKey.slice(0, queryKey.length));
+  return Math.max(similarity, prefixSimilarity * PREFIX_SIMILARITY_FACTOR);
+}
+
+/** Finds card titles by approximate text, through an inverted index of trigrams. */
+export class TitleIndex {
+  private readonly titles: IndexedTitle[] = [];
+  private readonly postings = new Array<number[] | undefined>(TRIGRAM_HASH_MASK + 1).fill(
+    undefined,
+  );
+
+  /** Indexes each face of a card's `name`. */
+  addName(name: string, normalizedName: string): void {
+    name.split(FACE_SEPARATOR).forEach((face, faceIndex) => {
+      this.addTitle(face, normalizedName, faceIndex === 0 ? 'front' : 'secondary');
+    });
+  }
+
+  /** Indexes each face of a printing's flavor name or printed name. */
+  addAlternativeName(name: string, normalizedName: string): void {
+    for (const face of name.split(FACE_SEPARATOR)) {
+      this.addTitle(face, normalizedName, 'alternative');
+    }
+  }
+
+  /** Returns the titles that resemble `text`, most similar first. */
+  findMatches(text: string): TitleMatch[] {
+    const key = toMatchKey(text);
+    if (key.length === 0 || key.length > MAX_QUERY_LENGTH) {
+      return [];
+    }
+    return this.listBySharedTrigrams(key)
+      .map(title => ({ ...title, similarity: getTitleSimilarity(key, title.key) }))
+      .filter(match => match.similarity >= MIN_SIMILARITY)
+      .sort((first, second) => second.similarity - first.similarity);
+  }
+
+  /** Returns the titles whose key equals that of `text`, at a fraction of the cost of `findMatches`. */
+  findExactMatches(text: string): TitleMatch[] {
+    const key = toMatchKey(text);
+    const [rarestPosting = []] = hashTrigrams(key)
+      .map(hash => this.postings[hash] ?? [])
+      .sort((first, second) => first.length - second.length);
+    const matches: TitleMatch[] = [];
+    for (const titleId of rarestPosting) {
+      const title = this.titles[titleId];
+      if (title?.key === key) {
+        matches.push({ ...title, similarity: 1 });
+      }
+    }
+    return matches;
+  }
+
+  private addTitle(title: string, normalizedName: string, kind: TitleKind): void {
+    const key = toMatchKey(title);
+    const titleId = this.titles.push({ key, normalizedName, kind }) - 1;
+    const { postings } = this;
+    for (const hash of hashTrigrams(key)) {
+      const posting = (postings[hash] ??= []);
+      if (posting[posting.length - 1] !== titleId) {
+        posting.push(titleId);
+      }
+    }
+  }
+
+  private listBySharedTrigrams(key: string): IndexedTitle[] {
+    const sharedCounts = new Uint8Array(this.titles.length);
+    const minSharedCount = Math.ceil(key.length * MIN_SHARED_TRIGRAM_RATIO);
+    const titleIds: number[] = [];
+    for (const hash of new Set(hashTrigrams(key))) {
+      const posting = this.postings[hash] ?? [];
+      // An indexed loop is several times faster than an iterator in an interpreter.
+      for (let index = 0; index < posting.length; index++) {
+        const titleId = posting[index] as number;
+        const sharedCount = (sharedCounts[titleId] as number) + 1;
+        sharedCounts[titleId] = sharedCount;
+        if (sharedCount === minSharedCount) {
+          titleIds.push(titleId);
+        }
+      }
+    }
+
+    const shortlist: { title: IndexedTitle; overlap: number }[] = [];
+    let minOverlap = 0;
+    for (const titleId of titleIds) {
+      const title = this.titles[titleId] as IndexedTitle;
+      const overlap = (sharedCounts[titleId] as number) / (key.length + title.key.length);
+      if (overlap > minOverlap) {
+        let position = shortlist.length;
+        while (position > 0 && (shortlist[position - 1]?.overlap ?? 0) < overlap) {
+          position--;
+        }
+        shortlist.splice(position, 0, { title, overlap });
+        if (shortlist.length > SHORTLIST_LENGTH) {
+          minOverlap = shortlist.pop()?.overlap ?? 0;
+        }
+      }
+    }
+    return shortlist.map(({ title }) => title);
+  }
+}
