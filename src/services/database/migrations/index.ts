@@ -1,4 +1,5 @@
 import { createCatalogue } from './createCatalogue';
+import { createOwnedEntries } from './createOwnedEntries';
 import { createStoredValues } from './createStoredValues';
 import { createUserData } from './createUserData';
 
@@ -10,4 +11,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   createStoredValues,
   createCatalogue,
   createUserData,
+  createOwnedEntries,
 ];
