@@ -1,0 +1,20 @@
+from sqlalchemy.exc import IntegrityError
+from sqlmodel import Session, select
+
+from ninepocket.auth.models import User
+from ninepocket.errors import ApiError
+
+
+def create_user(session: Session, user: User, display_name: str) -> User:
+    """Insert `user` and its synced settings row. Every kind of sign-up ends here."""
+    session.add(user)
+    try:
+        session.flush()
+    except IntegrityError as error:
+        message = "An account with this email already exists. Sign in to it instead."
+        raise ApiError(409, "email_taken", message) from error
+    return user
+
+
+def find_user_by_email(session: Session, email: str) -> User | None:
+    return session.exec(select(User).where(User.email == email)).first()

@@ -1,0 +1,58 @@
+"""The PostgreSQL engine and the transaction of a request or a job."""
+
+from collections.abc import AsyncIterator, Iterator
+from contextlib import contextmanager
+from functools import cache
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy import Engine, make_url
+from sqlmodel import Session, create_engine
+
+from ninepocket.settings import get_settings
+
+CONNECT_TIMEOUT_SECONDS = 5
+# For work outside a request's transaction, such as authenticating a WebSocket.
+OVERFLOW_CONNECTION_COUNT = 5
+
+
+@cache
+def get_engine() -> Engine:
+    settings = get_settings()
+    return create_engine(
+        make_url(settings.database_url).set(drivername="postgresql+psycopg"),
+        pool_size=settings.database_pool_size,
+        max_overflow=OVERFLOW_CONNECTION_COUNT,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )
+
+
+@contextmanager
+def open_session() -> Iterator[Session]:
+    """Yield a session that commits when the block ends and rolls back when it raises."""
+    with Session(get_engine(), expire_on_commit=False) as session:
+        yield session
+        session.commit()
+
+
+async def reserve_connection(request: Request) -> AsyncIterator[None]:
+    """Wait for a pool connection on the event loop.
+
+    If requests waited in worker threads instead, a burst would occupy every thread and
+    deadlock the requests that already hold a connection.
+    """
+    async with request.app.state.connection_semaphore:
+        yield
+
+
+def get_session(
+    _: Annotated[None, Depends(reserve_connection, scope="function")],
+) -> Iterator[Session]:
+    with open_session() as session:
+        yield session
+
+
+# The function scope commits before the response is sent and before background tasks run.
+DatabaseSession = Annotated[Session, Depends(get_session, scope="function")]
