@@ -10,7 +10,7 @@ import { OWNED_ENTRY_SOURCE_TABLES, ownedEntries } from '../database/schema/owne
 import { entries, locations } from '../database/schema/userData';
 
 /** An entry with everything that a row shows. */
-export interface EntryDetails extends Entry {
+export interface CollectionEntry extends Entry {
   /** Null until the printing has been downloaded. */
   printing: PrintingSummary | null;
   locationName: string | null;
@@ -18,10 +18,10 @@ export interface EntryDetails extends Entry {
   lineValueCents: number | null;
 }
 
-/** The tables whose writes can change an `EntryDetails`. */
-export const ENTRY_DETAILS_TABLES = [...OWNED_ENTRY_SOURCE_TABLES, locations] as const;
+/** The tables whose writes can change a `CollectionEntry`. */
+export const COLLECTION_ENTRY_TABLES = [...OWNED_ENTRY_SOURCE_TABLES, locations] as const;
 
-async function selectEntryDetails(db: Queryable, condition: SQL): Promise<EntryDetails[]> {
+async function selectEntries(db: Queryable, condition: SQL): Promise<CollectionEntry[]> {
   const rows = await db
     .select({ ...getTableColumns(entries), locationName: locations.name })
     .from(entries)
@@ -41,8 +41,8 @@ async function selectEntryDetails(db: Queryable, condition: SQL): Promise<EntryD
 }
 
 /** Returns null for an unknown or deleted entry. */
-export async function getEntry(db: Queryable, entryId: string): Promise<EntryDetails | null> {
-  const [entry] = await selectEntryDetails(db, eq(entries.id, entryId));
+export async function getEntry(db: Queryable, entryId: string): Promise<CollectionEntry | null> {
+  const [entry] = await selectEntries(db, eq(entries.id, entryId));
   return entry ?? null;
 }
 
@@ -50,9 +50,9 @@ export async function getEntry(db: Queryable, entryId: string): Promise<EntryDet
 export async function listEntriesByIds(
   db: Queryable,
   entryIds: readonly string[],
-): Promise<EntryDetails[]> {
+): Promise<CollectionEntry[]> {
   const indexesById = new Map(entryIds.map((id, index) => [id, index]));
-  const details = await selectEntryDetails(db, buildInListSql(entries.id, entryIds));
+  const details = await selectEntries(db, buildInListSql(entries.id, entryIds));
   return sortBy(details, entry => indexesById.get(entry.id));
 }
 
@@ -60,10 +60,10 @@ export async function listEntriesByIds(
 export function listEntriesOfCards(
   db: Queryable,
   oracleIds: readonly string[],
-): Promise<EntryDetails[]> {
+): Promise<CollectionEntry[]> {
   const entryIds = db
     .select({ entryId: ownedEntries.entryId })
     .from(ownedEntries)
     .where(buildInListSql(ownedEntries.oracleId, oracleIds));
-  return selectEntryDetails(db, inArray(entries.id, entryIds));
+  return selectEntries(db, inArray(entries.id, entryIds));
 }
