@@ -1,5 +1,6 @@
 import { createCatalogue } from './createCatalogue';
 import { createOwnedEntries } from './createOwnedEntries';
+import { createOutbox } from './createOutbox';
 import { createStoredValues } from './createStoredValues';
 import { createUserData } from './createUserData';
 
@@ -11,5 +12,6 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   createStoredValues,
   createCatalogue,
   createUserData,
+  createOutbox,
   createOwnedEntries,
 ];
