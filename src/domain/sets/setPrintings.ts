@@ -1,0 +1,54 @@
+import { normalizeName } from '../normalizeName';
+import { sumPrices, type PricedTotal } from '../pricedTotal';
+import type { Card, Printing, Rarity } from '../types/catalogue';
+
+/** The columns of one tile in a set's grid. */
+export interface SetPrinting
+  extends
+    Pick<Card, 'name' | 'normalizedName' | 'manaCost' | 'colors'>,
+    Pick<Printing, 'cardId' | 'collectorNumber' | 'rarity' | 'thumbnailUrl' | 'imageUrl'> {
+  /** The price in the printing's default finish. */
+  unitPriceCents: number | null;
+}
+
+export const OWNERSHIP_FILTERS = ['all', 'owned', 'missing'] as const;
+export type OwnershipFilter = (typeof OWNERSHIP_FILTERS)[number];
+
+export interface SetPrintingFilter {
+  ownership: OwnershipFilter;
+  /** Empty for all rarities. */
+  rarities: readonly Rarity[];
+  /** Words of the name, or a whole collector number. */
+  query: string;
+}
+
+/** Owned copies by `cardId`. An unowned printing has no key. */
+type OwnedQuantities = ReadonlyMap<string, number>;
+
+export function filterSetPrintings(
+  printings: readonly SetPrinting[],
+  ownedQuantities: OwnedQuantities,
+  { ownership, rarities, query }: SetPrintingFilter,
+): SetPrinting[] {
+  const words = normalizeName(query).split(' ');
+  const collectorNumber = query.trim().replace(/^#/, '').toLowerCase();
+  return printings.filter(
+    printing =>
+      (ownership === 'all' || ownedQuantities.has(printing.cardId) === (ownership === 'owned')) &&
+      (rarities.length === 0 || rarities.includes(printing.rarity)) &&
+      (words.every(word => printing.normalizedName.includes(word)) ||
+        printing.collectorNumber.toLowerCase() === collectorNumber),
+  );
+}
+
+/** Returns the cost of one copy of each unowned printing. */
+export function sumSetCompletionCost(
+  printings: readonly SetPrinting[],
+  ownedQuantities: OwnedQuantities,
+): PricedTotal {
+  return sumPrices(
+    printings
+      .filter(printing => !ownedQuantities.has(printing.cardId))
+      .map(({ unitPriceCents }) => ({ quantity: 1, unitPriceCents })),
+  );
+}
