@@ -2,8 +2,10 @@
 
 from anyio import Semaphore
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
 from ninepocket.auth.router import router as auth_router
+from ninepocket.catalogue.router import router as catalogue_router
 from ninepocket.errors import register_error_handlers
 from ninepocket.health.router import router as health_router
 from ninepocket.schemas import ErrorResponse
@@ -12,6 +14,7 @@ from ninepocket.settings import ApiSettings
 ROUTERS = [
     health_router,
     auth_router,
+    catalogue_router,
 ]
 
 
@@ -29,6 +32,7 @@ def create_app(settings: ApiSettings) -> FastAPI:
     )
     app.state.settings = settings
     app.state.connection_semaphore = Semaphore(settings.database_pool_size)
+    app.add_middleware(GZipMiddleware, compresslevel=6)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

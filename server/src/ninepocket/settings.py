@@ -23,6 +23,9 @@ class Settings(BaseSettings):
     redis_url: str
     redis_key_prefix: str = "ninepocket"
     log_level: str = "INFO"
+    catalogue_feed: str | None = None
+    catalogue_index: str | None = None
+    catalogue_sets: str | None = None
 
 
 class ApiSettings(Settings):

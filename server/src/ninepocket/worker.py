@@ -1,10 +1,13 @@
 """The Celery application: `celery -A ninepocket.worker worker`, and `beat` for the schedule."""
 
 from celery import Celery
+from celery.schedules import crontab
 
 from ninepocket.settings import get_settings
 
-TASK_MODULES: list[str] = []
+TASK_MODULES: list[str] = [
+    "ninepocket.catalogue.tasks",
+]
 
 app = Celery("ninepocket", broker=get_settings().redis_url, include=TASK_MODULES)
 app.conf.update(
@@ -14,4 +17,9 @@ app.conf.update(
     timezone="UTC",
     worker_concurrency=2,
 )
-app.conf.beat_schedule = {}
+app.conf.beat_schedule = {
+    "import-catalogue": {
+        "task": "ninepocket.catalogue.tasks.import_configured_feed",
+        "schedule": crontab(hour=10, minute=30),
+    },
+}

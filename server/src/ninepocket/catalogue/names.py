@@ -1,0 +1,28 @@
+import re
+import unicodedata
+from collections.abc import Iterable
+
+APOSTROPHES = "'\N{RIGHT SINGLE QUOTATION MARK}\N{LEFT SINGLE QUOTATION MARK}`"
+SEPARATOR_PATTERN = re.compile(r"[\W_]+")
+DIGITS_PATTERN = re.compile(r"[0-9]+")
+
+
+def normalize_name(name: str) -> str:
+    """Reduce `name` to lower-case letters and digits, exactly as the app's `normalizeName` does."""
+    text = "".join(
+        character
+        for character in unicodedata.normalize("NFKD", name).lower()
+        if character not in APOSTROPHES and unicodedata.category(character)[0] != "M"
+    )
+    return SEPARATOR_PATTERN.sub(" ", text.replace("æ", "ae")).strip()
+
+
+def build_search_text(titles: Iterable[str]) -> str:
+    """Join normalized titles as "| fire | ice |", so that substrings express every match type."""
+    normalized_titles = sorted({normalize_name(title) for title in titles} - {""})
+    return f"| {' | '.join(normalized_titles)} |"
+
+
+def build_collector_sort_key(collector_number: str) -> str:
+    """Pad each run of digits, so that text order is the natural order of `collector_number`."""
+    return DIGITS_PATTERN.sub(lambda match: match[0].zfill(6), collector_number.lower())
