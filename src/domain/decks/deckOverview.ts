@@ -34,7 +34,9 @@ function selectCover(lines: readonly OverviewLine[]): DeckCover | null {
       line => line.printing.artUrl,
     ],
   );
-  return coverLine ? { artUrl: coverLine.printing.artUrl, artist: coverLine.printing.artist } : null;
+  return coverLine
+    ? { artUrl: coverLine.printing.artUrl, artist: coverLine.printing.artist }
+    : null;
 }
 
 export function summarizeDeck(lines: readonly OverviewLine[]): DeckOverview {

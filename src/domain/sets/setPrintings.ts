@@ -6,7 +6,10 @@ import type { Card, Printing, Rarity } from '../types/catalogue';
 export interface SetPrinting
   extends
     Pick<Card, 'name' | 'normalizedName' | 'manaCost' | 'colors'>,
-    Pick<Printing, 'cardId' | 'collectorNumber' | 'rarity' | 'thumbnailUrl' | 'imageUrl'> {
+    Pick<
+      Printing,
+      'cardId' | 'oracleId' | 'collectorNumber' | 'rarity' | 'thumbnailUrl' | 'imageUrl'
+    > {
   /** The price in the printing's default finish. */
   unitPriceCents: number | null;
 }

@@ -41,6 +41,7 @@ export function listSetPrintings(db: Queryable, setCode: string): Promise<SetPri
   return db
     .select({
       cardId: printings.cardId,
+      oracleId: printings.oracleId,
       collectorNumber: printings.collectorNumber,
       rarity: printings.rarity,
       thumbnailUrl: printings.thumbnailUrl,

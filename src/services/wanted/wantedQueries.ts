@@ -95,15 +95,15 @@ export async function getWantedItemsByPrinting(
   return itemsByPrinting;
 }
 
-/** Returns, by `cardId`, the ids of the items that require a printing of the set. */
-export async function getWantedItemIdsOfSet(
+/** Returns the `cardId` of each printing of the set that an item requires. */
+export async function getRequiredCardIdsOfSet(
   db: Queryable,
   setCode: string,
-): Promise<Map<string, string>> {
+): Promise<Set<string>> {
   const rows = await db
-    .select({ cardId: printings.cardId, id: wantedItems.id })
+    .select({ cardId: printings.cardId })
     .from(wantedItems)
     .innerJoin(printings, eq(printings.cardId, wantedItems.requiredCardId))
     .where(and(gt(wantedItems.desiredQty, 0), eq(printings.setCode, setCode)));
-  return new Map(rows.map(row => [row.cardId, row.id]));
+  return new Set(rows.map(row => row.cardId));
 }
