@@ -1,11 +1,12 @@
 """Maps feed records to table rows. It branches on field presence, since layouts gain values."""
 
-import json
 from collections.abc import Iterable
 from datetime import date
 from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
+
+import msgspec
 
 from ninepocket.catalogue.feed_records import FeedCard, FeedFace, FeedSet
 from ninepocket.catalogue.names import build_collector_sort_key, normalize_name
@@ -111,8 +112,8 @@ def map_card(record: FeedCard) -> CardRow:
         colors=join_colors(record.colors or front.colors or ()),
         color_identity=join_colors(record.color_identity),
         is_playable=layout not in UNPLAYABLE_LAYOUTS and UNPLAYABLE_TYPES.isdisjoint(front_types),
-        faces=json.dumps([map_face(face) for face in faces]),
-        legalities=json.dumps(map_legalities(record)),
+        faces=encode_json([map_face(face) for face in faces]),
+        legalities=encode_json(map_legalities(record)),
     )
 
 
@@ -129,7 +130,7 @@ def map_printing(record: FeedCard) -> PrintingRow:
         collector_sort_key=build_collector_sort_key(record.collector_number),
         rarity=record.rarity if record.rarity in STANDARD_RARITIES else "special",
         language=record.lang,
-        finishes=json.dumps(finishes),
+        finishes=encode_json(finishes),
         released_at=record.released_at,
         frame=record.frame,
         is_regular=is_regular_printing(record),
@@ -193,8 +194,12 @@ def join_titles(titles: Iterable[str | None]) -> str | None:
 
 
 def select_image_url(image_urls: dict[str, str] | None, *keys: str) -> str | None:
-    return next((image_urls[key] for key in keys if image_urls and key in image_urls), None)
+    return next(filter(None, map(image_urls.get, keys)), None) if image_urls else None
 
 
-def convert_to_cents(dollars: Decimal | None) -> int | None:
-    return None if dollars is None else round(dollars * 100)
+def encode_json(value: object) -> str:
+    return msgspec.json.encode(value).decode()
+
+
+def convert_to_cents(dollars: str | None) -> int | None:
+    return None if dollars is None else round(Decimal(dollars) * 100)

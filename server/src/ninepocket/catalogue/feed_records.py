@@ -1,18 +1,16 @@
 """The fields of the feed that the import reads. Other fields are ignored."""
 
-from datetime import date
-from decimal import Decimal
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, BaseModel, Field
+from msgspec import Meta, Struct, field
 
-MAX_PRICE_DOLLARS = 20_000_000
+# Decimal dollars, small enough for a 32-bit count of cents.
+Price = Annotated[str, Meta(pattern=r"^[0-9]{1,7}(\.[0-9]+)?$")]
 
-Price = Annotated[Decimal, Field(ge=0, le=MAX_PRICE_DOLLARS)]
 
-
-class FeedFace(BaseModel):
+class FeedFace(Struct, kw_only=True):
     """Fields that appear on a record, on its faces or on both, depending on the layout."""
 
     name: str
@@ -32,13 +30,13 @@ class FeedFace(BaseModel):
     image_uris: dict[str, str] | None = None
 
 
-class FeedPrices(BaseModel):
+class FeedPrices(Struct):
     usd: Price | None = None
     usd_foil: Price | None = None
     usd_etched: Price | None = None
 
 
-class FeedCard(FeedFace):
+class FeedCard(FeedFace, kw_only=True):
     id: UUID
     games: tuple[str, ...]
     set: str
@@ -59,7 +57,7 @@ class FeedCard(FeedFace):
     full_art: bool = False
     textless: bool = False
     color_identity: tuple[str, ...] = ()
-    legalities: dict[str, str] = Field(default_factory=dict)
+    legalities: dict[str, str] = field(default_factory=dict)
     tcgplayer_id: int | None = None
     tcgplayer_etched_id: int | None = None
     card_faces: tuple[FeedFace, ...] = ()
@@ -69,7 +67,7 @@ class FeedCard(FeedFace):
         return self.card_faces or (self,)
 
 
-class FeedSet(BaseModel):
+class FeedSet(Struct):
     code: str
     name: str
     set_type: str
@@ -78,10 +76,10 @@ class FeedSet(BaseModel):
     icon_svg_uri: str | None = None
 
 
-class FeedSetList(BaseModel):
+class FeedSetList(Struct):
     data: list[FeedSet]
 
 
-class FeedIndex(BaseModel):
+class FeedIndex(Struct):
     jsonl_download_uri: str
-    updated_at: AwareDatetime
+    updated_at: Annotated[datetime, Meta(tz=True)]

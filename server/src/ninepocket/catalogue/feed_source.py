@@ -1,6 +1,7 @@
 """Locates, downloads and reads the feed's files."""
 
 import gzip
+import io
 import zlib
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -13,7 +14,7 @@ from typing import TypeVar
 from urllib.parse import urljoin
 
 import httpx
-from pydantic import BaseModel, ValidationError
+import msgspec
 
 from ninepocket.catalogue.feed_records import FeedCard, FeedIndex, FeedSet, FeedSetList
 
@@ -23,7 +24,7 @@ DOWNLOAD_TIMEOUT_SECONDS = 60
 # Feed hosts reject the default User-Agent of HTTP libraries.
 REQUEST_HEADERS = {"User-Agent": "Ninepocket/1.0", "Accept": "*/*"}
 
-Record = TypeVar("Record", bound=BaseModel)
+Record = TypeVar("Record", bound=msgspec.Struct)
 
 
 class CatalogueImportError(Exception):
@@ -113,12 +114,9 @@ def read_document(model: type[Record], location: str, download_path: Path) -> Re
 
 def parse_record(model: type[Record], content: bytes, description: str) -> Record:
     try:
-        return model.model_validate_json(content)
-    except ValidationError as error:
-        detail = error.errors()[0]
-        field_path = ".".join(map(str, detail["loc"])) or "document"
-        message = f"{description} is malformed ({field_path}: {detail['msg']})."
-        raise CatalogueImportError(message) from error
+        return msgspec.json.decode(content, type=model)
+    except (msgspec.DecodeError, UnicodeDecodeError) as error:
+        raise CatalogueImportError(f"{description} is malformed: {error}") from error
 
 
 def read_cards(path: Path) -> Iterator[FeedCard]:
@@ -126,7 +124,11 @@ def read_cards(path: Path) -> Iterator[FeedCard]:
     try:
         with path.open("rb") as raw_file:
             is_gzipped = raw_file.peek().startswith(GZIP_MAGIC)
-            file = gzip.GzipFile(fileobj=raw_file) if is_gzipped else raw_file
+            file = (
+                io.BufferedReader(gzip.GzipFile(fileobj=raw_file), MAX_LINE_BYTES)
+                if is_gzipped
+                else raw_file
+            )
             lines = iter(lambda: file.readline(MAX_LINE_BYTES), b"")
             for line_number, line in enumerate(lines, start=1):
                 if not line.isspace():

@@ -2,18 +2,16 @@ import re
 import unicodedata
 from collections.abc import Iterable
 
-APOSTROPHES = "'\N{RIGHT SINGLE QUOTATION MARK}\N{LEFT SINGLE QUOTATION MARK}`"
+APOSTROPHE_PATTERN = re.compile("['`\u2018\u2019]")
 SEPARATOR_PATTERN = re.compile(r"[\W_]+")
 DIGITS_PATTERN = re.compile(r"[0-9]+")
 
 
 def normalize_name(name: str) -> str:
     """Reduce `name` to lower-case letters and digits, exactly as the app's `normalizeName` does."""
-    text = "".join(
-        character
-        for character in unicodedata.normalize("NFKD", name).lower()
-        if character not in APOSTROPHES and unicodedata.category(character)[0] != "M"
-    )
+    text = APOSTROPHE_PATTERN.sub("", unicodedata.normalize("NFKD", name).lower())
+    if not text.isascii():
+        text = "".join(character for character in text if unicodedata.category(character)[0] != "M")
     return SEPARATOR_PATTERN.sub(" ", text.replace("æ", "ae")).strip()
 
 
