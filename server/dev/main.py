@@ -2,15 +2,21 @@
 
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev import accounts
+from dev import accounts, apple, mail
 from dev.settings import create_dev_settings
+from ninepocket.logs import configure_logging
 from ninepocket.main import create_app
 
 DEV_ROUTERS = [
     accounts.router,
+    apple.router,
+    mail.router,
 ]
 
-app = create_app(create_dev_settings())
+settings = create_dev_settings()
+settings.apple = apple.fake_server.start()
+configure_logging(settings.log_level)
+app = create_app(settings, mail.outbox)
 for router in DEV_ROUTERS:
     app.include_router(router, prefix="/dev", include_in_schema=False)
 app.add_middleware(

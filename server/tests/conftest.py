@@ -12,6 +12,7 @@ from sqlalchemy import make_url
 from sqlmodel import Session
 
 from dev.databases import create_database_if_absent, drop_database, migrate_database
+from dev.mail import MailOutbox
 from dev.settings import create_dev_settings
 from ninepocket.database import get_engine
 from ninepocket.main import create_app
@@ -63,8 +64,13 @@ def settings():
 
 
 @pytest.fixture
-def app(settings):
-    return create_app(settings)
+def outbox():
+    return MailOutbox()
+
+
+@pytest.fixture
+def app(settings, outbox):
+    return create_app(settings, outbox)
 
 
 @pytest.fixture

@@ -49,7 +49,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OperationalError)
     async def handle_database_outage(_: Request, error: OperationalError) -> JSONResponse:
-        logger.error("Database operation failed", exc_info=error)
+        # Only the lines after the first can quote a row.
+        logger.error("Database operation failed: %s", str(error.orig).partition("\n")[0])
         message = "The service is unavailable. Try again in a moment."
         return ApiError(503, "service_unavailable", message).to_response()
 

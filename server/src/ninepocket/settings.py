@@ -1,11 +1,11 @@
 """Configuration, read from environment variables named after the fields."""
 
 from functools import cache
-from typing import Annotated, cast
+from typing import Annotated, Literal, cast
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import AfterValidator, Field, SecretStr
+from pydantic import AfterValidator, BaseModel, EmailStr, Field, FilePath, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 BaseUrl = Annotated[
@@ -28,14 +28,41 @@ class Settings(BaseSettings):
     catalogue_sets: str | None = None
 
 
+class SmtpSettings(BaseModel):
+    """The SMTP_* variables."""
+
+    host: str
+    port: int = 587
+    security: Literal["starttls", "tls", "none"] = "starttls"
+    username: str = ""
+    password: SecretStr = SecretStr("")
+    sender: EmailStr
+
+
+class AppleSettings(BaseModel):
+    """The APPLE_* variables."""
+
+    issuer_url: BaseUrl
+    team_id: str
+    key_id: str
+    private_key_path: FilePath
+    bundle_id: str
+    services_id: str | None = None
+
+
 class ApiSettings(Settings):
     """What only the API needs."""
+
+    model_config = SettingsConfigDict(env_nested_delimiter="_", env_nested_max_split=1)
 
     secret_key: SecretStr = Field(min_length=32)
     public_base_url: BaseUrl
     admin_token: SecretStr | None = Field(default=None, min_length=32)
     rate_limit_multiplier: int = Field(default=1, ge=1)
     password_hash_rounds: int = Field(default=12, ge=4, le=16)
+    contact_email: EmailStr | None = None
+    smtp: SmtpSettings | None = None
+    apple: AppleSettings | None = None
 
 
 @cache

@@ -38,6 +38,10 @@ class Authentication:
     auth_session: AuthSession
 
 
+def load_signing_key(settings: ApiSettings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def start_session(session: Session, settings: ApiSettings, user: User) -> SessionResponse:
     auth_session = AuthSession(user_id=user.id, expires_at=get_current_time() + SESSION_LIFETIME)
     session.add(auth_session)
@@ -54,7 +58,7 @@ def issue_token(settings: ApiSettings, authentication: Authentication) -> Sessio
     user, auth_session = authentication.user, authentication.auth_session
     claims = {"sub": str(user.id), "sid": str(auth_session.id), "exp": auth_session.expires_at}
     return SessionResponse(
-        token=jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM),
+        token=jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM),
         expires_at=to_epoch_milliseconds(auth_session.expires_at),
         user_id=user.id,
         email=user.email,
@@ -68,7 +72,7 @@ def authenticate_token(session: Session, settings: ApiSettings, token: str) -> A
         # Expiry is checked last, so that a long-idle device still learns of a deletion.
         claims = jwt.decode(
             token,
-            settings.secret_key.get_secret_value(),
+            load_signing_key(settings),
             [TOKEN_ALGORITHM],
             options={"verify_exp": False, "require": ["sub", "sid", "exp"]},
         )

@@ -1,7 +1,10 @@
+from uuid import UUID
+
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import Session, select
 
 from ninepocket.auth.models import User
+from ninepocket.auth.sessions import AccountDeletedError
 from ninepocket.errors import ApiError
 
 
@@ -18,3 +21,11 @@ def create_user(session: Session, user: User, display_name: str) -> User:
 
 def find_user_by_email(session: Session, email: str) -> User | None:
     return session.exec(select(User).where(User.email == email)).first()
+
+
+def lock_user(session: Session, user_id: UUID) -> User:
+    """Lock the user's row until the transaction ends, and return its current values."""
+    user = session.get(User, user_id, with_for_update=True, populate_existing=True)
+    if user is None:
+        raise AccountDeletedError
+    return user
