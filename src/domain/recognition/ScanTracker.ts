@@ -1,0 +1,164 @@
+import uniqBy from 'lodash-es/uniqBy';
+import type { Language } from '../types/collection';
+import type { Candidate } from './candidate';
+import { scoreCard } from './cardEvidence';
+import type { Observation } from './Observation';
+import { PrintingTally } from './PrintingTally';
+
+export interface RecognizedCard {
+  name: string;
+  cardId: string;
+  language: Language;
+  isPrintingCertain: boolean;
+  /** The most likely printings, best first. */
+  rankedCardIds: string[];
+}
+
+/** `corrected` revises the printing or the language of the card that was confirmed last. */
+export interface ScanEvent {
+  type: 'confirmed' | 'corrected';
+  card: RecognizedCard;
+}
+
+interface TrackedCard {
+  candidate: Candidate;
+  tally: PrintingTally;
+  card: RecognizedCard;
+  lastSeenAt: number;
+  missedFrameCount: number;
+}
+
+export const CONFIRMATION_SCORE = 6.25;
+/** The lead that the best card needs over every other. */
+export const CONFIRMATION_MARGIN = 1;
+/** The score from which one frame counts as a reading of a card. */
+const READING_SCORE = 3.5;
+const REQUIRED_READING_COUNT = 2;
+/** One reading with this score suffices, unless it would replace a card in view. */
+const CONCLUSIVE_SCORE = 7.75;
+
+const MAX_WINDOW_LENGTH = 4;
+const MAX_WINDOW_MS = 1500;
+
+/** A card has left after this time without text. */
+const EMPTY_VIEW_TIMEOUT_MS = 800;
+/** Text that matches nothing is usually the same card under glare or blur, so it gets more time. */
+const UNREADABLE_VIEW_TIMEOUT_MS = 2500;
+const MIN_UNREADABLE_LINE_COUNT = 3;
+const MIN_MISSED_FRAME_COUNT = 2;
+
+function scoreFrames(observations: readonly Observation[], candidate: Candidate): number {
+  return scoreCard(observations.map(observation => observation.getEvidence(candidate)));
+}
+
+/** Ranks the cards that `observations` suggest, best first. */
+export function rankCandidates(
+  observations: readonly Observation[],
+): { candidate: Candidate; score: number }[] {
+  return uniqBy(
+    observations.flatMap(({ candidates }) => candidates),
+    'normalizedName',
+  )
+    .map(candidate => ({ candidate, score: scoreFrames(observations, candidate) }))
+    .sort((first, second) => second.score - first.score);
+}
+
+function addToTally(tally: PrintingTally, observation: Observation, candidate: Candidate): void {
+  tally.addFrame(observation.getEvidence(candidate).printings, observation.reading);
+}
+
+function describeCard(
+  candidate: Candidate,
+  tally: PrintingTally,
+  setCodeFilter: string | null,
+): RecognizedCard {
+  const { printing, ...choice } = tally.choosePrinting(setCodeFilter);
+  return { name: candidate.name, cardId: printing.cardId, ...choice };
+}
+
+/** Turns a sequence of frames into one event for each card that enters the view. */
+export class ScanTracker {
+  private tracked: TrackedCard | null = null;
+  /** The latest frames that do not show the tracked card. */
+  private window: Observation[] = [];
+
+  get isCardInView(): boolean {
+    return this.tracked !== null;
+  }
+
+  observe(observation: Observation, setCodeFilter: string | null): ScanEvent | null {
+    const { tracked } = this;
+    if (tracked && this.showsCard(observation, tracked.candidate)) {
+      this.window = [];
+      return this.refineCard(tracked, observation, setCodeFilter);
+    }
+    if (tracked && this.hasLeftView(tracked, observation)) {
+      this.tracked = null;
+    }
+    this.window = [...this.window, observation]
+      .filter(({ time }) => observation.time - time <= MAX_WINDOW_MS)
+      .slice(-MAX_WINDOW_LENGTH);
+    return this.confirmCard(observation.time, setCodeFilter);
+  }
+
+  private showsCard(observation: Observation, candidate: Candidate): boolean {
+    const score = scoreFrames([observation], candidate);
+    const bestScore = rankCandidates([observation])[0]?.score ?? 0;
+    return score >= READING_SCORE && bestScore - score < CONFIRMATION_MARGIN;
+  }
+
+  private hasLeftView(tracked: TrackedCard, { reading, time }: Observation): boolean {
+    tracked.missedFrameCount++;
+    const timeoutMs =
+      reading.lineCount >= MIN_UNREADABLE_LINE_COUNT
+        ? UNREADABLE_VIEW_TIMEOUT_MS
+        : EMPTY_VIEW_TIMEOUT_MS;
+    return (
+      tracked.missedFrameCount >= MIN_MISSED_FRAME_COUNT && time - tracked.lastSeenAt >= timeoutMs
+    );
+  }
+
+  private refineCard(
+    tracked: TrackedCard,
+    observation: Observation,
+    setCodeFilter: string | null,
+  ): ScanEvent | null {
+    const { candidate, tally, card: previous } = tracked;
+    addToTally(tally, observation, candidate);
+    const card = describeCard(candidate, tally, setCodeFilter);
+    this.tracked = { candidate, tally, card, lastSeenAt: observation.time, missedFrameCount: 0 };
+    const hasChanged =
+      card.cardId !== previous.cardId ||
+      card.language !== previous.language ||
+      card.isPrintingCertain !== previous.isPrintingCertain;
+    return hasChanged ? { type: 'corrected', card } : null;
+  }
+
+  private confirmCard(time: number, setCodeFilter: string | null): ScanEvent | null {
+    const [best, runnerUp] = rankCandidates(this.window);
+    if (
+      !best ||
+      best.score < CONFIRMATION_SCORE ||
+      best.score - (runnerUp?.score ?? 0) < CONFIRMATION_MARGIN
+    ) {
+      return null;
+    }
+    const { candidate } = best;
+    const readings = this.window.filter(
+      observation => scoreFrames([observation], candidate) >= READING_SCORE,
+    );
+    const isConclusive = this.tracked === null && best.score >= CONCLUSIVE_SCORE;
+    if (
+      candidate.normalizedName === this.tracked?.candidate.normalizedName ||
+      (readings.length < REQUIRED_READING_COUNT && !isConclusive)
+    ) {
+      return null;
+    }
+    const tally = new PrintingTally(candidate.printings);
+    readings.forEach(observation => addToTally(tally, observation, candidate));
+    const card = describeCard(candidate, tally, setCodeFilter);
+    this.tracked = { candidate, tally, card, lastSeenAt: time, missedFrameCount: 0 };
+    this.window = [];
+    return { type: 'confirmed', card };
+  }
+}

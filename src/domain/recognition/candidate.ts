@@ -1,0 +1,107 @@
+import memoize from 'lodash-es/memoize';
+import type { CardFace, CardSet, Prices, Printing } from '../types/catalogue';
+import { toMatchKey } from './similarity';
+import { FACE_SEPARATOR } from './TitleIndex';
+import { listWordPairs } from './wordPairs';
+
+/** The catalogue columns that recognition reads for a printing. */
+export interface PrintingRow
+  extends
+    Prices,
+    Pick<
+      Printing,
+      | 'cardId'
+      | 'setCode'
+      | 'collectorNumber'
+      | 'language'
+      | 'finishes'
+      | 'releasedAt'
+      | 'isRegular'
+      | 'artist'
+      | 'flavorName'
+      | 'printedName'
+    >,
+    Pick<CardSet, 'setType' | 'parentSetCode' | 'cardCount'> {}
+
+/** All cards of one name, with their printings. Tokens share names, so this is not one oracle id. */
+export interface CandidateRows {
+  normalizedName: string;
+  name: string;
+  faces: Pick<CardFace, 'name' | 'typeLine' | 'rulesText'>[];
+  printings: PrintingRow[];
+}
+
+/** A printing with the text that it carries, in comparable form. */
+export interface CandidatePrinting extends PrintingRow {
+  /** The set code on the card, which for tokens, promos and The List is that of another set. */
+  printedSetCode: string;
+  setKey: string;
+  /** The digits of the collector number. */
+  printedNumber: string;
+  artistKey: string;
+  alternativeTitleKeys: string[];
+  year: number;
+  isToken: boolean;
+  /** True when the printing repeats the collector line of another: a promo stamp, The List, "231★". */
+  isVariant: boolean;
+}
+
+export interface Candidate {
+  normalizedName: string;
+  name: string;
+  faces: { titleKey: string; typeLine: string; typeKey: string; rulesWordPairs: string[] }[];
+  printings: CandidatePrinting[];
+}
+
+/** "M14-184": the set and number of the printing that The List reprints. */
+const REPRINT_NUMBER_PATTERN = /^([A-Z\d]{3,4})-(.+)$/;
+const VARIANT_SUFFIX_PATTERN = /\d(?:[ps]|★|†|Φ)+$/;
+const CHILD_SET_TYPES = ['token', 'promo'];
+
+/** Tokens and promos print the code of the set that they accompany. */
+export function getPrintedSetCode(
+  set: Pick<CardSet, 'setCode' | 'setType' | 'parentSetCode'>,
+): string {
+  return (CHILD_SET_TYPES.includes(set.setType) ? set.parentSetCode : null) ?? set.setCode;
+}
+
+function preparePrinting(
+  row: PrintingRow,
+  name: string,
+  toKey: (text: string) => string,
+): CandidatePrinting {
+  const [, originalSetCode, originalNumber] =
+    REPRINT_NUMBER_PATTERN.exec(row.collectorNumber) ?? [];
+  const printedSetCode = originalSetCode?.toLowerCase() ?? getPrintedSetCode(row);
+  const alternativeName = row.flavorName ?? row.printedName;
+  return {
+    ...row,
+    printedSetCode,
+    setKey: toKey(printedSetCode),
+    printedNumber: /[1-9]\d*/.exec(originalNumber ?? row.collectorNumber)?.[0] ?? '',
+    artistKey: toKey(row.artist ?? ''),
+    alternativeTitleKeys:
+      alternativeName && alternativeName !== name
+        ? alternativeName.split(FACE_SEPARATOR).map(toMatchKey)
+        : [],
+    year: Number(row.releasedAt.slice(0, 4)),
+    isToken: row.setType === 'token',
+    isVariant: originalSetCode !== undefined || VARIANT_SUFFIX_PATTERN.test(row.collectorNumber),
+  };
+}
+
+export function prepareCandidate(rows: CandidateRows): Candidate {
+  const toKey = memoize(toMatchKey);
+  return {
+    normalizedName: rows.normalizedName,
+    name: rows.name,
+    faces: rows.faces.map(face => ({
+      titleKey: toMatchKey(face.name),
+      typeLine: face.typeLine,
+      typeKey: toMatchKey(face.typeLine),
+      // Printings differ in whether they carry reminder text.
+      rulesWordPairs: [...new Set(listWordPairs(face.rulesText.replace(/\(.*?\)/g, '')))],
+    })),
+    printings: rows.printings.map(row => preparePrinting(row, rows.name, toKey)),
+  };
+}

@@ -1,0 +1,108 @@
+import type { Language } from '../types/collection';
+import type { TextFrame } from '../types/textFrame';
+import { findEras, type Era } from './era';
+import { parseFooter, type Footer } from './footer';
+import { analyzeLayout } from './layout';
+import { toMatchKey } from './similarity';
+import type { TitleIndex, TitleMatch } from './TitleIndex';
+import { listWordPairs } from './wordPairs';
+
+/** Everything that one frame says about the card in view, before any card is considered. */
+export interface FrameReading {
+  lineCount: number;
+  /** The topmost line that can be a title. */
+  titleText: string | null;
+  titleMatches: TitleMatch[];
+  /** Titles that occur in the rules text or the type line. */
+  mentionedNames: string[];
+  types: string[];
+  /** The language of the type line, where it is not English and no other language shares the word. */
+  typeLanguage: Language | null;
+  typeKeys: string[];
+  bodyKey: string;
+  bodyWordPairs: Set<string>;
+  footer: Footer;
+  footerKey: string;
+  hasFooterAnchor: boolean;
+  /** A gap follows the title, and the text after it has the vocabulary of Magic. */
+  hasRulesBelowArt: boolean;
+  eras: Era[];
+}
+
+/** A page of dense text is no card; the limit bounds the time that a frame takes. */
+const MAX_LINE_COUNT = 80;
+const MAX_TITLE_MATCH_COUNT = 6;
+/** Matches that trail the best one by more than this similarity are dropped. */
+const MAX_SIMILARITY_DEFICIT = 0.2;
+const MIN_TRUSTED_SIMILARITY = 0.85;
+const MIN_TRUSTED_KEY_LENGTH = 8;
+/** The mana cost shares the title's row, and OCR reads it as digits and symbols. */
+const MANA_COST_PATTERN = /(?:\s+[^a-z\s]{1,2}|\s*[\d@*#&()]+[^a-z]{0,5})+$/;
+const CAPITALIZED_PHRASE_PATTERN =
+  /[A-Z][\w'’-]+(?:,? (?:(?:of|the|to|and|in|from) )*[A-Z][\w'’-]+)*/g;
+const SENTENCE_OPENER_PATTERN = /^(?:When|Whenever|If|As|Sacrifice|Return|Exile|Untap|Tap) /;
+const MAX_MENTION_COUNT = 4;
+const RULES_VOCABULARY_PATTERN =
+  /\b(?:mana|creatures?|battlefield|upkeep|library|enchantment|artifact|sorcery|land|cast)\b/;
+
+function isTrusted(match: TitleMatch | undefined): boolean {
+  return (
+    match !== undefined &&
+    match.similarity >= MIN_TRUSTED_SIMILARITY &&
+    match.key.length >= MIN_TRUSTED_KEY_LENGTH
+  );
+}
+
+function matchTitles(texts: readonly string[], index: TitleIndex): TitleMatch[] {
+  const matches: TitleMatch[] = [];
+  for (const text of texts) {
+    for (const variant of new Set([text.replace(MANA_COST_PATTERN, ''), text])) {
+      const exactMatches = index.findExactMatches(variant);
+      const isSettled = exactMatches.length > 0 || matches.some(isTrusted);
+      matches.push(...(isSettled ? exactMatches : index.findMatches(variant)));
+    }
+  }
+  const getRank = (match: TitleMatch): number =>
+    match.similarity + Number(match.kind === 'front') / 100;
+  matches.sort((first, second) => getRank(second) - getRank(first));
+  const minSimilarity = (matches.find(isTrusted)?.similarity ?? 0) - MAX_SIMILARITY_DEFICIT;
+  return matches.filter(match => match.similarity >= minSimilarity).slice(0, MAX_TITLE_MATCH_COUNT);
+}
+
+/** Finds the names that rules text repeats, and those of basic lands and tokens after the type. */
+function findMentionedNames(bodyText: string, typeTexts: string[], index: TitleIndex): string[] {
+  const phrases = (bodyText.match(CAPITALIZED_PHRASE_PATTERN) ?? []).map(phrase =>
+    phrase.replace(SENTENCE_OPENER_PATTERN, '').replace(/['’]s$/, ''),
+  );
+  const subtypes = typeTexts.flatMap(text => /^(?:Basic|Token).*[-—] ?(.+)/.exec(text)?.[1] ?? []);
+  const matches = [...new Set([...subtypes, ...phrases])]
+    .flatMap(phrase => index.findExactMatches(phrase))
+    .filter(match => match.kind === 'front')
+    .sort((first, second) => second.key.length - first.key.length);
+  return [...new Set(matches.map(match => match.normalizedName))].slice(0, MAX_MENTION_COUNT);
+}
+
+export function readFrame(frame: TextFrame, index: TitleIndex): FrameReading {
+  const layout = analyzeLayout(frame.lines.slice(0, MAX_LINE_COUNT));
+  const titleMatches = matchTitles(layout.titleTexts, index);
+  const bodyText = layout.bodyTexts.join(' ');
+  return {
+    lineCount: frame.lines.length,
+    titleText: layout.titleTexts[0] ?? null,
+    titleMatches,
+    mentionedNames:
+      titleMatches[0]?.similarity === 1 && titleMatches[0].key.length >= MIN_TRUSTED_KEY_LENGTH
+        ? []
+        : findMentionedNames(bodyText, layout.typeTexts, index),
+    types: layout.types,
+    typeLanguage: layout.typeLanguage,
+    typeKeys: layout.typeTexts.map(toMatchKey),
+    bodyKey: toMatchKey(bodyText),
+    bodyWordPairs: new Set(listWordPairs(bodyText)),
+    footer: parseFooter(layout.footerTexts),
+    footerKey: toMatchKey(layout.footerTexts.join('')),
+    hasFooterAnchor: layout.hasFooterAnchor,
+    hasRulesBelowArt: layout.hasArtGap && RULES_VOCABULARY_PATTERN.test(bodyText),
+    eras: findEras(layout),
+  };
+}

@@ -1,0 +1,83 @@
+import memoize from 'lodash-es/memoize';
+import { distance } from 'fastest-levenshtein';
+import type { CandidatePrinting } from './candidate';
+import type { FrameReading } from './frameReading';
+import { getTrigramCoverage, scaleToUnit } from './similarity';
+
+/** How far each part of the text agrees with a printing, from 0 (unread or different) to 1. */
+export interface PrintingEvidence {
+  setCode: number;
+  number: number;
+  setSize: number;
+  artist: number;
+  year: number;
+  /** The printing's own title, such as a flavor name, was read. */
+  title: number;
+  /** The fraction of the wordings and styles in view that fit the printing. */
+  style: number;
+}
+
+/** The agreement of a code or number with one misread character. */
+const NEAR_MATCH_AGREEMENT = 0.4;
+/** A set that is released early in a year can carry the copyright of the year before. */
+const LAST_MONTH_OF_PREVIOUS_COPYRIGHT = '03';
+const PREVIOUS_YEAR_AGREEMENT = 0.9;
+const ARTIST_COVERAGE_RANGE = [0.2, 0.7] as const;
+const MIN_ARTIST_KEY_LENGTH = 4;
+
+function compareCodes(readCodes: readonly string[], code: string): number {
+  if (readCodes.includes(code)) {
+    return 1;
+  }
+  const isNear = code.length > 1 && readCodes.some(readCode => distance(readCode, code) === 1);
+  return isNear ? NEAR_MATCH_AGREEMENT : 0;
+}
+
+function compareYears(
+  readYears: readonly number[],
+  { year, releasedAt }: CandidatePrinting,
+): number {
+  if (readYears.includes(year)) {
+    return 1;
+  }
+  const isEarlyRelease = releasedAt.slice(5, 7) <= LAST_MONTH_OF_PREVIOUS_COPYRIGHT;
+  return isEarlyRelease && readYears.includes(year - 1) ? PREVIOUS_YEAR_AGREEMENT : 0;
+}
+
+function compareStyle(reading: FrameReading, printing: CandidatePrinting): number {
+  const { releasedAt } = printing;
+  let fitCount = Number(printing.isToken === reading.types.includes('Token'));
+  for (const { from, until } of reading.eras) {
+    fitCount += Number(releasedAt >= from && releasedAt < until);
+  }
+  return fitCount / (reading.eras.length + 1);
+}
+
+/** Returns the evidence of one frame for each of `printings`. */
+export function comparePrintings(
+  reading: FrameReading,
+  printings: readonly CandidatePrinting[],
+): PrintingEvidence[] {
+  const { setLines, numbers, years } = reading.footer;
+  const setKeys = setLines.map(line => line.setKey);
+  const readNumbers = numbers.map(({ number }) => number);
+  const totals = numbers.map(({ total }) => total);
+  const titleKeys = reading.titleMatches
+    .filter(match => match.kind === 'alternative')
+    .map(match => match.key);
+  // A basic land has hundreds of printings, which share far fewer artists.
+  const compareArtist = memoize((artistKey: string) =>
+    artistKey.length < MIN_ARTIST_KEY_LENGTH
+      ? 0
+      : scaleToUnit(getTrigramCoverage(artistKey, reading.footerKey), ARTIST_COVERAGE_RANGE),
+  );
+  return printings.map(printing => ({
+    setCode: compareCodes(setKeys, printing.setKey),
+    number: compareCodes(readNumbers, printing.printedNumber),
+    setSize: Number(totals.includes(printing.cardCount)),
+    artist: compareArtist(printing.artistKey),
+    year: compareYears(years, printing),
+    title: Number(printing.alternativeTitleKeys.some(key => titleKeys.includes(key))),
+    style: compareStyle(reading, printing),
+  }));
+}
