@@ -12,6 +12,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescap
 
 from ninepocket.errors import ApiError
 from ninepocket.rate_limits import PAGE_PER_ADDRESS, limit_by_address
+from ninepocket.web.filters import TEMPLATE_FILTERS
 
 STATIC_DIRECTORY = Path(__file__).parent / "static"
 
@@ -43,6 +44,8 @@ templates = Environment(
     undefined=StrictUndefined,
     trim_blocks=True,
     lstrip_blocks=True,
+)
+templates.filters.update(TEMPLATE_FILTERS
 )
 
 
