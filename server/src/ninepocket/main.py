@@ -22,11 +22,14 @@ from ninepocket.request_limits import RequestLimitMiddleware
 from ninepocket.schemas import ErrorResponse
 from ninepocket.settings import ApiSettings
 from ninepocket.share.router import router as share_router
+from ninepocket.sync.notifications import ChangeListener
+from ninepocket.sync.router import router as sync_router
 from ninepocket.web.pages import STATIC_DIRECTORY
 
 ROUTERS = [
     health_router,
     auth_router,
+    sync_router,
     auth_pages_router,
     account_router,
     account_pages_router,
@@ -48,6 +51,7 @@ def create_app(settings: ApiSettings, mail_sender: MailSender | None = None) -> 
         },
     )
     app.state.settings = settings
+    app.state.change_listener = ChangeListener()
     app.state.connection_semaphore = Semaphore(settings.database_pool_size)
     app.add_middleware(GZipMiddleware, compresslevel=6)
     app.state.rate_limiter = RateLimiter(settings)

@@ -6,6 +6,7 @@ from sqlmodel import Session, select
 from ninepocket.auth.models import User
 from ninepocket.auth.sessions import AccountDeletedError
 from ninepocket.errors import ApiError
+from ninepocket.sync.settings_row import create_settings_row
 
 
 def create_user(session: Session, user: User, display_name: str) -> User:
@@ -16,6 +17,7 @@ def create_user(session: Session, user: User, display_name: str) -> User:
     except IntegrityError as error:
         message = "An account with this email already exists. Sign in to it instead."
         raise ApiError(409, "email_taken", message) from error
+    create_settings_row(session, user, display_name)
     return user
 
 

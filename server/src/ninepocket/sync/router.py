@@ -1,0 +1,34 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query, WebSocket
+
+from ninepocket.auth.dependencies import CurrentUser
+from ninepocket.database import DatabaseSession
+from ninepocket.settings import CurrentSettings
+from ninepocket.sync.live_updates import serve_live_updates
+from ninepocket.sync.mutations import MAX_TIMESTAMP
+from ninepocket.sync.pull import pull_rows
+from ninepocket.sync.push import push_mutations
+from ninepocket.sync.schemas import MAX_PAGE_SIZE, PullResponse, PushRequest, PushResponse
+
+router = APIRouter(prefix="/sync", tags=["sync"])
+
+
+@router.get("")
+def pull_changes(
+    user: CurrentUser,
+    session: DatabaseSession,
+    since: Annotated[int, Query(ge=0, le=MAX_TIMESTAMP)] = 0,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = 1000,
+) -> PullResponse:
+    return pull_rows(session, user, since, limit)
+
+
+@router.post("")
+def push_changes(body: PushRequest, user: CurrentUser, session: DatabaseSession) -> PushResponse:
+    return push_mutations(session, user.id, body.mutations)
+
+
+@router.websocket("/live")
+async def open_live_updates(socket: WebSocket, settings: CurrentSettings) -> None:
+    await serve_live_updates(socket, settings)
