@@ -1,0 +1,212 @@
+import { UserError } from '../../domain/UserError';
+import type { AppleCredential } from '../../platform/device';
+import type { ServicePlatform } from '../../platform/platform';
+import { ApiClient, type ApiSchemas } from '../api/apiClient';
+import { ApiError } from '../api/ApiError';
+import type { Database } from '../database/database';
+import { readStoredValue, writeStoredValue } from '../database/storedValues';
+import { createStateStore, type StateStore } from '../stateStore';
+import { countPendingMutations } from '../sync/outbox';
+import { clearAccountData, DATA_OWNER, type Account } from './accountData';
+import { readToken, removeToken, writeToken, type StoredToken } from './tokenStorage';
+
+const RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const LOGOUT_TIMEOUT_MS = 3000;
+
+/** An `expired` session keeps its data and pending edits, and syncs again after a sign-in. */
+export type SessionState =
+  | { status: 'signedOut'; wasAccountDeleted: boolean }
+  | ({ status: 'signedIn' | 'expired' } & Account);
+
+type SessionResponse = ApiSchemas['SessionResponse'];
+
+/** Owns the token and decides whose data the database holds. Its methods throw `UserError`. */
+export class Session {
+  /** Sends this session's token. */
+  readonly api: ApiClient;
+
+  private readonly store = createStateStore<SessionState>({
+    status: 'signedOut',
+    wasAccountDeleted: false,
+  });
+  readonly state: StateStore<SessionState> = this.store;
+
+  private storedToken: StoredToken | null = null;
+  private queueTail: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly platform: ServicePlatform,
+    private readonly database: Database,
+  ) {
+    this.api = new ApiClient(platform.apiBaseUrl, platform.transport, {
+      getToken: () => this.getToken(),
+      handleUnauthorized: (token, error) => {
+        this.enqueue(() => this.handleRefusedToken(token, error)).catch(this.recordError);
+      },
+    });
+  }
+
+  /** Resumes the stored session without using the network. */
+  async restore(): Promise<void> {
+    const { secureStore } = this.platform;
+    const owner = await readStoredValue(this.database.reader, DATA_OWNER);
+    if (!owner) {
+      // iOS keeps keychain items when the app is deleted.
+      await removeToken(secureStore).catch(this.recordError);
+      return;
+    }
+    const storedToken = await readToken(secureStore).catch(this.recordError);
+    this.storedToken = storedToken?.userId === owner.userId ? storedToken : null;
+    this.store.setState({ status: this.storedToken ? 'signedIn' : 'expired', ...owner });
+  }
+
+  /** Returns null unless the state is `signedIn`. */
+  getToken(): string | null {
+    return this.store.getState().status === 'signedIn' ? (this.storedToken?.token ?? null) : null;
+  }
+
+  signUp(body: ApiSchemas['SignUpRequest']): Promise<void> {
+    return this.authenticate(() =>
+      this.api.request(client => client.POST('/auth/signup', { body })),
+    );
+  }
+
+  logIn(body: ApiSchemas['LogInRequest']): Promise<void> {
+    return this.authenticate(() => this.api.request(client => client.POST('/auth/login', { body })));
+  }
+
+  logInWithApple(body: AppleCredential): Promise<void> {
+    return this.authenticate(() => this.api.request(client => client.POST('/auth/apple', { body })));
+  }
+
+  /** Signs the other devices out and keeps this one signed in. */
+  changePassword(body: ApiSchemas['PasswordChangeRequest']): Promise<void> {
+    return this.authenticate(() =>
+      this.api.request(client => client.POST('/auth/password', { body })),
+    );
+  }
+
+  async requestPasswordReset(email: string): Promise<void> {
+    await this.api.request(client => client.POST('/auth/password-reset', { body: { email } }));
+  }
+
+  /** Discards the local data, pending edits included. It also works offline. */
+  signOut(): Promise<void> {
+    return this.enqueue(async () => {
+      const token = this.storedToken?.token;
+      await this.endSession(false);
+      if (token) {
+        await this.revokeToken(token);
+      }
+    });
+  }
+
+  /** `body` holds the password, or a fresh Apple credential for an account without one. */
+  deleteAccount(body: ApiSchemas['AccountDeletionRequest']): Promise<void> {
+    return this.enqueue(async () => {
+      await this.api.request(client => client.DELETE('/account', { body }));
+      await this.endSession(true);
+    });
+  }
+
+  /** Replaces a token that is a day old, so that an active user stays signed in. */
+  renewTokenIfDue(): Promise<void> {
+    return this.enqueue(async () => {
+      const tokenAge = Math.abs(this.platform.getTime() - (this.storedToken?.receivedAt ?? 0));
+      if (this.getToken() !== null && tokenAge >= RENEWAL_INTERVAL_MS) {
+        await this.saveToken(await this.api.request(client => client.POST('/auth/refresh')));
+      }
+    });
+  }
+
+  private authenticate(requestSession: () => Promise<SessionResponse>): Promise<void> {
+    return this.enqueue(async () => {
+      const response = await requestSession();
+      const account = {
+        userId: response.userId,
+        email: response.email,
+        hasPassword: response.hasPassword,
+      };
+      await this.releaseOtherAccount(response);
+      await this.database.transaction(async tx => {
+        if ((await readStoredValue(tx, DATA_OWNER))?.userId !== account.userId) {
+          await clearAccountData(tx);
+        }
+        await writeStoredValue(tx, DATA_OWNER, account);
+      });
+      await this.saveToken(response);
+      this.store.setState({ status: 'signedIn', ...account });
+    });
+  }
+
+  /** Signs a different account out before `response` takes over, unless that would lose edits. */
+  private async releaseOtherAccount(response: SessionResponse): Promise<void> {
+    const state = this.store.getState();
+    if (state.status === 'signedOut' || state.userId === response.userId) {
+      return;
+    }
+    if ((await countPendingMutations(this.database.reader)) > 0) {
+      await this.revokeToken(response.token);
+      throw new UserError(
+        'This phone has unsynced changes from another account. ' +
+          'Sign in to that account to keep them, or sign out to discard them.',
+      );
+    }
+    await this.endSession(false);
+  }
+
+  private async saveToken({ token, userId }: SessionResponse): Promise<void> {
+    this.storedToken = { token, userId, receivedAt: this.platform.getTime() };
+    // Without the keychain the session lasts until the app restarts, and then counts as expired.
+    await writeToken(this.platform.secureStore, this.storedToken).catch(this.recordError);
+  }
+
+  /** The token stays stored, so that the next start learns whether the account still exists. */
+  private async handleRefusedToken(token: string, error: ApiError): Promise<void> {
+    const state = this.store.getState();
+    if (state.status === 'signedOut' || token !== this.storedToken?.token) {
+      return;
+    }
+    if (error.code === 'account_deleted') {
+      await this.endSession(true);
+    } else if (error.code === 'session_expired') {
+      this.store.setState({ ...state, status: 'expired' });
+    }
+  }
+
+  private async endSession(wasAccountDeleted: boolean): Promise<void> {
+    const previousState = this.store.getState();
+    // This stops the sync first, so that no response is stored after the tables are emptied.
+    this.store.setState({ status: 'signedOut', wasAccountDeleted });
+    try {
+      await this.database.transaction(clearAccountData);
+    } catch (error) {
+      this.recordError(error);
+      this.store.setState(previousState);
+      throw new UserError("Couldn't remove your cards from this phone. Try again.");
+    }
+    this.storedToken = null;
+    await removeToken(this.platform.secureStore).catch(this.recordError);
+  }
+
+  /** A token that cannot be revoked is no longer stored anywhere, and expires by itself. */
+  private async revokeToken(token: string): Promise<void> {
+    await this.api
+      .request(client => client.POST('/auth/logout'), { token, timeoutMs: LOGOUT_TIMEOUT_MS })
+      .catch(this.recordError);
+  }
+
+  private readonly recordError = (error: unknown): null => {
+    if (!(error instanceof ApiError)) {
+      this.platform.crashReporter.recordError(error);
+    }
+    return null;
+  };
+
+  /** Runs session changes one at a time, so that a late 401 cannot undo a newer sign-in. */
+  private enqueue(task: () => Promise<void>): Promise<void> {
+    const result = this.queueTail.then(task);
+    this.queueTail = result.catch(() => undefined);
+    return result;
+  }
+}

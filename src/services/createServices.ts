@@ -1,0 +1,33 @@
+import type { ServicePlatform } from '../platform/platform';
+import type { ApiClient } from './api/apiClient';
+import { Session } from './auth/session';
+import type { Database } from './database/database';
+import { openDatabase } from './database/openDatabase';
+import { SyncEngine } from './sync/syncEngine';
+
+export interface Services {
+  database: Database;
+  api: ApiClient;
+  session: Session;
+  sync: SyncEngine;
+  /** Ends all timers, sockets and background requests. */
+  stop(): Promise<void>;
+}
+
+/** Opens the database, resumes the stored session and starts background work. Needs no network. */
+export async function createServices(platform: ServicePlatform): Promise<Services> {
+  const database = await openDatabase(await platform.openSqlDriver(), () => platform.getTime());
+  const session = new Session(platform, database);
+  await session.restore();
+  const sync = new SyncEngine(platform, database, session);
+  await sync.start();
+  return {
+    database,
+    api: session.api,
+    session,
+    sync,
+    async stop() {
+      await sync.stop();
+    },
+  };
+}
