@@ -27,9 +27,13 @@ export interface Credentials {
   handleUnauthorized(token: string, error: ApiError): void;
 }
 
-type FetchResult<Data> =
-  | { data: Data; error?: never; response: Response }
-  | { data?: never; error: unknown; response: Response };
+interface FetchResult {
+  data?: unknown;
+  error?: unknown;
+  response: Response;
+}
+
+type SuccessData<Result> = Extract<Result, { data: unknown }>['data'];
 
 export class ApiClient {
   constructor(
@@ -42,10 +46,10 @@ export class ApiClient {
    * Runs one typed call, such as `client => client.GET('/account')`, and returns the response body.
    * Throws `ApiError`, whose message may be shown, on every kind of failure.
    */
-  async request<Data>(
-    send: (client: Client<paths>) => Promise<FetchResult<Data>>,
+  async request<Result extends FetchResult>(
+    send: (client: Client<paths>) => Promise<Result>,
     options: RequestOptions = {},
-  ): Promise<Data> {
+  ): Promise<SuccessData<Result>> {
     const { token = this.credentials.getToken(), timeoutMs = DEFAULT_TIMEOUT_MS } = options;
     const result = await runWithDeadline(timeoutMs, options.signal, signal =>
       send(
@@ -58,7 +62,7 @@ export class ApiClient {
       ),
     );
     if (result.response.ok) {
-      return result.data as Data;
+      return result.data as SuccessData<Result>;
     }
     const error = createResponseError(result.response.status, result.error);
     if (error.status === 401 && token !== null) {

@@ -72,11 +72,15 @@ export class Session {
   }
 
   logIn(body: ApiSchemas['LogInRequest']): Promise<void> {
-    return this.authenticate(() => this.api.request(client => client.POST('/auth/login', { body })));
+    return this.authenticate(() =>
+      this.api.request(client => client.POST('/auth/login', { body })),
+    );
   }
 
   logInWithApple(body: AppleCredential): Promise<void> {
-    return this.authenticate(() => this.api.request(client => client.POST('/auth/apple', { body })));
+    return this.authenticate(() =>
+      this.api.request(client => client.POST('/auth/apple', { body })),
+    );
   }
 
   /** Signs the other devices out and keeps this one signed in. */

@@ -29,8 +29,16 @@ async function storeRows(
     const absentIds = listNamedRowIds(acknowledged, tableName).filter(id => !receivedIds.has(id));
     if (receivedIds.size + absentIds.length > 0) {
       const pendingIds = await findPendingRowIds(tx, [...receivedIds, ...absentIds]);
-      await writeRows(tx, tableName, tableRows.filter(row => !pendingIds.has(row.id)));
-      await deleteRows(tx, tableName, absentIds.filter(id => !pendingIds.has(id)));
+      await writeRows(
+        tx,
+        tableName,
+        tableRows.filter(row => !pendingIds.has(row.id)),
+      );
+      await deleteRows(
+        tx,
+        tableName,
+        absentIds.filter(id => !pendingIds.has(id)),
+      );
     }
   }
 }

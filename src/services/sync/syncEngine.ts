@@ -121,7 +121,13 @@ export class SyncEngine {
     try {
       const { database, batchSize, platform, session } = this;
       const getTime = (): number => platform.getTime();
-      const lastSyncedAt = await runSync({ api: session.api, database, getTime, signal, batchSize });
+      const lastSyncedAt = await runSync({
+        api: session.api,
+        database,
+        getTime,
+        signal,
+        batchSize,
+      });
       this.failureCount = 0;
       this.batchSize = Math.min(batchSize * 2, MAX_BATCH_SIZE);
       if (!signal.aborted) {

@@ -73,7 +73,7 @@ async function pullPage(context: SyncContext): Promise<boolean> {
 }
 
 async function repeatWhileTrue(step: () => Promise<boolean>): Promise<void> {
-  for (let hasMore = true; hasMore; ) {
+  for (let hasMore = true; hasMore;) {
     hasMore = await step();
   }
 }

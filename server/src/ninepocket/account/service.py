@@ -18,6 +18,7 @@ from ninepocket.database import DatabaseSession
 from ninepocket.mail.messages import create_account_deletion_mail
 from ninepocket.mail.senders import Mail
 from ninepocket.settings import ApiSettings
+from ninepocket.sync.notifications import notify_after_commit
 
 
 @dataclass
@@ -34,6 +35,7 @@ class AccountDeleter:
         if self.apple_client and user.apple_client_id and user.apple_refresh_token:
             self.apple_client.revoke_token(user.apple_client_id, user.apple_refresh_token)
         self.session.exec(delete(User).where(col(User.id) == user.id))
+        notify_after_commit(self.session, user.id)
 
 
 CurrentAccountDeleter = Annotated[AccountDeleter, Depends()]

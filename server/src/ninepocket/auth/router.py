@@ -32,6 +32,7 @@ from ninepocket.auth.users import create_user
 from ninepocket.database import DatabaseSession
 from ninepocket.rate_limits import CurrentRateLimiter, limit_by_address
 from ninepocket.settings import CurrentSettings
+from ninepocket.sync.notifications import notify_after_commit
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -86,6 +87,7 @@ def renew_token(
 @router.post("/logout", status_code=204)
 def log_out(authentication: CurrentAuthentication, session: DatabaseSession) -> None:
     session.delete(authentication.auth_session)
+    notify_after_commit(session, authentication.user.id)
 
 
 @router.post("/password")

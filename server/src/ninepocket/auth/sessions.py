@@ -12,6 +12,7 @@ from ninepocket.auth.schemas import SessionResponse
 from ninepocket.clock import get_current_time, to_epoch_milliseconds
 from ninepocket.errors import ApiError
 from ninepocket.settings import ApiSettings
+from ninepocket.sync.notifications import notify_after_commit
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
@@ -95,3 +96,4 @@ def authenticate_token(session: Session, settings: ApiSettings, token: str) -> A
 
 def revoke_sessions(session: Session, user_id: UUID) -> None:
     session.exec(delete(AuthSession).where(col(AuthSession.user_id) == user_id))
+    notify_after_commit(session, user_id)

@@ -174,7 +174,7 @@ class Move(BaseMutation):
 
 
 class InvalidMutation(ApiModel):
-    """Anything else that has an id. It is rejected on its own, and the rest of the batch applies."""
+    """Anything else that has an id. It is rejected alone; the rest of the batch applies."""
 
     id: Id
     table: object = None

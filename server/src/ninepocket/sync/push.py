@@ -47,7 +47,7 @@ class WorkingSet:
 def list_named_ids(
     mutations: Sequence[Mutation | InvalidMutation], table_name: TableName
 ) -> set[str]:
-    """An invalid mutation counts too, because its device has to restore the rows that it changed."""
+    """An invalid mutation counts too: its device has to restore the rows that it changed."""
     return {
         row_id
         for mutation in mutations

@@ -2,6 +2,7 @@
 
 from collections.abc import Collection
 from types import GenericAlias
+from typing import cast
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -43,7 +44,7 @@ class SyncedTable:
         max_row_count: int,
     ) -> None:
         self.name = str(model.__tablename__)
-        self.adapter: TypeAdapter[list[Row]] = TypeAdapter(GenericAlias(list, row_type))
+        self.adapter = TypeAdapter(cast(type[list[Row]], GenericAlias(list, row_type)))
         # For each account, tombstones included.
         self.max_row_count = max_row_count
         self.data_columns = [
