@@ -5,6 +5,7 @@ import { Observation } from './Observation';
 import { ScanTracker, type ScanEvent } from './ScanTracker';
 import type { SetDirectory } from './SetDirectory';
 import type { TitleIndex } from './TitleIndex';
+import { UnmatchedTextTracker } from './UnmatchedTextTracker';
 
 export interface RecognitionIndex {
   titles: TitleIndex;
@@ -13,29 +14,40 @@ export interface RecognitionIndex {
 
 export interface FrameResult {
   event: ScanEvent | null;
+  /** True from a card's confirmation until it has left the view. */
   isCardInView: boolean;
+  /** Set once for a card that stays in view without a match. */
+  unmatchedTitle: string | null;
 }
 
 /** Recognizes the cards in a stream of frames. Each call must finish before the next one starts. */
 export class Recognizer {
-  private readonly finder: CandidateFinder;
+  private finder: CandidateFinder;
   private readonly tracker = new ScanTracker();
+  private readonly unmatchedTracker = new UnmatchedTextTracker();
 
   constructor(
-    private readonly index: RecognitionIndex,
-    source: CandidateSource,
+    private index: RecognitionIndex,
+    private readonly source: CandidateSource,
   ) {
     this.finder = new CandidateFinder(source, index.sets);
   }
 
-  async processFrame(
-    frame: TextFrame,
-    time: number,
-    setCodeFilter: string | null = null,
-  ): Promise<FrameResult> {
+  /** Switches to an updated catalogue without forgetting the card in view. */
+  setIndex(index: RecognitionIndex): void {
+    if (index !== this.index) {
+      this.index = index;
+      this.finder = new CandidateFinder(this.source, index.sets);
+    }
+  }
+
+  /** `time` is in milliseconds, from any origin. */
+  async processFrame(frame: TextFrame, time: number, setCodeFilter: string | null = null): Promise<FrameResult> {
     const reading = readFrame(frame, this.index.titles);
     const observation = new Observation(reading, await this.finder.findCandidates(reading), time);
     const event = this.tracker.observe(observation, setCodeFilter);
-    return { event, isCardInView: this.tracker.isCardInView };
+    const { isCardInView } = this.tracker;
+    const unmatchedTitle = isCardInView ? null : this.unmatchedTracker.observe(reading, time);
+    return { event, isCardInView, unmatchedTitle };
   }
 }

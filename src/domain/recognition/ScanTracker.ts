@@ -25,12 +25,12 @@ interface TrackedCard {
   tally: PrintingTally;
   card: RecognizedCard;
   lastSeenAt: number;
-  missedFrameCount: number;
+  hasMissedFrame: boolean;
 }
 
-export const CONFIRMATION_SCORE = 6.25;
+const CONFIRMATION_SCORE = 6.25;
 /** The lead that the best card needs over every other. */
-export const CONFIRMATION_MARGIN = 1;
+const CONFIRMATION_MARGIN = 1;
 /** The score from which one frame counts as a reading of a card. */
 const READING_SCORE = 3.5;
 const REQUIRED_READING_COUNT = 2;
@@ -45,7 +45,8 @@ const EMPTY_VIEW_TIMEOUT_MS = 800;
 /** Text that matches nothing is usually the same card under glare or blur, so it gets more time. */
 const UNREADABLE_VIEW_TIMEOUT_MS = 2500;
 const MIN_UNREADABLE_LINE_COUNT = 3;
-const MIN_MISSED_FRAME_COUNT = 2;
+/** A longer interval between frames is a pause of the camera, during which no time counts as absence. */
+const MAX_FRAME_INTERVAL_MS = 400;
 
 function scoreFrames(observations: readonly Observation[], candidate: Candidate): number {
   return scoreCard(observations.map(observation => observation.getEvidence(candidate)));
@@ -108,13 +109,16 @@ export class ScanTracker {
   }
 
   private hasLeftView(tracked: TrackedCard, { reading, time }: Observation): boolean {
-    tracked.missedFrameCount++;
+    if (!tracked.hasMissedFrame) {
+tracked.hasMissedFrame = true;
+tracked.lastSeenAt = Math.max(tracked.lastSeenAt, time - MAX_FRAME_INTERVAL_MS);
+}
     const timeoutMs =
       reading.lineCount >= MIN_UNREADABLE_LINE_COUNT
         ? UNREADABLE_VIEW_TIMEOUT_MS
         : EMPTY_VIEW_TIMEOUT_MS;
     return (
-      tracked.missedFrameCount >= MIN_MISSED_FRAME_COUNT && time - tracked.lastSeenAt >= timeoutMs
+       time - tracked.lastSeenAt >= timeoutMs
     );
   }
 
@@ -126,7 +130,7 @@ export class ScanTracker {
     const { candidate, tally, card: previous } = tracked;
     addToTally(tally, observation, candidate);
     const card = describeCard(candidate, tally, setCodeFilter);
-    this.tracked = { candidate, tally, card, lastSeenAt: observation.time, missedFrameCount: 0 };
+    this.tracked = { candidate, tally, card, lastSeenAt: observation.time, hasMissedFrame: false };
     const hasChanged =
       card.cardId !== previous.cardId ||
       card.language !== previous.language ||
@@ -157,7 +161,7 @@ export class ScanTracker {
     const tally = new PrintingTally(candidate.printings);
     readings.forEach(observation => addToTally(tally, observation, candidate));
     const card = describeCard(candidate, tally, setCodeFilter);
-    this.tracked = { candidate, tally, card, lastSeenAt: time, missedFrameCount: 0 };
+    this.tracked = { candidate, tally, card, lastSeenAt: time, hasMissedFrame: false };
     this.window = [];
     return { type: 'confirmed', card };
   }

@@ -20,7 +20,8 @@ export interface CardEvidence {
 const TITLE_POINTS = 5;
 const TITLE_SIMILARITY_RANGE = [0.45, 1] as const;
 /** A short title is also an ordinary word and a neighbour of other titles, so it earns less. */
-const TITLE_LENGTH_RANGE = [-14, 12] as const;
+const TITLE_LENGTH_RANGE = [0, 12] as const;
+const SHORT_TITLE_DISCOUNT = { exact: 0.22, approximate: 0.45 };
 const SECONDARY_TITLE_PENALTY = 1;
 
 const CARD_TYPE_POINTS = 1.5;
@@ -43,9 +44,8 @@ function scoreTitle(reading: FrameReading, candidate: Candidate): number {
   let points = 0;
   for (const { normalizedName, similarity, key, kind } of reading.titleMatches) {
     if (normalizedName === candidate.normalizedName) {
-      const strength =
-        scaleToUnit(similarity, TITLE_SIMILARITY_RANGE) *
-        scaleToUnit(key.length, TITLE_LENGTH_RANGE);
+      const discount = SHORT_TITLE_DISCOUNT[similarity === 1 ? 'exact' : 'approximate'];
+const strength = scaleToUnit(similarity, TITLE_SIMILARITY_RANGE) * (1 - discount * (1 - scaleToUnit(key.length, TITLE_LENGTH_RANGE)));
       const penalty = kind === 'front' ? 0 : SECONDARY_TITLE_PENALTY;
       points = Math.max(points, TITLE_POINTS * strength - penalty);
     }

@@ -102,7 +102,7 @@ export function readFrame(frame: TextFrame, index: TitleIndex): FrameReading {
     footer: parseFooter(layout.footerTexts),
     footerKey: toMatchKey(layout.footerTexts.join('')),
     hasFooterAnchor: layout.hasFooterAnchor,
-    hasRulesBelowArt: layout.hasArtGap && RULES_VOCABULARY_PATTERN.test(bodyText),
+    hasRulesBelowArt: layout.hasArtGap && (layout.types.length > 0 || RULES_VOCABULARY_PATTERN.test(bodyText)),
     eras: findEras(layout),
   };
 }
