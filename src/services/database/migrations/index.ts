@@ -1,4 +1,5 @@
 import { createCatalogue } from './createCatalogue';
+import { createImports } from './createImports';
 import { createOwnedEntries } from './createOwnedEntries';
 import { createOutbox } from './createOutbox';
 import { createStoredValues } from './createStoredValues';
@@ -14,4 +15,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   createUserData,
   createOutbox,
   createOwnedEntries,
+  createImports,
 ];

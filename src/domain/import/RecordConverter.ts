@@ -1,0 +1,211 @@
+import memoize from 'lodash-es/memoize';
+import { unescapeFormula } from '../formulaEscape';
+import { MAX_PRICE_CENTS } from '../sync/prepareDraft';
+import { MAX_LOCATION_NAME_LENGTH, MAX_NOTE_LENGTH } from '../types/collection';
+import type { CsvRecord } from './csvRecords';
+import { parseDate } from './dates';
+import type { Header } from './header';
+import { parseCents, parseCurrency, parseQuantity } from './numbers';
+import { createProblem, createSetAside, createSourceRow, ZERO_QUANTITY } from './sourceRows';
+import { parseBoolean, parseCondition, parseFinish, parseLanguage } from './terms';
+import type { ParseOptions, SourceRow } from './types';
+import { LIST_TYPES, toVocabularyKey, type Field } from './vocabulary';
+
+const NAME_FINISH_PATTERN = /\([^)]*\b(foil|etched)\b[^)]*\)/i;
+const PROXY = createSetAside('A proxy, not a real card.');
+const LIST_ROW = createSetAside('On a list, so you may not own it.');
+const EXTRA_CELLS = createProblem(
+  'This row has more cells than the header. A name or price with a comma needs quotation marks.',
+);
+
+type CellGetter = (field: Field) => string;
+
+export function getCell({ cells }: CsvRecord, header: Header, field: Field): string {
+  const index = header.columnIndexes[field];
+  return index === undefined ? '' : unescapeFormula((cells[index] ?? '').trim());
+}
+
+/** Converts the records of one file. Columns repeat few values, so each is parsed only once. */
+export class RecordConverter {
+  private readonly parseBoolean = memoize(parseBoolean);
+  private readonly parseCurrency = memoize(parseCurrency);
+  private readonly parseFinish = memoize(parseFinish);
+  private readonly parseLanguage = memoize(parseLanguage);
+  private readonly parseQuantity = memoize(parseQuantity);
+  private readonly toVocabularyKey = memoize(toVocabularyKey);
+  private readonly parseDate = memoize((text: string) => parseDate(text, this.formats.dateOrder));
+  private readonly parseCents = memoize((text: string) =>
+    parseCents(text, this.formats.decimalSeparator),
+  );
+  private readonly parseCondition = memoize((text: string) =>
+    parseCondition(text, this.isSevenGrade),
+  );
+
+  constructor(
+    private readonly header: Header,
+    private readonly formats: ParseOptions,
+    private readonly isSevenGrade: boolean,
+  ) {}
+
+  /** Returns two rows for a record that counts regular and foil copies in separate columns. */
+  convert(record: CsvRecord): SourceRow[] {
+    if (this.isRepeatedHeader(record)) {
+      return [];
+    }
+    const getText = (field: Field): string => getCell(record, this.header, field);
+    const row = createSourceRow(record.lineNumber, record.sourceText);
+    if (record.cells.slice(this.header.keys.length).some(cell => cell.trim() !== '')) {
+      row.exclusion = EXTRA_CELLS;
+    }
+    this.readOwnership(row, getText);
+    this.readQuantity(row, getText);
+    this.readReference(row, getText);
+    this.readVariant(row, getText);
+    this.readPurchase(row, getText);
+    this.readLocationAndNote(row, getText);
+
+    const rows = this.splitFoilCopies(row, getText);
+    for (const splitRow of rows) {
+      if (splitRow.quantity === 0) {
+        splitRow.exclusion ??= ZERO_QUANTITY;
+      }
+    }
+    return rows;
+  }
+
+  private getHeaderKey(field: Field): string | undefined {
+    return this.header.keys[this.header.columnIndexes[field] ?? -1];
+  }
+
+  private isRepeatedHeader({ cells }: CsvRecord): boolean {
+    return this.header.labels.every((label, index) => label === cells[index]?.trim());
+  }
+
+  private readOwnership(row: SourceRow, getText: CellGetter): void {
+    const locationType = this.toVocabularyKey(getText('locationType'));
+    // ManaBox's decks hold owned cards, whereas a deck under "List Type" is only a list.
+    const isDecklist = locationType === 'deck' && this.getHeaderKey('locationType') === 'listtype';
+    if (this.parseBoolean(getText('proxy')) || /proxy/i.test(getText('finish'))) {
+      row.exclusion ??= PROXY;
+    } else if (isDecklist || LIST_TYPES.includes(locationType)) {
+      row.exclusion ??= LIST_ROW;
+    }
+  }
+
+  private readQuantity(row: SourceRow, getText: CellGetter): void {
+    const text = getText('quantity');
+    if (text !== '') {
+      row.quantity = this.parseQuantity(text) ?? null;
+      if (row.quantity === null) {
+        row.exclusion ??= createProblem(`“${text}” isn’t a clear number of copies.`);
+      }
+    } else if (this.getHeaderKey('foilQuantity')) {
+      row.quantity = 0;
+    } else if (this.getHeaderKey('quantity')) {
+      row.warning = 'The quantity is blank, so it counts as one copy.';
+    } else {
+      row.quantity = 1;
+    }
+  }
+
+  private readReference({ reference }: SourceRow, getText: CellGetter): void {
+    reference.cardId = getText('cardId').toLowerCase();
+    reference.tcgplayerId = getText('tcgplayerId');
+    reference.name = getText('name');
+    reference.setCode = getText('setCode');
+    reference.setName = getText('setName');
+    reference.collectorNumber = getText('collectorNumber');
+  }
+
+  private readVariant(row: SourceRow, getText: CellGetter): void {
+    const finish = this.parseFinish(getText('finish'));
+    const condition = this.parseCondition(getText('condition'));
+    const language = this.parseLanguage(getText('language'));
+    const unknownField =
+      (finish === undefined && 'finish') ||
+      (condition === undefined && 'condition') ||
+      (language === undefined && 'language');
+    if (unknownField) {
+      row.exclusion ??= createProblem(`“${getText(unknownField)}” isn’t a known ${unknownField}.`);
+    }
+
+    // Shops write the finish into the name, "Najeela (Foil Etched)", or the condition, "NM Foil".
+    const embeddedText =
+      NAME_FINISH_PATTERN.exec(row.reference.name)?.[0] ?? /foil$/i.exec(getText('condition'))?.[0];
+    const embeddedFinish = embeddedText ? this.parseFinish(embeddedText) : undefined;
+    const columnFinish = this.getHeaderKey('finish') ? finish : undefined;
+    const isEmbeddedMoreSpecific = embeddedFinish === 'etched' || getText('finish') === '';
+    row.reference.finish = (isEmbeddedMoreSpecific && embeddedFinish) || columnFinish || null;
+    row.condition = condition ?? 'NM';
+    row.language = language ?? null;
+    row.isPrintingCertain = !this.parseBoolean(getText('checkPrinting'));
+  }
+
+  private readPurchase(row: SourceRow, getText: CellGetter): void {
+    const priceText = getText('purchasePrice');
+    const currencyText = getText('currency');
+    const cents = /^-?$/.test(priceText) ? null : this.parseCents(priceText);
+    // Apps without a currency column write 0.00 where no price was entered.
+    const isPlaceholder = cents === 0 && currencyText === '';
+    if (cents === undefined || (cents ?? 0) > MAX_PRICE_CENTS) {
+      row.warning = `“${priceText}” isn’t a price, so it is left out.`;
+    } else if (cents !== null && !isPlaceholder) {
+      const label = this.header.labels[this.header.columnIndexes.purchasePrice ?? -1] ?? '';
+      row.purchasePriceCents = cents;
+      row.purchaseCurrency =
+        this.parseCurrency(currencyText) ??
+        this.parseCurrency(priceText) ??
+        this.parseCurrency(/\(.*\)/.exec(label)?.[0] ?? '') ??
+        'USD';
+    }
+
+    const dateText = getText('addedAt');
+    row.addedAt = this.parseDate(dateText) ?? null;
+    if (row.addedAt === null && dateText !== '') {
+      row.warning = `“${dateText}” isn’t a date, so today is used.`;
+    }
+  }
+
+  private readLocationAndNote(row: SourceRow, getText: CellGetter): void {
+    const locationName = getText('location');
+    const note = getText('note');
+    if (locationName !== '') {
+      const typeText =
+        getText('locationType') || `${this.getHeaderKey('location')} ${locationName}`;
+      row.location = {
+        name: truncateText(locationName, MAX_LOCATION_NAME_LENGTH),
+        kind: /box|deck/i.test(typeText) ? 'box' : 'binder',
+      };
+    }
+    row.note = truncateText(note, MAX_NOTE_LENGTH) || null;
+    if (locationName.length > MAX_LOCATION_NAME_LENGTH || note.length > MAX_NOTE_LENGTH) {
+      row.warning = `Shortened: a location’s name holds ${MAX_LOCATION_NAME_LENGTH} characters and a note ${MAX_NOTE_LENGTH}.`;
+    }
+  }
+
+  private splitFoilCopies(row: SourceRow, getText: CellGetter): SourceRow[] {
+    const text = getText('foilQuantity');
+    const foilQuantity = text === '' ? 0 : this.parseQuantity(text);
+    if (foilQuantity === undefined) {
+      row.exclusion ??= createProblem(`“${text}” isn’t a clear number of foil copies.`);
+    }
+    if (!foilQuantity) {
+      return [row];
+    }
+    const foilRow: SourceRow = {
+      ...row,
+      quantity: foilQuantity,
+      reference: { ...row.reference, finish: 'foil' },
+    };
+    const includesFoils = this.getHeaderKey('quantity')?.startsWith('total');
+    row.quantity = (row.quantity ?? 0) - (includesFoils ? foilQuantity : 0);
+    return row.quantity > 0 ? [row, foilRow] : [foilRow];
+  }
+}
+
+/** Shortens `text` to `maxLength` code units without splitting a surrogate pair. */
+function truncateText(text: string, maxLength: number): string {
+  return text.length > maxLength
+    ? text.slice(0, maxLength).replace(/\s*[\uD800-\uDBFF]?$/, '')
+    : text;
+}

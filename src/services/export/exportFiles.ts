@@ -1,0 +1,142 @@
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { format } from 'date-fns/format';
+import {
+  formatDecklist,
+  formatWantedList,
+  type DecklistFormat,
+} from '../../domain/export/cardLists';
+import {
+  formatCsvHeader,
+  formatCsvRows,
+  type CollectionLayout,
+  type ExportEntry,
+} from '../../domain/export/collectionCsv';
+import { forEachBatch } from '../../domain/import/batches';
+import type { ProgressCallback } from '../../domain/import/types';
+import { UserError } from '../../domain/UserError';
+import { getRemainingQuantity } from '../../domain/wanted/wantedStatus';
+import type { TextFile } from '../../platform/device';
+import type { Queryable } from '../database/database';
+import { buildInListSql } from '../database/printingSql';
+import { cards, printings, sets } from '../database/schema/catalogue';
+import { ownedEntries } from '../database/schema/ownedEntries';
+import { entries, locations } from '../database/schema/userData';
+import { getDeckDetail } from '../decks/deckQueries';
+import { listWantedItems } from '../wanted/wantedQueries';
+
+export interface CollectionExportRequest {
+  layout: CollectionLayout;
+  /** By default the whole collection. */
+  entryIds?: readonly string[];
+  currentTime: number;
+}
+
+const INCOMPLETE_CATALOGUE_MESSAGE =
+  'Some of these cards are still downloading. Try again when the card catalogue is complete.';
+
+const ENTRY_ORDER = [
+  ownedEntries.normalizedName,
+  ownedEntries.setCode,
+  ownedEntries.collectorSortKey,
+  ownedEntries.entryId,
+];
+
+async function listSortedEntryIds(db: Queryable, entryIds?: readonly string[]): Promise<string[]> {
+  const rows = await db
+    .select({ entryId: ownedEntries.entryId })
+    .from(ownedEntries)
+    .where(entryIds && buildInListSql(ownedEntries.entryId, entryIds))
+    .orderBy(...ENTRY_ORDER);
+  return rows.map(row => row.entryId);
+}
+
+function listExportEntries(db: Queryable, entryIds: string[]): Promise<ExportEntry[]> {
+  return db
+    .select({
+      cardId: entries.cardId,
+      finish: entries.finish,
+      condition: entries.condition,
+      language: entries.language,
+      quantity: entries.quantity,
+      isPrintingCertain: entries.isPrintingCertain,
+      purchasePriceCents: entries.purchasePriceCents,
+      purchaseCurrency: entries.purchaseCurrency,
+      note: entries.note,
+      addedAt: entries.addedAt,
+      name: cards.name,
+      setCode: printings.setCode,
+      setName: sql<string | null>`${sets.name}`.as('set_name'),
+      collectorNumber: printings.collectorNumber,
+      rarity: printings.rarity,
+      locationName: sql<string | null>`${locations.name}`.as('location_name'),
+      locationKind: locations.kind,
+    })
+    .from(entries)
+    .leftJoin(printings, eq(printings.cardId, entries.cardId))
+    .leftJoin(cards, eq(cards.oracleId, printings.oracleId))
+    .leftJoin(sets, eq(sets.setCode, printings.setCode))
+    .leftJoin(locations, eq(locations.id, entries.locationId))
+    .where(and(buildInListSql(entries.id, entryIds), gt(entries.quantity, 0)))
+    .orderBy(cards.normalizedName, printings.setCode, printings.collectorSortKey, entries.id);
+}
+
+export async function exportCollection(
+  db: Queryable,
+  { layout, entryIds, currentTime }: CollectionExportRequest,
+  onProgress: ProgressCallback,
+): Promise<TextFile> {
+  const parts = [formatCsvHeader(layout)];
+  await forEachBatch(await listSortedEntryIds(db, entryIds), onProgress, async batch => {
+    const batchEntries = await listExportEntries(db, batch);
+    // Moxfield's layout has no id column, so an entry without a name could not be read back.
+    if (layout === 'moxfield' && batchEntries.some(entry => entry.name === null)) {
+      throw new UserError(INCOMPLETE_CATALOGUE_MESSAGE);
+    }
+    parts.push(formatCsvRows(batchEntries, layout));
+  });
+  return {
+    fileName: `collection-${layout}-${format(currentTime, 'yyyy-MM-dd')}.csv`,
+    mimeType: 'text/csv',
+    text: parts.join(''),
+  };
+}
+
+export async function exportDeck(
+  db: Queryable,
+  deckId: string,
+  decklistFormat: DecklistFormat,
+): Promise<TextFile> {
+  const detail = await getDeckDetail(db, deckId);
+  if (!detail) {
+    throw new UserError('This deck no longer exists.');
+  }
+  if (detail.unresolvedCount > 0) {
+    throw new UserError(INCOMPLETE_CATALOGUE_MESSAGE);
+  }
+  if (detail.lines.length === 0) {
+    throw new UserError('This deck has no cards to export yet.');
+  }
+  const baseName = detail.deck.name.replace(/[^\p{L}\p{N}]+/gu, '-').replace(/^-|-$/g, '');
+  return {
+    fileName: `${baseName || 'deck'}-${decklistFormat}.txt`,
+    mimeType: 'text/plain',
+    text: formatDecklist(detail.lines, decklistFormat),
+  };
+}
+
+/** `remaining` lists the copies that are not owned yet, and `all` every item in full. */
+export type WantedListScope = 'remaining' | 'all';
+
+export async function exportWantedList(db: Queryable, scope: WantedListScope): Promise<TextFile> {
+  const items = (await listWantedItems(db))
+    .map(item => ({
+      quantity: scope === 'all' ? item.desiredQty : getRemainingQuantity(item),
+      name: item.printing.name,
+      printing: item.requiredCardId ? item.printing : null,
+    }))
+    .filter(item => item.quantity > 0);
+  if (items.length === 0) {
+    throw new UserError('There are no cards left to get on your wanted list.');
+  }
+  return { fileName: 'wanted-list.txt', mimeType: 'text/plain', text: formatWantedList(items) };
+}

@@ -1,0 +1,82 @@
+import { v4 as uuidV4 } from 'uuid';
+import { sumQuantities } from '../../domain/decks/deckLine';
+import { forEachBatch } from '../../domain/import/batches';
+import { mergeRows } from '../../domain/import/mergeRows';
+import type { IncludedRow, ProgressCallback } from '../../domain/import/types';
+import type { MutationDraft } from '../../domain/sync/mutations';
+import { addCopies, type CopyAddition } from '../collection/entryWrites';
+import type { Transaction } from '../database/database';
+import { imports, importUndoBatches } from '../database/schema/imports';
+import { listLocations } from '../locations/locationQueries';
+import { commitMutations } from '../sync/commitMutations';
+import type { ImportRecord } from './importHistory';
+
+export interface CollectionImport {
+  fileName: string;
+  fingerprint: string;
+  rows: readonly IncludedRow[];
+}
+
+/** Location ids by lower-case name. */
+type LocationIds = Map<string, string>;
+
+/** Finds the rows' locations by name, ignoring case, and creates the missing ones. */
+async function ensureLocations(
+  tx: Transaction,
+  rows: readonly IncludedRow[],
+): Promise<{ locationIds: LocationIds; undoDrafts: MutationDraft[] }> {
+  const locationIds: LocationIds = new Map(
+    (await listLocations(tx)).map(({ name, id }) => [name.toLowerCase(), id]),
+  );
+  const drafts: MutationDraft[] = [];
+  for (const { location } of rows) {
+    if (location && !locationIds.has(location.name.toLowerCase())) {
+      const id = uuidV4();
+      locationIds.set(location.name.toLowerCase(), id);
+      drafts.push({ type: 'upsert', table: 'locations', key: { id }, fields: location });
+    }
+  }
+  return { locationIds, undoDrafts: await commitMutations(tx, drafts) };
+}
+
+function buildAddition(row: IncludedRow, locationIds: LocationIds): CopyAddition {
+  const { printing, finish, condition, language, location } = row;
+  const locationId = (location && locationIds.get(location.name.toLowerCase())) ?? null;
+  return {
+    key: { cardId: printing.cardId, finish, condition, language, locationId },
+    quantity: row.quantity,
+    details: {
+      isPrintingCertain: row.isPrintingCertain,
+      purchasePriceCents: row.purchasePriceCents ?? undefined,
+      purchaseCurrency: row.purchaseCurrency ?? undefined,
+      note: row.note ?? undefined,
+      addedAt: row.addedAt ?? undefined,
+    },
+  };
+}
+
+/** Adds the rows to the collection and records the import, so that `undoImport` can reverse it. */
+export async function importCollection(
+  tx: Transaction,
+  { fileName, fingerprint, rows }: CollectionImport,
+  onProgress: ProgressCallback,
+): Promise<ImportRecord> {
+  const [record] = await tx
+    .insert(imports)
+    .values({ fileName, fingerprint, copyCount: sumQuantities(rows), importedAt: tx.startedAt })
+    .returning();
+  if (!record) {
+    throw new Error('INSERT INTO imports returned no row.');
+  }
+  const storeUndoBatch = async (drafts: MutationDraft[]): Promise<void> => {
+    await tx.insert(importUndoBatches).values({ importId: record.id, drafts });
+  };
+
+  const { locationIds, undoDrafts } = await ensureLocations(tx, rows);
+  await storeUndoBatch(undoDrafts);
+  await forEachBatch(mergeRows(rows), onProgress, async batch => {
+    const additions = batch.map(row => buildAddition(row, locationIds));
+    await storeUndoBatch(await addCopies(tx, additions));
+  });
+  return record;
+}
