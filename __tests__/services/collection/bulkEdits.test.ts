@@ -24,7 +24,8 @@ async function listEntries() {
   const page = await listCollectionPage(database.reader, {
     filter: EMPTY_FILTER,
     sort: DEFAULT_SORT,
-    pageIndex: 0,
+    offset: 0,
+    limit: 10,
   });
   return page.map(entry => omit(entry, 'updatedAt'));
 }

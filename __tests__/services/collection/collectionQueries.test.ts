@@ -29,8 +29,13 @@ async function addCard(printing: PrintingFixture, entry?: EntryFixture) {
   return addEntry(database, await insertPrinting(database, printing), entry);
 }
 
-function listPage(sort: CollectionSort = DEFAULT_SORT, pageIndex = 0) {
-  return listCollectionPage(database.reader, { filter: EMPTY_FILTER, sort, pageIndex });
+function listPage(sort: CollectionSort = DEFAULT_SORT, offset = 0) {
+  return listCollectionPage(database.reader, {
+    filter: EMPTY_FILTER,
+    sort,
+    offset,
+    limit: COLLECTION_PAGE_SIZE,
+  });
 }
 
 async function listNames(sort: CollectionSort) {
@@ -186,7 +191,7 @@ test.each(SORT_KEYS)('pages sorted by %s hold each tied entry exactly once', asy
   }
 
   const firstPage = await listPage({ key, isDescending: true }, 0);
-  const secondPage = await listPage({ key, isDescending: true }, 1);
+  const secondPage = await listPage({ key, isDescending: true }, COLLECTION_PAGE_SIZE);
 
   expect([firstPage.length, secondPage.length]).toEqual([COLLECTION_PAGE_SIZE, 5]);
   expect(new Set([...firstPage, ...secondPage].map(entry => entry.id)).size).toBe(

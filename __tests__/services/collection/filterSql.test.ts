@@ -95,7 +95,8 @@ test.each<[Partial<CollectionFilter>, string[]]>([
   const page = await listCollectionPage(database.reader, {
     filter: { ...EMPTY_FILTER, ...fields },
     sort: { key: 'name', isDescending: false },
-    pageIndex: 0,
+    offset: 0,
+    limit: 10,
   });
 
   expect(page.map(entry => entry.printing?.name)).toEqual(expectedNames);

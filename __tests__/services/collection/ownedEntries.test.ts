@@ -6,7 +6,11 @@ import { getUnitPriceCents } from '../../../src/domain/pricing';
 import { FINISHES, RARITIES } from '../../../src/domain/types/catalogue';
 import type { Queryable, Transaction } from '../../../src/services/database/database';
 import { cards, printings } from '../../../src/services/database/schema/catalogue';
-import { locationTotals, ownedEntries } from '../../../src/services/database/schema/ownedEntries';
+import {
+  CARD_TYPE_FLAGS,
+  locationTotals,
+  ownedEntries,
+} from '../../../src/services/database/schema/ownedEntries';
 import { entries } from '../../../src/services/database/schema/userData';
 import { buildCard, insertPrinting } from '../../support/catalogueFixtures';
 import { createTestDatabase } from '../../support/testDatabase';
@@ -122,7 +126,7 @@ async function computeOwnedEntries(db: Queryable) {
         rarity: printing?.rarity ?? null,
         normalizedName: card?.normalizedName ?? null,
         colors: card?.colors ?? null,
-        typeLine: card?.typeLine ?? null,
+        typeFlags: card ? CARD_TYPE_FLAGS[card.typeLine === 'Land' ? 'land' : 'instant'] : 0,
       };
     });
 }

@@ -1,4 +1,4 @@
-import { asc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import {
   EMPTY_FILTER,
   type CollectionFilter,
@@ -24,16 +24,18 @@ export interface CollectionTotals {
 export interface CollectionPageRequest {
   filter: CollectionFilter;
   sort: CollectionSort;
-  pageIndex: number;
+  offset: number;
+  limit: number;
 }
 
 export type OwnedSet = Pick<CardSet, 'setCode' | 'name' | 'iconUrl'>;
 
+/** The columns of each sort's index. The rowid, which ends every index, breaks ties. */
 const SORT_COLUMNS: Record<SortKey, SQLWrapper[]> = {
   value: [ownedEntries.lineValueCents],
   name: [ownedEntries.normalizedName],
   addedAt: [ownedEntries.addedAt],
-  setNumber: [ownedEntries.setCode, ownedEntries.collectorSortKey],
+  setNumber: [ownedEntries.setCode, ownedEntries.collectorSortKey, ownedEntries.cardId],
 };
 
 function buildSumSql(expression: SQLWrapper): SQL<number> {
@@ -47,17 +49,12 @@ function buildSumSql(expression: SQLWrapper): SQL<number> {
 function buildOrderSql({ key, isDescending }: CollectionSort, isFiltered: boolean): SQL[] {
   const direction = sql.raw(isDescending ? 'DESC' : 'ASC');
   const prefix = sql.raw(isFiltered ? '+' : '');
-  return [
-    ...SORT_COLUMNS[key].map(column => sql`${prefix}${column} ${direction}`),
-    asc(ownedEntries.normalizedName),
-    asc(ownedEntries.entryId),
-  ];
+  return [...SORT_COLUMNS[key], sql`rowid`].map(column => sql`${prefix}${column} ${direction}`);
 }
 
-/** Returns one page. A page shorter than `COLLECTION_PAGE_SIZE` is the last. */
 export async function listCollectionPage(
   db: Queryable,
-  { filter, sort, pageIndex }: CollectionPageRequest,
+  { filter, sort, offset, limit }: CollectionPageRequest,
 ): Promise<CollectionEntry[]> {
   const condition = buildFilterSql(filter);
   const rows = await db
@@ -65,8 +62,8 @@ export async function listCollectionPage(
     .from(ownedEntries)
     .where(condition)
     .orderBy(...buildOrderSql(sort, condition !== undefined))
-    .limit(COLLECTION_PAGE_SIZE)
-    .offset(pageIndex * COLLECTION_PAGE_SIZE);
+    .limit(limit)
+    .offset(offset);
   return listEntriesByIds(
     db,
     rows.map(row => row.entryId),

@@ -1,8 +1,12 @@
 import { and, eq, gte, isNull, lte, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import capitalize from 'lodash-es/capitalize';
-import type { CollectionFilter, ColorCategory } from '../../domain/collectionFilter';
+import sumBy from 'lodash-es/sumBy';
+import type {
+  CollectionFilter,
+  ColorCategory,
+  FilterCardType,
+} from '../../domain/collectionFilter';
 import { normalizeName } from '../../domain/normalizeName';
-import { ownedEntries } from '../database/schema/ownedEntries';
+import { CARD_TYPE_FLAGS, ownedEntries } from '../database/schema/ownedEntries';
 import { buildInListSql } from '../database/printingSql';
 
 function buildContainsSql(text: SQLWrapper, substring: string): SQL {
@@ -24,9 +28,9 @@ function buildColorSql(category: ColorCategory): SQL {
   }
 }
 
-/** Matches a whole word of the type line, so that "Land" does not match "Lander". */
-function buildCardTypeSql(cardType: string): SQL {
-  return buildContainsSql(sql`${ownedEntries.typeLine} || ' '`, `${capitalize(cardType)} `);
+function buildCardTypeSql(cardTypes: readonly FilterCardType[]): SQL | undefined {
+  const flags = sumBy(cardTypes, cardType => CARD_TYPE_FLAGS[cardType]);
+  return flags === 0 ? undefined : sql`${ownedEntries.typeFlags} & ${flags}`;
 }
 
 /** Builds the condition on `ownedEntries`, or returns undefined when `filter` allows every entry. */
@@ -40,7 +44,7 @@ export function buildFilterSql(filter: CollectionFilter): SQL | undefined {
     buildAnyOfSql(ownedEntries.finish, filter.finishes),
     buildAnyOfSql(ownedEntries.rarity, filter.rarities),
     or(...filter.colors.map(buildColorSql)),
-    or(...filter.cardTypes.map(buildCardTypeSql)),
+    buildCardTypeSql(filter.cardTypes),
     or(
       buildAnyOfSql(
         ownedEntries.locationId,

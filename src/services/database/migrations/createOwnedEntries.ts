@@ -1,3 +1,11 @@
+import capitalize from 'lodash-es/capitalize';
+import { CARD_TYPE_FLAGS } from '../schema/ownedEntries';
+
+// The trailing space restricts a match to a whole word, so that "Land" does not match "Lander".
+const TYPE_FLAGS = Object.entries(CARD_TYPE_FLAGS)
+  .map(([type, flag]) => `iif(instr(type_line || ' ', '${capitalize(type)} '), ${flag}, 0)`)
+  .join(' + ');
+
 function buildUnitPrice(printingAlias: string): string {
   return `CASE finish WHEN 'nonfoil' THEN ${printingAlias}.nonfoil_cents
     WHEN 'foil' THEN ${printingAlias}.foil_cents ELSE ${printingAlias}.etched_cents END`;
@@ -7,11 +15,11 @@ function buildUnitPrice(printingAlias: string): string {
 function buildInsert(condition: string): string {
   return `INSERT INTO owned_entries (
       entry_id, card_id, finish, location_id, quantity, is_printing_certain, added_at, unit_price_cents,
-      oracle_id, set_code, collector_sort_key, rarity, normalized_name, colors, type_line
+      oracle_id, set_code, collector_sort_key, rarity, normalized_name, colors, type_flags
     )
     SELECT
       id, entries.card_id, finish, location_id, quantity, is_printing_certain, added_at, ${buildUnitPrice('printings')},
-      printings.oracle_id, set_code, collector_sort_key, rarity, normalized_name, colors, type_line
+      printings.oracle_id, set_code, collector_sort_key, rarity, normalized_name, colors, ${TYPE_FLAGS}
     FROM entries
     LEFT JOIN printings ON printings.card_id = entries.card_id
     LEFT JOIN cards ON cards.oracle_id = printings.oracle_id
@@ -28,8 +36,9 @@ function buildPrintingRefresh(row: 'OLD' | 'NEW'): string {
 }
 
 function buildCardRefresh(row: 'OLD' | 'NEW'): string {
-  return `UPDATE owned_entries SET (normalized_name, colors, type_line) =
-      (SELECT normalized_name, colors, type_line FROM cards WHERE oracle_id = ${row}.oracle_id)
+  return `UPDATE owned_entries SET (normalized_name, colors, type_flags) =
+      (SELECT normalized_name, colors, ${TYPE_FLAGS}
+        FROM (SELECT 1) LEFT JOIN cards ON oracle_id = ${row}.oracle_id)
     WHERE oracle_id = ${row}.oracle_id;`;
 }
 
@@ -61,8 +70,8 @@ export const createOwnedEntries = [
     rarity TEXT,
     colors TEXT,
     set_code TEXT,
+    type_flags INTEGER NOT NULL,
     normalized_name TEXT,
-    type_line TEXT,
     collector_sort_key TEXT,
     location_id TEXT,
     entry_id TEXT NOT NULL,
@@ -89,10 +98,15 @@ export const createOwnedEntries = [
   END`,
   // The id determines the printing, finish and location, so an update never changes them.
   `CREATE TRIGGER entry_updated AFTER UPDATE ON entries
-  WHEN (OLD.quantity, OLD.is_printing_certain, OLD.added_at)
-    IS NOT (NEW.quantity, NEW.is_printing_certain, NEW.added_at) BEGIN
-    ${buildEntryDelete('OLD')} ${buildInsert('entries.rowid = NEW.rowid')}
+  WHEN OLD.quantity > 0 AND NEW.quantity > 0 BEGIN
+    UPDATE owned_entries
+    SET quantity = NEW.quantity, is_printing_certain = NEW.is_printing_certain, added_at = NEW.added_at
+    WHERE card_id = NEW.card_id AND entry_id = NEW.id;
   END`,
+  `CREATE TRIGGER entry_restored AFTER UPDATE ON entries WHEN OLD.quantity = 0
+  BEGIN ${buildInsert('entries.rowid = NEW.rowid')} END`,
+  `CREATE TRIGGER entry_emptied AFTER UPDATE ON entries WHEN NEW.quantity = 0
+  BEGIN ${buildEntryDelete('OLD')} END`,
   `CREATE TRIGGER entry_deleted AFTER DELETE ON entries BEGIN ${buildEntryDelete('OLD')} END`,
 
   `CREATE TRIGGER printing_inserted AFTER INSERT ON printings
@@ -117,7 +131,7 @@ export const createOwnedEntries = [
   `CREATE TRIGGER card_deleted AFTER DELETE ON cards BEGIN ${buildCardRefresh('OLD')} END`,
 
   `CREATE TRIGGER owned_entry_inserted AFTER INSERT ON owned_entries BEGIN ${ADD_TO_TOTALS} END`,
-  `CREATE TRIGGER owned_entry_repriced AFTER UPDATE OF unit_price_cents ON owned_entries
+  `CREATE TRIGGER owned_entry_updated AFTER UPDATE OF quantity, unit_price_cents ON owned_entries
   BEGIN ${SUBTRACT_FROM_TOTALS} ${ADD_TO_TOTALS} END`,
   `CREATE TRIGGER owned_entry_deleted AFTER DELETE ON owned_entries BEGIN ${SUBTRACT_FROM_TOTALS} END`,
 ];

@@ -1,7 +1,20 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { FilterCardType } from '../../../domain/collectionFilter';
 import type { Finish, Rarity } from '../../../domain/types/catalogue';
 import { cards, printings } from './catalogue';
 import { entries } from './userData';
+
+/** The bit of `ownedEntries.typeFlags` for each card type. */
+export const CARD_TYPE_FLAGS: Record<FilterCardType, number> = {
+  creature: 1,
+  planeswalker: 2,
+  battle: 4,
+  instant: 8,
+  sorcery: 16,
+  artifact: 32,
+  enchantment: 64,
+  land: 128,
+};
 
 /**
  * One read-only row for each entry with a positive quantity, joined to the catalogue by triggers.
@@ -24,7 +37,8 @@ export const ownedEntries = sqliteTable('owned_entries', {
   rarity: text().$type<Rarity>(),
   normalizedName: text(),
   colors: text(),
-  typeLine: text(),
+  /** The `CARD_TYPE_FLAGS` of every type on any face. */
+  typeFlags: integer().notNull(),
 });
 
 /** Read-only running totals of `ownedEntries`, kept by triggers. */
