@@ -13,7 +13,7 @@ import {
 import { filterBySection, sumQuantities, type DeckLine } from './deckLine';
 import { warnAboutLines, type DeckWarning } from './deckWarning';
 
-const COMMANDER_DECK_SIZE = 100;
+export const COMMANDER_DECK_SIZE = 100;
 
 function checkDeckSize(lines: readonly DeckLine[]): DeckWarning[] {
   const cardCount = sumQuantities(filterBySection(lines, 'commander', 'main'));

@@ -9,8 +9,8 @@ import { getCopyLimit } from './copyLimit';
 import { filterBySection, sumQuantities, type DeckLine } from './deckLine';
 import { warnAboutLines, type DeckWarning } from './deckWarning';
 
-const MIN_MAIN_DECK_SIZE = 60;
-const MAX_SIDEBOARD_SIZE = 15;
+export const MIN_MAIN_DECK_SIZE = 60;
+export const MAX_SIDEBOARD_SIZE = 15;
 
 function checkConstructedRules(lines: readonly DeckLine[], format: DeckFormat): DeckWarning[] {
   const warnings: DeckWarning[] = [];

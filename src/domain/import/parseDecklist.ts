@@ -1,4 +1,6 @@
 import sumBy from 'lodash-es/sumBy';
+import { COMMANDER_DECK_SIZE } from '../decks/commanderRules';
+import { MAX_SIDEBOARD_SIZE, MIN_MAIN_DECK_SIZE } from '../decks/deckRules';
 import { normalizeName } from '../normalizeName';
 import { assignBoard, parseDeckLine, type Board, type ParsedDeckLine } from './parseDeckLine';
 import { createSetAside } from './sourceRows';
@@ -17,9 +19,6 @@ const CARD_TYPE_PATTERN =
 const HEADING_PUNCTUATION_PATTERN = /^\[[^\]]*\]$|^\D.*:$/;
 const COMMENT_PATTERN = /^(\/\/|#)/;
 const DECK_NAME_PATTERN = /^(?:\/\/\s*name\s*:|name:?\s)\s*(.+?)(?: from \S+\.\w+)?$/i;
-const CONSTRUCTED_SIZE = 60;
-const SIDEBOARD_SIZE = 15;
-export const COMMANDER_DECK_SIZE = 100;
 const MAX_COMMANDER_COUNT = 2;
 
 const REPEATED_COMPANION = createSetAside(
@@ -91,10 +90,10 @@ function inferBoards(blocks: SourceRow[][]): void {
     } else if (totalCount > 0 && countCopies(secondBlock) <= countCopies(firstBlock)) {
       secondBlock.forEach(row => assignBoard(row, 'side'));
     }
-  } else if (totalCount <= CONSTRUCTED_SIZE + SIDEBOARD_SIZE) {
+  } else if (totalCount <= MIN_MAIN_DECK_SIZE + MAX_SIDEBOARD_SIZE) {
     let mainCount = 0;
     for (const block of blocks) {
-      if (mainCount >= CONSTRUCTED_SIZE) {
+      if (mainCount >= MIN_MAIN_DECK_SIZE) {
         block.forEach(row => assignBoard(row, 'side'));
       }
       mainCount += countCopies(block);

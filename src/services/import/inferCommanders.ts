@@ -1,7 +1,7 @@
+import { COMMANDER_DECK_SIZE } from '../../domain/decks/commanderRules';
 import { canBeCommander, isValidCommanderPair } from '../../domain/decks/commanders';
 import { sumQuantities } from '../../domain/decks/deckLine';
 import { isIncluded, replaceRows } from '../../domain/import/importRows';
-import { COMMANDER_DECK_SIZE } from '../../domain/import/parseDecklist';
 import type { ImportRow } from '../../domain/import/types';
 import { getCard } from '../catalogue/printingQueries';
 import type { Queryable } from '../database/database';
