@@ -1,0 +1,32 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { CollectionScreen } from '../screens/collection/CollectionScreen';
+import { DecksScreen } from '../screens/decks/DecksScreen';
+import { ScannerScreen } from '../screens/scanner/ScannerScreen';
+import { SetsScreen } from '../screens/sets/SetsScreen';
+import { WantedScreen } from '../screens/wanted/WantedScreen';
+import type { TabRoutes } from './routes';
+import { renderScreenLayout } from './ScreenLayout';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="Collection" component={CollectionScreen} />
+      <Tabs.Screen name="Decks" component={DecksScreen} />
+      <Tabs.Screen name="Scanner" component={ScannerScreen} />
+      <Tabs.Screen name="Sets" component={SetsScreen} />
+      <Tabs.Screen name="Wanted" component={WantedScreen} />
+    </Tabs.Navigator>
+  );
+}
