@@ -23,6 +23,7 @@ SERVICES_ID = "example.ninepocket.web"
 TEAM_ID = "TEAMID1234"
 KEY_ID = "fake-key"
 TOKEN_LIFETIME_SECONDS = 600
+POLL_INTERVAL_SECONDS = 0.05
 
 Reply = tuple[int, object]
 
@@ -41,7 +42,7 @@ class FakeAppleServer(ThreadingHTTPServer):
 
     def start(self) -> AppleSettings:
         """Serve in a daemon thread, and return the settings that point the API here."""
-        Thread(target=self.serve_forever, daemon=True).start()
+        Thread(target=self.serve_forever, args=[POLL_INTERVAL_SECONDS], daemon=True).start()
         key_path = Path(self.key_directory.name) / "developer-key.p8"
         key_path.write_bytes(
             self.developer_key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption())

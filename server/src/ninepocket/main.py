@@ -21,6 +21,7 @@ from ninepocket.rate_limits import RateLimiter
 from ninepocket.request_limits import RequestLimitMiddleware
 from ninepocket.schemas import ErrorResponse
 from ninepocket.settings import ApiSettings
+from ninepocket.share.pages import router as share_pages_router
 from ninepocket.share.router import router as share_router
 from ninepocket.sync.notifications import ChangeListener
 from ninepocket.sync.router import router as sync_router
@@ -34,6 +35,7 @@ ROUTERS = [
     account_router,
     account_pages_router,
     share_router,
+    share_pages_router,
     ads_router,
     catalogue_router,
 ]

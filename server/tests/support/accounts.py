@@ -29,3 +29,13 @@ def sign_up(client, email, display_name="Alex"):
 def log_in(client, email, password=PASSWORD):
     body = {"email": email, "password": password}
     return SignedInUser.from_response(client.post("/auth/login", json=body))
+
+
+def get_token_error(client, user):
+    """Return the error code that the user's token meets, or None while it is valid."""
+    return client.get("/account", headers=user.headers).json().get("code")
+
+
+def delete_account(client, user, **body):
+    json = body or {"password": PASSWORD}
+    return client.request("DELETE", "/account", json=json, headers=user.headers)

@@ -45,8 +45,7 @@ templates = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
-templates.filters.update(TEMPLATE_FILTERS
-)
+templates.filters.update(TEMPLATE_FILTERS)
 
 
 def render_page(
