@@ -42,7 +42,11 @@ export class Recognizer {
   }
 
   /** `time` is in milliseconds, from any origin. */
-  async processFrame(frame: TextFrame, time: number, setCodeFilter: string | null = null): Promise<FrameResult> {
+  async processFrame(
+    frame: TextFrame,
+    time: number,
+    setCodeFilter: string | null = null,
+  ): Promise<FrameResult> {
     const reading = readFrame(frame, this.index.titles);
     const observation = new Observation(reading, await this.finder.findCandidates(reading), time);
     const event = this.tracker.observe(observation, setCodeFilter);

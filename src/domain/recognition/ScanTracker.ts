@@ -110,16 +110,14 @@ export class ScanTracker {
 
   private hasLeftView(tracked: TrackedCard, { reading, time }: Observation): boolean {
     if (!tracked.hasMissedFrame) {
-tracked.hasMissedFrame = true;
-tracked.lastSeenAt = Math.max(tracked.lastSeenAt, time - MAX_FRAME_INTERVAL_MS);
-}
+      tracked.hasMissedFrame = true;
+      tracked.lastSeenAt = Math.max(tracked.lastSeenAt, time - MAX_FRAME_INTERVAL_MS);
+    }
     const timeoutMs =
       reading.lineCount >= MIN_UNREADABLE_LINE_COUNT
         ? UNREADABLE_VIEW_TIMEOUT_MS
         : EMPTY_VIEW_TIMEOUT_MS;
-    return (
-       time - tracked.lastSeenAt >= timeoutMs
-    );
+    return time - tracked.lastSeenAt >= timeoutMs;
   }
 
   private refineCard(

@@ -16,7 +16,12 @@ export function isSameTitle(firstText: string, secondText: string): boolean {
 
 /** Notices a Magic card that stays in view without a match. */
 export class UnmatchedTextTracker {
-  private current: { title: string; firstSeenAt: number; lastSeenAt: number; isReported: boolean } | null = null;
+  private current: {
+    title: string;
+    firstSeenAt: number;
+    lastSeenAt: number;
+    isReported: boolean;
+  } | null = null;
 
   /** Returns the card's title once, when it has been unmatched for `RECOGNITION_TIMEOUT_MS`. */
   observe({ titleText, types, hasFooterAnchor }: FrameReading, time: number): string | null {

@@ -22,6 +22,8 @@ const TITLE_SIMILARITY_RANGE = [0.45, 1] as const;
 /** A short title is also an ordinary word and a neighbour of other titles, so it earns less. */
 const TITLE_LENGTH_RANGE = [0, 12] as const;
 const SHORT_TITLE_DISCOUNT = { exact: 0.22, approximate: 0.45 };
+/** Keeps an exact title clearly ahead of a long title that is one letter away. */
+const MAX_APPROXIMATE_TITLE_POINTS = 3.9;
 const SECONDARY_TITLE_PENALTY = 1;
 
 const CARD_TYPE_POINTS = 1.5;
@@ -45,9 +47,12 @@ function scoreTitle(reading: FrameReading, candidate: Candidate): number {
   for (const { normalizedName, similarity, key, kind } of reading.titleMatches) {
     if (normalizedName === candidate.normalizedName) {
       const discount = SHORT_TITLE_DISCOUNT[similarity === 1 ? 'exact' : 'approximate'];
-const strength = scaleToUnit(similarity, TITLE_SIMILARITY_RANGE) * (1 - discount * (1 - scaleToUnit(key.length, TITLE_LENGTH_RANGE)));
+      const strength =
+        scaleToUnit(similarity, TITLE_SIMILARITY_RANGE) *
+        (1 - discount * (1 - scaleToUnit(key.length, TITLE_LENGTH_RANGE)));
       const penalty = kind === 'front' ? 0 : SECONDARY_TITLE_PENALTY;
-      points = Math.max(points, TITLE_POINTS * strength - penalty);
+      const maxPoints = similarity === 1 ? TITLE_POINTS : MAX_APPROXIMATE_TITLE_POINTS;
+      points = Math.max(points, Math.min(maxPoints, TITLE_POINTS * strength) - penalty);
     }
   }
   return points;

@@ -51,7 +51,9 @@ const DIGIT = '[\\dOoIl]';
 /** "011/264", "131/143". A power and toughness has no side of three digits. */
 const FRACTION_PATTERN = new RegExp(`(${DIGIT}{1,3})[a-e]? ?/ ?(${DIGIT}{2,3})(?!\\d)`);
 /** "C 0162", "CO024": a rarity letter and four digits. */
-const PADDED_NUMBER_PATTERN = new RegExp(`^\\W*(?:[A-Za-z] ?)?([012Oo]${DIGIT}{3})(?![\\d/a-z])`);
+const PADDED_NUMBER_PATTERN = new RegExp(`^\\W*(?:[A-Za-z] ?)?([0Oo]${DIGIT}{3})(?![\\d/a-z])`);
+/** "M 1512". Without the rarity letter, or before "Wizards", it would be a year. */
+const LONG_NUMBER_PATTERN = new RegExp(`^[URMLSTP] ?([12]${DIGIT}{3})(?!\\d| ?W)`);
 /** "297", "297 U", "R 031". */
 const BARE_NUMBER_PATTERN = new RegExp(`^(?:[CURMLSTP] ?)?(${DIGIT}{3})(?: ?[CURMLSTP])?$`);
 /** "…of the Coast 131" on frames without a set size. */
@@ -90,6 +92,7 @@ function parseFraction(text: string): NumberReading | null {
 
 function parseNumber(text: string): NumberReading | null {
   const digits = (PADDED_NUMBER_PATTERN.exec(text) ??
+    LONG_NUMBER_PATTERN.exec(text) ??
     BARE_NUMBER_PATTERN.exec(text) ??
     TRAILING_NUMBER_PATTERN.exec(text))?.[1];
   const isNumber = digits !== undefined && /\d/.test(digits);

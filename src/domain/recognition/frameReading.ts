@@ -57,9 +57,9 @@ function matchTitles(texts: readonly string[], index: TitleIndex): TitleMatch[] 
   const matches: TitleMatch[] = [];
   for (const text of texts) {
     for (const variant of new Set([text.replace(MANA_COST_PATTERN, ''), text])) {
-      const exactMatches = index.findExactMatches(variant);
-      const isSettled = exactMatches.length > 0 || matches.some(isTrusted);
-      matches.push(...(isSettled ? exactMatches : index.findMatches(variant)));
+      matches.push(
+        ...(matches.some(isTrusted) ? index.findExactMatches(variant) : index.findMatches(variant)),
+      );
     }
   }
   const getRank = (match: TitleMatch): number =>
@@ -102,7 +102,8 @@ export function readFrame(frame: TextFrame, index: TitleIndex): FrameReading {
     footer: parseFooter(layout.footerTexts),
     footerKey: toMatchKey(layout.footerTexts.join('')),
     hasFooterAnchor: layout.hasFooterAnchor,
-    hasRulesBelowArt: layout.hasArtGap && (layout.types.length > 0 || RULES_VOCABULARY_PATTERN.test(bodyText)),
+    hasRulesBelowArt:
+      layout.hasArtGap && (layout.types.length > 0 || RULES_VOCABULARY_PATTERN.test(bodyText)),
     eras: findEras(layout),
   };
 }

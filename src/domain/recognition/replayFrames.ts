@@ -12,7 +12,11 @@ export async function replayFrames(
 ): Promise<RecognizedCard[]> {
   const cards: RecognizedCard[] = [];
   for (const [index, frame] of frames.entries()) {
-    const { event } = await recognizer.processFrame(frame, index * REPLAY_INTERVAL_MS, setCodeFilter);
+    const { event } = await recognizer.processFrame(
+      frame,
+      index * REPLAY_INTERVAL_MS,
+      setCodeFilter,
+    );
     if (event?.type === 'corrected') {
       cards.pop();
     }

@@ -28,9 +28,14 @@ async function listUncertainSiblings(tx: Transaction, item: ItemKey): Promise<Sc
 }
 
 /** True when the entry of `item` has no uncertain copies other than those of this session. */
-export async function isEntryCertainOutsideSession(tx: Transaction, item: ItemKey): Promise<boolean> {
+export async function isEntryCertainOutsideSession(
+  tx: Transaction,
+  item: ItemKey,
+): Promise<boolean> {
   const [sibling] = await listUncertainSiblings(tx, item);
-  return sibling?.wasEntryCertain ?? (await getEntry(tx, getEntryId(item)))?.isPrintingCertain ?? true;
+  return (
+    sibling?.wasEntryCertain ?? (await getEntry(tx, getEntryId(item)))?.isPrintingCertain ?? true
+  );
 }
 
 /** Clears the entry's "Check printing" mark when `item` was its only cause. */
@@ -46,7 +51,9 @@ async function restoreEntryCertainty(tx: Transaction, item: ScanItemRow): Promis
 
 export async function addEntryCopy(tx: Transaction, item: ScanItemRow): Promise<void> {
   if (item.mode === 'collection') {
-    await addCopies(tx, [{ key: item, quantity: 1, details: { isPrintingCertain: item.isPrintingCertain } }]);
+    await addCopies(tx, [
+      { key: item, quantity: 1, details: { isPrintingCertain: item.isPrintingCertain } },
+    ]);
   }
 }
 
@@ -60,7 +67,11 @@ export async function removeEntryCopy(tx: Transaction, item: ScanItemRow): Promi
   }
 }
 
-export async function moveEntryCopies(tx: Transaction, item: ScanItemRow, target: ScanItemRow): Promise<void> {
+export async function moveEntryCopies(
+  tx: Transaction,
+  item: ScanItemRow,
+  target: ScanItemRow,
+): Promise<void> {
   if (item.mode !== 'collection') {
     return;
   }

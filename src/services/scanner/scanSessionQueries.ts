@@ -32,8 +32,14 @@ export interface ScanSessionSummary {
 const LATEST_ITEM_COUNT = 3;
 
 async function attachDetails(db: Queryable, rows: ScanItemRow[]): Promise<ScanItem[]> {
-  const summaries = await getPrintingSummaries(db, rows.map(row => row.cardId));
-  const ownedQuantities = await getOwnedQuantitiesByCard(db, [...summaries.values()].map(printing => printing.oracleId));
+  const summaries = await getPrintingSummaries(
+    db,
+    rows.map(row => row.cardId),
+  );
+  const ownedQuantities = await getOwnedQuantitiesByCard(
+    db,
+    [...summaries.values()].map(printing => printing.oracleId),
+  );
   return rows.flatMap(row => {
     const printing = summaries.get(row.cardId);
     if (!printing) {
@@ -50,11 +56,18 @@ async function attachDetails(db: Queryable, rows: ScanItemRow[]): Promise<ScanIt
 
 /** Returns the items whose printing needs checking, then the others, each newest first. */
 export async function listScanItems(db: Queryable, mode: ScanMode): Promise<ScanItem[]> {
-  const rows = await db.select().from(scanItems).where(eq(scanItems.mode, mode)).orderBy(desc(scanItems.id));
+  const rows = await db
+    .select()
+    .from(scanItems)
+    .where(eq(scanItems.mode, mode))
+    .orderBy(desc(scanItems.id));
   return attachDetails(db, sortBy(rows, 'isPrintingCertain'));
 }
 
-export async function getScanSessionSummary(db: Queryable, mode: ScanMode): Promise<ScanSessionSummary> {
+export async function getScanSessionSummary(
+  db: Queryable,
+  mode: ScanMode,
+): Promise<ScanSessionSummary> {
   const [totals = { copyCount: 0, valueCents: 0, uncertainCount: 0 }] = await db
     .select({
       copyCount: sql<number>`total(${scanItems.quantity})`,

@@ -31,7 +31,8 @@ export function resolveFinish(finishes: readonly Finish[], preferredFinish: Fini
   if (finishes.includes(preferredFinish)) {
     return preferredFinish;
   }
-  const foilFinish = preferredFinish === 'nonfoil' ? undefined : finishes.find(finish => finish !== 'nonfoil');
+  const foilFinish =
+    preferredFinish === 'nonfoil' ? undefined : finishes.find(finish => finish !== 'nonfoil');
   return foilFinish ?? getDefaultFinish(finishes);
 }
 
@@ -49,7 +50,10 @@ async function isWanted(tx: Transaction, printing: Printing): Promise<boolean> {
 }
 
 /** Returns null for a location that has been deleted since the user selected it. */
-async function resolveLocationId(tx: Transaction, locationId: string | null): Promise<string | null> {
+async function resolveLocationId(
+  tx: Transaction,
+  locationId: string | null,
+): Promise<string | null> {
   const [location] = await tx
     .select({ id: locations.id })
     .from(locations)
@@ -62,7 +66,11 @@ async function findItem(tx: Transaction, itemId: number): Promise<ScanItemRow | 
   return item;
 }
 
-async function changeItem(tx: Transaction, item: ScanItemRow, changes: Partial<ScanItemRow>): Promise<void> {
+async function changeItem(
+  tx: Transaction,
+  item: ScanItemRow,
+  changes: Partial<ScanItemRow>,
+): Promise<void> {
   const target = { ...item, ...changes };
   const printing = await requirePrinting(tx, target.cardId);
   target.finish = resolveFinish(printing.finishes, target.preferredFinish);
@@ -73,7 +81,11 @@ async function changeItem(tx: Transaction, item: ScanItemRow, changes: Partial<S
   await tx.update(scanItems).set(target).where(eq(scanItems.id, item.id));
 }
 
-export async function recordScan(tx: Transaction, card: RecognizedCard, settings: ScannerSettings): Promise<RecordedScan> {
+export async function recordScan(
+  tx: Transaction,
+  card: RecognizedCard,
+  settings: ScannerSettings,
+): Promise<RecordedScan> {
   const printing = await requirePrinting(tx, card.cardId);
   const preferredFinish = settings.isFoil ? 'foil' : 'nonfoil';
   const key = {
@@ -102,7 +114,11 @@ export async function recordScan(tx: Transaction, card: RecognizedCard, settings
 }
 
 /** Applies recognition's revised printing, unless the user has picked one. */
-export async function correctScan(tx: Transaction, itemId: number, card: RecognizedCard): Promise<void> {
+export async function correctScan(
+  tx: Transaction,
+  itemId: number,
+  card: RecognizedCard,
+): Promise<void> {
   const item = await findItem(tx, itemId);
   if (item && !item.isPrintingSelected) {
     const { cardId, language, isPrintingCertain, rankedCardIds } = card;
@@ -110,14 +126,22 @@ export async function correctScan(tx: Transaction, itemId: number, card: Recogni
   }
 }
 
-export async function selectScanPrinting(tx: Transaction, itemId: number, cardId: string): Promise<void> {
+export async function selectScanPrinting(
+  tx: Transaction,
+  itemId: number,
+  cardId: string,
+): Promise<void> {
   const item = await findItem(tx, itemId);
   if (item) {
     await changeItem(tx, item, { cardId, isPrintingCertain: true, isPrintingSelected: true });
   }
 }
 
-export async function setScanFinish(tx: Transaction, itemId: number, preferredFinish: Finish): Promise<void> {
+export async function setScanFinish(
+  tx: Transaction,
+  itemId: number,
+  preferredFinish: Finish,
+): Promise<void> {
   const item = await findItem(tx, itemId);
   if (item) {
     await changeItem(tx, item, { preferredFinish });
@@ -128,7 +152,10 @@ export async function addScanCopy(tx: Transaction, itemId: number): Promise<void
   const item = await findItem(tx, itemId);
   if (item) {
     await addEntryCopy(tx, item);
-    await tx.update(scanItems).set({ quantity: item.quantity + 1 }).where(eq(scanItems.id, itemId));
+    await tx
+      .update(scanItems)
+      .set({ quantity: item.quantity + 1 })
+      .where(eq(scanItems.id, itemId));
   }
 }
 
@@ -140,7 +167,10 @@ export async function removeScanCopy(tx: Transaction, itemId: number): Promise<v
   }
   await removeEntryCopy(tx, item);
   if (item.quantity > 1) {
-    await tx.update(scanItems).set({ quantity: item.quantity - 1 }).where(eq(scanItems.id, itemId));
+    await tx
+      .update(scanItems)
+      .set({ quantity: item.quantity - 1 })
+      .where(eq(scanItems.id, itemId));
   } else {
     await tx.delete(scanItems).where(eq(scanItems.id, itemId));
   }

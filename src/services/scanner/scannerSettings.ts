@@ -14,5 +14,11 @@ export interface ScannerSettings {
 export const SCANNER_SETTINGS: StoredValue<ScannerSettings> = {
   table: accountValues,
   key: 'scannerSettings',
-  defaultValue: { mode: 'collection', setCodeFilter: null, isFoil: false, condition: 'NM', locationId: null },
+  defaultValue: {
+    mode: 'collection',
+    setCodeFilter: null,
+    isFoil: false,
+    condition: 'NM',
+    locationId: null,
+  },
 };

@@ -23,13 +23,19 @@ export interface UnmatchedScan {
 }
 
 /** Queues the text of a card, unless a reading of the same title is already queued. */
-export async function queueUnmatchedScan(tx: Transaction, title: string, frame: TextFrame): Promise<void> {
+export async function queueUnmatchedScan(
+  tx: Transaction,
+  title: string,
+  frame: TextFrame,
+): Promise<void> {
   const queued = await tx.select({ title: unmatchedScans.title }).from(unmatchedScans);
   if (queued.some(scan => isSameTitle(scan.title, title))) {
     return;
   }
   if (queued.length >= MAX_UNMATCHED_SCAN_COUNT) {
-    throw new UserError(`${MAX_UNMATCHED_SCAN_COUNT} cards are saved for later. Review them to save more.`);
+    throw new UserError(
+      `${MAX_UNMATCHED_SCAN_COUNT} cards are saved for later. Review them to save more.`,
+    );
   }
   await tx.insert(unmatchedScans).values({ title, frame, isRetried: false });
 }
@@ -37,8 +43,14 @@ export async function queueUnmatchedScan(tx: Transaction, title: string, frame: 
 /** Returns the queue, newest first. */
 export async function listUnmatchedScans(db: Queryable): Promise<UnmatchedScan[]> {
   const { id, title, isRetried, matchedCard } = unmatchedScans;
-  const rows = await db.select({ id, title, isRetried, matchedCard }).from(unmatchedScans).orderBy(desc(id));
-  const summaries = await getPrintingSummaries(db, rows.flatMap(row => row.matchedCard?.cardId ?? []));
+  const rows = await db
+    .select({ id, title, isRetried, matchedCard })
+    .from(unmatchedScans)
+    .orderBy(desc(id));
+  const summaries = await getPrintingSummaries(
+    db,
+    rows.flatMap(row => row.matchedCard?.cardId ?? []),
+  );
   return rows.map(({ matchedCard: card, ...row }) => ({
     ...row,
     matchedPrinting: (card && summaries.get(card.cardId)) ?? null,
@@ -46,14 +58,23 @@ export async function listUnmatchedScans(db: Queryable): Promise<UnmatchedScan[]
 }
 
 /** Matches the queued text against `index` and stores the results for review. It adds no card. */
-export async function retryUnmatchedScans(database: Database, index: RecognitionIndex): Promise<void> {
+export async function retryUnmatchedScans(
+  database: Database,
+  index: RecognitionIndex,
+): Promise<void> {
   const source = createCandidateSource(database.reader);
-  const scans = await database.reader.select().from(unmatchedScans).where(isNull(unmatchedScans.matchedCard));
+  const scans = await database.reader
+    .select()
+    .from(unmatchedScans)
+    .where(isNull(unmatchedScans.matchedCard));
   for (const { id, frame } of scans) {
     // The frame stands for text that stayed in view, so it counts as the two readings that a match needs.
     const [matchedCard = null] = await replayFrames(new Recognizer(index, source), [frame, frame]);
     await database.transaction(tx =>
-      tx.update(unmatchedScans).set({ isRetried: true, matchedCard }).where(eq(unmatchedScans.id, id)),
+      tx
+        .update(unmatchedScans)
+        .set({ isRetried: true, matchedCard })
+        .where(eq(unmatchedScans.id, id)),
     );
   }
 }
@@ -63,7 +84,11 @@ export async function discardUnmatchedScan(tx: Transaction, id: number): Promise
 }
 
 /** Records the card that a retry matched, as if it had just been scanned. */
-export async function acceptUnmatchedScan(tx: Transaction, id: number, settings: ScannerSettings): Promise<void> {
+export async function acceptUnmatchedScan(
+  tx: Transaction,
+  id: number,
+  settings: ScannerSettings,
+): Promise<void> {
   const [scan] = await tx.select().from(unmatchedScans).where(eq(unmatchedScans.id, id));
   if (scan?.matchedCard) {
     await recordScan(tx, scan.matchedCard, { ...settings, mode: 'collection' });

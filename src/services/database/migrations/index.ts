@@ -2,6 +2,7 @@ import { createCatalogue } from './createCatalogue';
 import { createImports } from './createImports';
 import { createOwnedEntries } from './createOwnedEntries';
 import { createOutbox } from './createOutbox';
+import { createScanner } from './createScanner';
 import { createStoredValues } from './createStoredValues';
 import { createUserData } from './createUserData';
 
@@ -16,4 +17,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   createOutbox,
   createOwnedEntries,
   createImports,
+  createScanner,
 ];
