@@ -18,6 +18,8 @@ export function buildCard(fixture: PrintingFixture): Card {
     oracleId: fixture.oracleId ?? uuidV5(name, uuidV5.URL),
     name,
     normalizedName: normalizeName(name),
+    searchText: fixture.searchText ?? `| ${name.split(' // ').map(normalizeName).join(' | ')} |`,
+    printingCount: fixture.printingCount ?? 1,
     layout: fixture.layout ?? 'normal',
     manaCost,
     manaValue: fixture.manaValue ?? 1,

@@ -1,6 +1,7 @@
 import type { ServicePlatform } from '../platform/platform';
 import type { ApiClient } from './api/apiClient';
 import { Session } from './auth/session';
+import { CatalogueService } from './catalogue/catalogueService';
 import type { Database } from './database/database';
 import { openDatabase } from './database/openDatabase';
 import { SyncEngine } from './sync/syncEngine';
@@ -10,6 +11,7 @@ export interface Services {
   api: ApiClient;
   session: Session;
   sync: SyncEngine;
+  catalogue: CatalogueService;
   /** Ends all timers, sockets and background requests. */
   stop(): Promise<void>;
 }
@@ -21,13 +23,16 @@ export async function createServices(platform: ServicePlatform): Promise<Service
   await session.restore();
   const sync = new SyncEngine(platform, database, session);
   await sync.start();
+  const catalogue = new CatalogueService(platform, database, session);
+  await catalogue.start();
   return {
     database,
     api: session.api,
     session,
     sync,
+    catalogue,
     async stop() {
-      await sync.stop();
+      await Promise.all([sync.stop(), catalogue.stop()]);
     },
   };
 }

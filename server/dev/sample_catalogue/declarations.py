@@ -5,7 +5,7 @@ from datetime import date
 from pathlib import Path
 from uuid import NAMESPACE_URL, uuid5
 
-from msgspec import structs
+import msgspec
 
 from ninepocket.catalogue.feed_mapping import FACE_SEPARATOR, FINISHES
 from ninepocket.catalogue.feed_records import FeedCard, FeedFace, FeedPrices, FeedSet
@@ -69,7 +69,7 @@ def parse_card(declaration: str, sets: dict[str, FeedSet]) -> list[FeedCard]:
     name = FACE_SEPARATOR.join(face.name for face in faces)
     cast_faces = faces if layout == "split" else faces[:1]
     mana_cost = FACE_SEPARATOR.join(face.mana_cost for face in cast_faces)
-    card_fields = structs.asdict(faces[0]) | {
+    card_fields: dict[str, object] = msgspec.structs.asdict(faces[0]) | {
         "name": name,
         "oracle_id": uuid5(NAMESPACE_URL, name),
         "layout": layout,
@@ -81,7 +81,10 @@ def parse_card(declaration: str, sets: dict[str, FeedSet]) -> list[FeedCard]:
         "legalities": dict.fromkeys(legal_formats, "legal") | overrides,
         "card_faces": faces if len(faces) > 1 else (),
     }
-    return [FeedCard(**card_fields | parse_printing(line, sets)) for line in printing_lines]
+    return [
+        msgspec.convert(card_fields | parse_printing(line, sets), FeedCard)
+        for line in printing_lines
+    ]
 
 
 def parse_printing(line: str, sets: dict[str, FeedSet]) -> dict[str, object]:

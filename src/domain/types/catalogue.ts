@@ -26,6 +26,9 @@ export interface Card {
   name: string;
   /** `normalizeName(name)`. */
   normalizedName: string;
+  /** The normalized name, face names and alternative titles: "| fire | fire ice | ice |". */
+  searchText: string;
+  printingCount: number;
   layout: string;
   /** Cost of the front face, or of both halves of a split card: "{1}{R}". */
   manaCost: string;

@@ -38,7 +38,7 @@ type SuccessData<Result> = Extract<Result, { data: unknown }>['data'];
 export class ApiClient {
   constructor(
     readonly baseUrl: string,
-    private readonly transport: Transport,
+    private readonly transport: Pick<Transport, 'fetch'>,
     private readonly credentials: Credentials,
   ) {}
 

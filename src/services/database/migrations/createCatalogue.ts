@@ -12,6 +12,8 @@ export const createCatalogue = [
     oracle_id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
     normalized_name TEXT NOT NULL,
+    search_text TEXT NOT NULL,
+    printing_count INTEGER NOT NULL,
     layout TEXT NOT NULL,
     mana_cost TEXT NOT NULL,
     mana_value REAL NOT NULL,
@@ -23,6 +25,7 @@ export const createCatalogue = [
     legalities TEXT NOT NULL
   )`,
   'CREATE INDEX cards_by_name ON cards (normalized_name)',
+  'CREATE INDEX cards_by_search_text ON cards (search_text, is_playable, printing_count)',
   `CREATE TABLE printings (
     printing_key INTEGER PRIMARY KEY,
     card_id TEXT NOT NULL UNIQUE,

@@ -15,6 +15,8 @@ export const cards = sqliteTable('cards', {
   oracleId: text().primaryKey(),
   name: text().notNull(),
   normalizedName: text().notNull(),
+  searchText: text().notNull(),
+  printingCount: integer().notNull(),
   layout: text().notNull(),
   manaCost: text().notNull(),
   manaValue: real().notNull(),
