@@ -1,10 +1,8 @@
-import type { MutationDraft } from '../../src/domain/sync/mutations';
 import type { EntryKey } from '../../src/domain/types/collection';
 import type { DeckFormat, DeckSection } from '../../src/domain/types/deck';
 import { setEntryQuantity } from '../../src/services/collection/entryWrites';
 import type { Database } from '../../src/services/database/database';
 import { createDeck } from '../../src/services/decks/deckWrites';
-import { commitMutations } from '../../src/services/sync/commitMutations';
 
 export type DeckCardFixture = [
   quantity: number,
@@ -41,8 +39,4 @@ export function setOwnedQuantity(
     locationId: null,
   } as const;
   return database.transaction(tx => setEntryQuantity(tx, { ...key, ...keyOverrides }, quantity));
-}
-
-export function commitDrafts(database: Database, drafts: MutationDraft[]) {
-  return database.transaction(tx => commitMutations(tx, drafts));
 }

@@ -3,7 +3,8 @@ import { listDecksWithOverview } from '../../../src/services/decks/deckListQueri
 import { getDeckDetail } from '../../../src/services/decks/deckQueries';
 import { addDeckCards, deleteDeck } from '../../../src/services/decks/deckWrites';
 import { insertPrinting } from '../../support/catalogueFixtures';
-import { commitDrafts, insertDeck, setOwnedQuantity } from '../../support/deckFixtures';
+import { addLocation } from '../../support/collectionFixtures';
+import { insertDeck, setOwnedQuantity } from '../../support/deckFixtures';
 import { createTestDatabase } from '../../support/testDatabase';
 
 let database: Database;
@@ -122,16 +123,9 @@ describe('missing cards', () => {
 
 test('a line lists the locations of the owned copies', async () => {
   const bolt = await insertPrinting(database, { name: 'Bolt' });
-  await commitDrafts(database, [
-    {
-      type: 'upsert',
-      table: 'locations',
-      key: { id: 'box' },
-      fields: { name: 'Red box', kind: 'box' },
-    },
-  ]);
+  const locationId = await addLocation(database, 'Red box');
   await setOwnedQuantity(database, bolt, 1);
-  await setOwnedQuantity(database, bolt, 3, { locationId: 'box' });
+  await setOwnedQuantity(database, bolt, 3, { locationId });
   const deckId = await insertDeck(database, [[4, bolt]]);
   expect((await getDetail(deckId))?.lines[0]?.locations).toMatchObject([
     { name: 'Red box', quantity: 3 },

@@ -11,7 +11,8 @@ import {
   updateDeck,
 } from '../../../src/services/decks/deckWrites';
 import { insertPrinting } from '../../support/catalogueFixtures';
-import { commitDrafts, insertDeck, setOwnedQuantity } from '../../support/deckFixtures';
+import { commitDrafts } from '../../support/collectionFixtures';
+import { insertDeck, setOwnedQuantity } from '../../support/deckFixtures';
 import { createTestDatabase } from '../../support/testDatabase';
 
 let database: Database;

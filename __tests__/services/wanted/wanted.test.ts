@@ -15,7 +15,8 @@ import {
   type WantedItemValues,
 } from '../../../src/services/wanted/wantedWrites';
 import { insertPrinting } from '../../support/catalogueFixtures';
-import { commitDrafts, insertDeck, setOwnedQuantity } from '../../support/deckFixtures';
+import { commitDrafts } from '../../support/collectionFixtures';
+import { insertDeck, setOwnedQuantity } from '../../support/deckFixtures';
 import { createTestDatabase } from '../../support/testDatabase';
 
 type PrintingIds = { cardId: string; oracleId: string };

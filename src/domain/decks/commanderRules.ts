@@ -55,7 +55,7 @@ function checkCommanders(commanderLines: readonly DeckLine[]): DeckWarning[] {
         rule: 'commanderCount',
         title: 'No commander yet',
         cardNames: [],
-        fix: 'Add a legendary creature, or tap one in the deck and choose Commander.',
+        fix: 'Add a legendary creature, or tap one in the deck and choose “Set as commander”.',
       },
     ];
   }
