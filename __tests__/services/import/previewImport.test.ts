@@ -1,4 +1,4 @@
-import { includeRow, replaceRows, summarizeRows } from '../../../src/domain/import/importRows';
+import { changePrinting, includeRow, replaceRows, summarizeRows } from '../../../src/domain/import/importRows';
 import type { ImportRow } from '../../../src/domain/import/types';
 import type { Database } from '../../../src/services/database/database';
 import { insertPrinting, type PrintingFixture } from '../../support/catalogueFixtures';
@@ -123,7 +123,7 @@ test('an unknown card is a problem until the user picks a printing', async () =>
   const rows = await previewLines(database, [HEADER, '1,Opt,eld,59,', '3,Otp,,,foil']);
   expect(summarizeRows(rows)).toMatchObject({ copyCount: 1, problemRows: [{ quantity: 3 }] });
 
-  const fixedRows = replaceRows(rows, [includeRow(rows[1]!, rows[0]!.printing!, 3)]);
+  const fixedRows = replaceRows(rows, [includeRow(changePrinting(rows[1]!, rows[0]!.printing!))]);
   expect(summarizeRows(fixedRows)).toMatchObject({
     copyCount: 4,
     valueCents: 1000,

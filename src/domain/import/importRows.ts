@@ -15,7 +15,7 @@ import type {
   SourceRow,
 } from './types';
 
-export const NOT_FOUND = createProblem('Card not found.');
+const NOT_FOUND = createProblem('Card not found.');
 const NOT_A_DECK_CARD = createSetAside('A token or another card that isn’t part of a deck.');
 const SKIPPED = createSetAside('You skipped this row.');
 
@@ -30,6 +30,11 @@ export interface ImportSummary extends PricedTotal {
 
 export function isIncluded(row: ImportRow): row is IncludedRow {
   return row.exclusion === null && row.printing !== null;
+}
+
+/** A deck has no use for the exact printing, so only a collection row counts as guessed. */
+export function isPrintingGuessed(row: ImportRow): boolean {
+  return row.printing !== null && !row.isPrintingCertain && row.section === null;
 }
 
 /** Returns `finish`, or the closest finish that the printing exists in. */
@@ -112,18 +117,20 @@ export function enforceQuantityLimits(rows: readonly ImportRow[]): ImportRow[] {
   });
 }
 
-/** Returns `row` as the user confirmed it. A printing that the user chose is certain. */
-export function includeRow(row: ImportRow, printing: RowPrinting, quantity: number): ImportRow {
-  const isPrintingChosen = printing !== row.printing;
-  return {
-    ...row,
-    printing,
-    quantity,
-    finish: resolveFinish(row.reference.finish, printing),
-    isPrintingCertain: row.isPrintingCertain || isPrintingChosen,
-    exclusion: null,
-    warning: isPrintingChosen ? null : row.warning,
-  };
+/** Returns `row` with a printing that the user chose, which is therefore certain. */
+export function changePrinting(row: ImportRow, printing: RowPrinting): ImportRow {
+  const finish = resolveFinish(row.reference.finish, printing);
+  return { ...row, printing, finish, isPrintingCertain: true };
+}
+
+/** Returns a row that has a printing as the user accepted it. */
+export function includeRow(row: ImportRow): ImportRow {
+  return { ...row, quantity: Math.max(1, row.quantity), exclusion: null, warning: null };
+}
+
+/** True when accepting `row` as it stands needs no choice of a card or quantity. */
+export function canIncludeUnchanged(row: ImportRow): boolean {
+  return row.printing !== null && row.quantity > 0 && row.quantity <= getMaxQuantity(row);
 }
 
 export function skipRow(row: ImportRow): ImportRow {
@@ -152,7 +159,7 @@ export function summarizeRows(rows: readonly ImportRow[]): ImportSummary {
     ),
     copyCount: includedRows.reduce((count, row) => count + row.quantity, 0),
     includedRows,
-    reviewRows: includedRows.filter(row => !row.isPrintingCertain || row.warning !== null),
+    reviewRows: includedRows.filter(row => isPrintingGuessed(row) || row.warning !== null),
     problemRows: rows.filter(row => row.exclusion?.kind === 'problem'),
     setAsideRows: rows.filter(row => row.exclusion?.kind === 'setAside'),
   };
