@@ -1,0 +1,42 @@
+import { createCrashReporter } from '../../../src/platform/native/crashReporter';
+
+const mockGetApps = jest.fn();
+const mockRecordError = jest.fn();
+jest.mock('@react-native-firebase/app', () => ({ getApps: () => mockGetApps() }));
+jest.mock('@react-native-firebase/crashlytics', () => ({
+  getCrashlytics: () => ({}),
+  recordError: (_: unknown, error: Error) => mockRecordError(error.message),
+}));
+
+const libraryHandler = jest.fn();
+const setGlobalHandler = jest.fn();
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockGetApps.mockReturnValue([{ name: '[DEFAULT]' }]);
+  const ErrorUtils = { getGlobalHandler: () => libraryHandler, setGlobalHandler };
+  Object.assign(globalThis, { __DEV__: false, ErrorUtils });
+});
+
+test('records a redacted error', () => {
+  createCrashReporter().recordError(new Error('token=secret'));
+
+  expect(mockRecordError).toHaveBeenCalledWith('Error');
+});
+
+test("redacts an uncaught error before the library's handler receives it", () => {
+  createCrashReporter();
+  const [handleUncaughtError] = setGlobalHandler.mock.calls[0];
+
+  handleUncaughtError(new Error('token=secret'), true);
+
+  expect(libraryHandler).toHaveBeenCalledWith(new Error('Error'), true);
+});
+
+test('records nothing in a build without Firebase configuration', () => {
+  mockGetApps.mockReturnValue([]);
+
+  createCrashReporter().recordError(new Error('failure'));
+
+  expect(mockRecordError).not.toHaveBeenCalled();
+});

@@ -1,0 +1,76 @@
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+
+const ROOT_DIRECTORY = process.cwd();
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build', 'bundles');
+const PLATFORMS = ['android', 'ios'];
+const DEVELOPMENT_PATH =
+  /^(dev|bench|e2e|__tests__|node_modules\/(sql\.js|react-dom|react-native-web))\//;
+const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+const resolveModule = createRequire(path.join(ROOT_DIRECTORY, 'package.json')).resolve;
+
+function createBundle(platform: string, bundlePath: string): void {
+  const cliPath = path.join(path.dirname(resolveModule('react-native/package.json')), 'cli.js');
+  const options = {
+    platform,
+    dev: 'false',
+    // Release builds do not minify, because Hermes compiles the bundle.
+    minify: 'false',
+    'entry-file': 'index.js',
+    'bundle-output': bundlePath,
+    'sourcemap-output': `${bundlePath}.map`,
+  };
+  const optionArguments = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
+  execFileSync(process.execPath, [cliPath, 'bundle', ...optionArguments], {
+    stdio: 'inherit',
+    // These bundles are only checked, so a reserved domain is a sufficient default.
+    env: { API_BASE_URL: 'https://api.invalid', ...process.env },
+  });
+}
+
+function assertNoDevelopmentModules(bundlePath: string): void {
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
+    sources: string[];
+  };
+  const modulePaths = sources.map(source =>
+    path.relative(ROOT_DIRECTORY, source).replaceAll(path.sep, '/'),
+  );
+  if (!modulePaths.includes('App.tsx')) {
+    throw new Error(`The source map of ${bundlePath} does not list App.tsx`);
+  }
+  const developmentPaths = modulePaths.filter(modulePath => DEVELOPMENT_PATH.test(modulePath));
+  if (developmentPaths.length > 0) {
+    throw new Error(`${bundlePath} contains development modules:\n${developmentPaths.join('\n')}`);
+  }
+}
+
+function compileBytecode(bundlePath: string, bytecodePath: string): void {
+  const relativePath = HERMESC_PATHS[process.platform];
+  if (!relativePath) {
+    throw new Error(`hermesc has no binary for platform "${process.platform}"`);
+  }
+  const packageDirectory = path.dirname(resolveModule('hermes-compiler/package.json'));
+  const hermescPath = path.join(packageDirectory, 'hermesc', relativePath);
+  execFileSync(hermescPath, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath], {
+    stdio: 'inherit',
+  });
+}
+
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+for (const platform of PLATFORMS) {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
+  const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
+  createBundle(platform, bundlePath);
+  assertNoDevelopmentModules(bundlePath);
+  compileBytecode(bundlePath, bytecodePath);
+  console.log(
+    `${platform}: ${(statSync(bytecodePath).size / 1e6).toFixed(1)} MB of Hermes bytecode`,
+  );
+}

@@ -1,0 +1,19 @@
+import { getApps } from '@react-native-firebase/app';
+import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
+import type { CrashReporter } from '../device';
+import { redactError } from './redactError';
+
+/** Reports to Crashlytics in a release build that contains the Firebase configuration file. */
+export function createCrashReporter(): CrashReporter {
+  if (__DEV__) {
+    return { recordError: error => ErrorUtils.getGlobalHandler()(error, false) };
+  }
+  if (getApps().length === 0) {
+    return { recordError: () => undefined };
+  }
+  // `getCrashlytics` installs a global handler that uploads messages verbatim, so it is wrapped.
+  const crashlytics = getCrashlytics();
+  const reportUncaughtError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => reportUncaughtError(redactError(error), isFatal));
+  return { recordError: error => recordError(crashlytics, redactError(error)) };
+}

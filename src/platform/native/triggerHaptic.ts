@@ -1,0 +1,12 @@
+import { HapticFeedbackTypes, trigger } from 'react-native-haptic-feedback';
+import type { HapticEffect } from '../device';
+
+const FEEDBACK_TYPES: Record<HapticEffect, HapticFeedbackTypes> = {
+  selection: HapticFeedbackTypes.selection,
+  light: HapticFeedbackTypes.impactLight,
+  strong: HapticFeedbackTypes.impactHeavy,
+};
+
+export function triggerHaptic(effect: HapticEffect): void {
+  trigger(FEEDBACK_TYPES[effect]);
+}
