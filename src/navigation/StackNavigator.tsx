@@ -13,6 +13,10 @@ import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { LocationsScreen } from '../screens/locations/LocationsScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SetDetailScreen } from '../screens/sets/SetDetailScreen';
+import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
+import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
+import { LicensesScreen } from '../screens/settings/LicensesScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ShareScreen } from '../screens/share/ShareScreen';
 import { TradeScreen } from '../screens/trade/TradeScreen';
@@ -44,14 +48,18 @@ export function StackNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEl
           <Stack.Screen name="Share" component={ShareScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Reauthenticate" component={ReauthenticateScreen} />
+          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
         </>
       ) : (
         <>
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="SignUp" component={SignUpScreen} />
-          <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
         </>
       )}
+      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );
 }

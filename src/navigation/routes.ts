@@ -33,6 +33,10 @@ export type StackRoutes = {
   Share: undefined;
   Settings: undefined;
   Reauthenticate: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+  Privacy: undefined;
+  Licenses: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<

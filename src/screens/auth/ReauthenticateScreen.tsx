@@ -1,11 +1,61 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/ScreenHeader';
+import { AccountFormScreen } from '../../components/AccountFormScreen';
+import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
+import { Panel } from '../../components/Panel';
+import { PasswordConfirmationForm } from '../../components/PasswordConfirmationForm';
+import { useServices } from '../../context/ServicesContext';
+import { formatCount } from '../../domain/formatting';
+import { useAccountRequest, useActiveSession, useSignOut } from '../../hooks/account';
+import { useStore } from '../../hooks/useStore';
+import type { StackScreenProps } from '../../navigation/routes';
+import { AppleSignInButton } from './AppleSignInButton';
 
-export function ReauthenticateScreen(): ReactElement {
+/** Renews an expired session. The local data and its unsynced edits stay in place. */
+export function ReauthenticateScreen({
+  navigation,
+}: StackScreenProps<'Reauthenticate'>): ReactElement {
+  const { session, sync } = useServices();
+  const account = useActiveSession();
+  const { pendingCount } = useStore(sync.state);
+  const signOut = useSignOut();
+  const email = account?.email ?? '';
+  const closeScreen = (): void => navigation.goBack();
+  const request = useAccountRequest(
+    ({ password }: { password: string }) => session.logIn({ email, password }),
+    {
+      failureMessage: "Couldn't sign in. Try again.",
+      onSuccess: closeScreen,
+    },
+  );
+
   return (
-    <Screen>
-      <StackHeader title="Reauthenticate" />
-    </Screen>
+    <AccountFormScreen
+      title="Sign in again"
+      introduction="Your sign-in has expired. Your cards are still on this phone, and sync resumes when you sign in."
+    >
+      <Panel isPadded={false}>
+        <ListRow
+          icon="account-circle-outline"
+          title={email || 'Your Apple account'}
+          subtitle={
+            pendingCount > 0 ? `${formatCount(pendingCount, 'change')} waiting to sync` : undefined
+          }
+        />
+      </Panel>
+      {account?.hasPassword ? (
+        <>
+          <PasswordConfirmationForm request={request} label="Sign in" />
+          <Button
+            label="Forgot password?"
+            variant="text"
+            onPress={() => navigation.navigate('ForgotPassword', { email })}
+          />
+        </>
+      ) : (
+        <AppleSignInButton title="Sign in with Apple" onSignedIn={closeScreen} />
+      )}
+      <Button label="Sign out" variant="destructiveText" onPress={signOut} />
+    </AccountFormScreen>
   );
 }

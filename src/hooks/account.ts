@@ -1,0 +1,106 @@
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
+import { useConfirm } from '../context/ConfirmContext';
+import { usePlatform } from '../context/PlatformContext';
+import { useServices } from '../context/ServicesContext';
+import { formatCount } from '../domain/formatting';
+import { getUserMessage, UserError } from '../domain/UserError';
+import type { SessionState } from '../services/auth/session';
+import { settings } from '../services/database/schema/userData';
+import { rejectedMutations } from '../services/database/schema/outbox';
+import { getDisplayName } from '../services/settings/displayName';
+import { countPendingMutations } from '../services/sync/outbox';
+import { listRejectedEdits, type RejectedEdit } from '../services/sync/rejectedEdits';
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { useErrorHandler } from './useErrorHandler';
+import { useStore } from './useStore';
+
+export type ActiveSession = Exclude<SessionState, { status: 'signedOut' }>;
+
+/** Returns null while signed out. */
+export function useActiveSession(): ActiveSession | null {
+  const session = useStore(useServices().session.state);
+  return session.status === 'signedOut' ? null : session;
+}
+
+export function useDisplayName(): UseQueryResult<string | null> {
+  return useDatabaseQuery({
+    queryKey: ['displayName'],
+    tables: [settings],
+    queryFn: getDisplayName,
+  });
+}
+
+export function useRejectedEdits(): UseQueryResult<RejectedEdit[]> {
+  return useDatabaseQuery({
+    queryKey: ['rejectedEdits'],
+    tables: [rejectedMutations],
+    queryFn: db => listRejectedEdits(db),
+  });
+}
+
+export interface AccountRequest<Values> {
+  /** Ignored while a request is pending. */
+  submit(values: Values): void;
+  isPending: boolean;
+  errorMessage: string | null;
+}
+
+/** Runs the request of an account form, and keeps its failure for display beside the form. */
+export function useAccountRequest<Values = void>(
+  sendRequest: (values: Values) => Promise<void>,
+  options: { failureMessage: string; onSuccess?(values: Values): void },
+): AccountRequest<Values> {
+  const { crashReporter } = usePlatform();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (values: Values) => sendRequest(values),
+    // `values` can contain a password, which must not outlive the form in the mutation cache.
+    gcTime: 0,
+    onError: failure => {
+      if (!(failure instanceof UserError)) {
+        crashReporter.recordError(failure);
+      }
+    },
+  });
+  return {
+    submit: values => {
+      if (!isPending) {
+        // A callback passed to `mutate` does not run after the screen has closed.
+        mutate(values, { onSuccess: () => options.onSuccess?.(values) });
+      }
+    },
+    isPending,
+    errorMessage: error && getUserMessage(error, options.failureMessage),
+  };
+}
+
+/** Returns a function that asks for confirmation, with a warning about unsynced edits, and signs out. */
+export function useSignOut(): () => void {
+  const { database, session } = useServices();
+  const requestConfirmation = useConfirm();
+  const handleError = useErrorHandler("Couldn't sign out. Try again.");
+
+  async function confirmSignOut(): Promise<void> {
+    const pendingCount = await countPendingMutations(database.reader);
+    const isConfirmed = await requestConfirmation(
+      pendingCount > 0
+        ? {
+            title: `Lose ${formatCount(pendingCount, 'unsynced change')}?`,
+            message:
+              "Signing out removes your cards from this phone, and changes that haven't synced are lost for good.",
+            confirmLabel: 'Sign out anyway',
+            cancelLabel: 'Stay signed in',
+            isDestructive: true,
+          }
+        : {
+            title: 'Sign out?',
+            message: 'Your cards are safe in your account, and come back when you sign in.',
+            confirmLabel: 'Sign out',
+          },
+    );
+    if (isConfirmed) {
+      await session.signOut();
+    }
+  }
+
+  return () => void confirmSignOut().catch(handleError);
+}
