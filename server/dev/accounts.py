@@ -6,6 +6,7 @@ from uuid import uuid4
 from fastapi import APIRouter
 from sqlmodel import Session
 
+from dev.lived_in import fill_lived_in_account
 from ninepocket.auth.models import User
 from ninepocket.auth.passwords import hash_password
 from ninepocket.auth.users import create_user, find_user_by_email
@@ -34,6 +35,8 @@ class AccountResponse(ApiModel):
 def create_account(session: Session, settings: ApiSettings, email: str, profile: Profile) -> None:
     user = User(email=email, password_hash=hash_password(settings, TEST_PASSWORD))
     create_user(session, user, DISPLAY_NAMES[profile])
+    if profile == "lived-in":
+        fill_lived_in_account(session, user.id)
 
 
 def create_test_logins(session: Session, settings: ApiSettings) -> None:
