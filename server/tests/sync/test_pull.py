@@ -1,0 +1,61 @@
+from sqlmodel import update
+
+from ninepocket.auth.models import User
+from tests.support.sync import build_deck_upsert, build_increment, pull, push
+
+
+def list_row_ids(response):
+    return [row["id"] for rows in response["rows"].values() for row in rows]
+
+
+def test_pull_requires_a_token(client):
+    assert client.get("/sync").status_code == 401
+
+
+def test_a_new_account_has_its_display_name(client, user):
+    assert [row["displayName"] for row in pull(client, user)["rows"]["settings"]] == ["Alex"]
+
+
+def test_pull_returns_no_row_of_another_user(client, user, other_user):
+    push(client, user, build_increment())
+
+    assert pull(client, other_user)["rows"]["entries"] == []
+
+
+def test_pages_cover_every_row_once(client, user):
+    cursor = pull(client, user)["cursor"]
+    mutations = [build_increment() for _ in range(4)]
+    mutations += [build_deck_upsert(name="Burn", format="modern") for _ in range(3)]
+    push(client, user, *mutations)
+
+    pages = [pull(client, user, since=cursor, limit=3)]
+    while pages[-1]["hasMore"]:
+        pages.append(pull(client, user, since=pages[-1]["cursor"], limit=3))
+
+    assert [len(list_row_ids(page)) for page in pages] == [3, 3, 1]
+    assert {row_id for page in pages for row_id in list_row_ids(page)} == {
+        mutation["rowId"] for mutation in mutations
+    }
+
+
+def test_a_row_that_changes_between_pages_is_sent_again(client, user):
+    first_increment = build_increment()
+    push(client, user, first_increment, build_increment())
+    first_page = pull(client, user, limit=2)
+    push(client, user, build_increment(first_increment["key"]["cardId"]))
+
+    second_page = pull(client, user, since=first_page["cursor"])
+
+    assert first_increment["rowId"] in list_row_ids(first_page)
+    assert first_increment["rowId"] in list_row_ids(second_page)
+
+
+def test_versions_pass_an_old_cursor_after_a_restore(client, session, user):
+    cursor = push(client, user, build_increment())["version"]
+    session.exec(update(User).values(sync_version=1))
+    session.commit()
+    increment = build_increment()
+
+    push(client, user, increment)
+
+    assert list_row_ids(pull(client, user, since=cursor)) == [increment["rowId"]]

@@ -1,0 +1,137 @@
+import json
+from concurrent.futures import ThreadPoolExecutor
+from uuid import uuid4
+
+import pytest
+
+from ninepocket.sync.schemas import MAX_BATCH_SIZE
+from ninepocket.sync.tables import TABLES
+from tests.support.sync import build_deck_upsert, build_increment, build_mutation, pull, push
+
+CARD_ID = uuid4()
+
+
+def list_results(response):
+    return [result["reason"] or result["status"] for result in response["results"]]
+
+
+def list_quantities(response):
+    return [entry["quantity"] for entry in response["rows"]["entries"]]
+
+
+def test_push_requires_a_token(client):
+    assert client.post("/sync", json={"mutations": []}).status_code == 401
+
+
+def test_a_repeated_batch_is_applied_once(client, user):
+    mutations = [build_increment(CARD_ID, 9999), build_increment(CARD_ID)]
+
+    first, second = push(client, user, *mutations), push(client, user, *mutations)
+
+    assert list_results(first) == list_results(second) == ["applied", "quantityLimit"]
+    assert list_quantities(second) == [9999]
+    assert second["version"] == first["version"]
+
+
+def test_a_mutation_repeated_within_a_batch_is_applied_once(client, user):
+    mutation = build_increment()
+
+    assert list_quantities(push(client, user, mutation, mutation)) == [1]
+
+
+def test_concurrent_pushes_each_count_once(client, user):
+    mutations = [build_increment(CARD_ID) for _ in range(8)]
+
+    with ThreadPoolExecutor(8) as executor:
+        list(executor.map(lambda mutation: push(client, user, mutation), mutations * 2))
+
+    assert list_quantities(pull(client, user)) == [8]
+
+
+@pytest.mark.parametrize(
+    "invalid_mutation",
+    [
+        build_increment(note="x" * 1001),
+        build_increment(note="a\x00b"),
+        build_increment(note="a\ud83db"),
+        build_increment(purchasePriceCents=2**31),
+        build_increment(quantity=5),
+        build_increment(delta=1.5),
+        build_increment() | {"rowId": str(uuid4())},
+        build_increment() | {"rowId": "1}", "type": "merge"},
+        build_increment() | {"table": ["users"]},
+        build_increment() | {"updatedAt": 2**63},
+        build_deck_upsert(name="", format="modern"),
+        build_deck_upsert(name="Burn", format="limited"),
+        {"id": str(uuid4())},
+    ],
+)
+def test_an_invalid_mutation_is_rejected_alone(client, user, invalid_mutation):
+    mutations = [build_increment(CARD_ID), invalid_mutation, build_increment(CARD_ID)]
+
+    response = client.post(
+        "/sync",
+        content=json.dumps({"mutations": mutations}),
+        headers={**user.headers, "Content-Type": "application/json"},
+    ).json()
+
+    assert list_results(response) == ["applied", "invalid", "applied"]
+    assert list_quantities(response) == [2]
+
+
+def test_the_row_that_an_invalid_mutation_names_is_returned(client, user):
+    push(client, user, build_increment(CARD_ID, 3))
+
+    assert list_quantities(push(client, user, build_increment(CARD_ID, note="\x00"))) == [3]
+
+
+def test_a_second_settings_row_is_rejected(client, user):
+    row_id = str(uuid4())
+    upsert = build_mutation(
+        "upsert", "settings", {"id": row_id}, row_id, fields={"displayName": "B"}
+    )
+
+    assert list_results(push(client, user, upsert)) == ["invalid"]
+
+
+def test_text_is_stored_verbatim(client, user):
+    name = "<b>\"100%\"</b> 'x' \\u0000 :id 🃏"
+
+    push(client, user, build_deck_upsert(name=name, format="casual"))
+
+    assert pull(client, user)["rows"]["decks"][0]["name"] == name
+
+
+def test_an_oversized_batch_is_refused(client, user):
+    body = {"mutations": [build_increment(CARD_ID)] * (MAX_BATCH_SIZE + 1)}
+
+    response = client.post("/sync", json=body, headers=user.headers)
+
+    assert response.status_code == 422
+    assert str(MAX_BATCH_SIZE) in response.json()["message"]
+
+
+def test_the_row_limit_rejects_only_new_rows(client, user, monkeypatch):
+    monkeypatch.setattr(TABLES["entries"], "max_row_count", 2)
+    push(client, user, build_increment(CARD_ID))
+
+    response = push(client, user, build_increment(), build_increment(), build_increment(CARD_ID))
+
+    assert list_results(response) == ["applied", "rowLimit", "applied"]
+
+
+def test_another_users_row_id_does_not_reach_their_row(client, user, other_user):
+    creation = build_deck_upsert(name="Burn", format="modern")
+    push(client, user, creation)
+
+    response = push(client, other_user, build_deck_upsert(creation["rowId"], isDeleted=True))
+
+    assert (list_results(response), response["rows"]["decks"]) == (["missingRow"], [])
+    assert pull(client, user)["rows"]["decks"][0]["isDeleted"] is False
+
+
+def test_another_users_mutation_id_is_independent(client, user, other_user):
+    mutation = build_increment()
+    push(client, user, mutation, build_increment(mutation["key"]["cardId"]))
+
+    assert list_quantities(push(client, other_user, mutation)) == [1]
