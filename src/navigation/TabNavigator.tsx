@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useAffordableWantedCount } from '../hooks/wanted';
 import { CollectionScreen } from '../screens/collection/CollectionScreen';
 import { DecksScreen } from '../screens/decks/DecksScreen';
 import { ScannerScreen } from '../screens/scanner/ScannerScreen';
@@ -16,6 +17,14 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function TabNavigator(): ReactElement {
+  const affordableCount = useAffordableWantedCount();
+  const wantedOptions =
+    affordableCount > 0
+      ? {
+          tabBarBadge: affordableCount,
+          tabBarAccessibilityLabel: `Wanted, ${affordableCount} at or below your max price`,
+        }
+      : {};
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
@@ -26,7 +35,7 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen name="Decks" component={DecksScreen} />
       <Tabs.Screen name="Scanner" component={ScannerScreen} />
       <Tabs.Screen name="Sets" component={SetsScreen} />
-      <Tabs.Screen name="Wanted" component={WantedScreen} />
+      <Tabs.Screen name="Wanted" component={WantedScreen} options={wantedOptions} />
     </Tabs.Navigator>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  EMPTY_SET_FILTER,
   filterSetPrintings,
   sumSetCompletionCost,
   type SetPrintingFilter,
@@ -136,12 +137,12 @@ describe('a partly owned set', () => {
     [{}, ['1', '2', '12']],
     [{ ownership: 'owned' }, ['1']],
     [{ ownership: 'missing' }, ['2', '12']],
-    [{ rarities: ['rare'] }, ['2']],
+    [{ rarity: 'rare' }, ['2']],
     [{ query: 'lim-dul' }, ['1']],
     [{ query: '#12' }, ['12']],
   ])('the filter %j selects %j', async (overrides, expectedNumbers) => {
     const { printings, quantities } = await loadSet();
-    const filter = { ownership: 'all' as const, rarities: [], query: '', ...overrides };
+    const filter = { ...EMPTY_SET_FILTER, ...overrides };
     const matches = filterSetPrintings(printings, quantities, filter);
     expect(matches.map(printing => printing.collectorNumber)).toEqual(expectedNumbers);
   });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DECK_FORMATS, MAX_DECK_NAME_LENGTH } from '../types/deck';
+import { DECK_FORMATS, MAX_DECK_NAME_LENGTH, type DeckFormat } from '../types/deck';
 
 export const deckFormSchema = z.object({
   name: z
@@ -11,3 +11,7 @@ export const deckFormSchema = z.object({
 });
 
 export type DeckForm = z.infer<typeof deckFormSchema>;
+
+export function allowsCommander(format: DeckFormat): boolean {
+  return format === 'commander' || format === 'casual';
+}

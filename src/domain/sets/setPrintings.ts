@@ -19,11 +19,13 @@ export type OwnershipFilter = (typeof OWNERSHIP_FILTERS)[number];
 
 export interface SetPrintingFilter {
   ownership: OwnershipFilter;
-  /** Empty for all rarities. */
-  rarities: readonly Rarity[];
+  /** Null for any rarity. */
+  rarity: Rarity | null;
   /** Words of the name, or a whole collector number. */
   query: string;
 }
+
+export const EMPTY_SET_FILTER: SetPrintingFilter = { ownership: 'all', rarity: null, query: '' };
 
 /** Owned copies by `cardId`. An unowned printing has no key. */
 type OwnedQuantities = ReadonlyMap<string, number>;
@@ -31,14 +33,14 @@ type OwnedQuantities = ReadonlyMap<string, number>;
 export function filterSetPrintings(
   printings: readonly SetPrinting[],
   ownedQuantities: OwnedQuantities,
-  { ownership, rarities, query }: SetPrintingFilter,
+  { ownership, rarity, query }: SetPrintingFilter,
 ): SetPrinting[] {
   const words = normalizeName(query).split(' ');
   const collectorNumber = query.trim().replace(/^#/, '').toLowerCase();
   return printings.filter(
     printing =>
       (ownership === 'all' || ownedQuantities.has(printing.cardId) === (ownership === 'owned')) &&
-      (rarities.length === 0 || rarities.includes(printing.rarity)) &&
+      (rarity === null || printing.rarity === rarity) &&
       (words.every(word => printing.normalizedName.includes(word)) ||
         printing.collectorNumber.toLowerCase() === collectorNumber),
   );

@@ -1,11 +1,140 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { GroupedList, type ListGroup } from '../../components/GroupedList';
+import { IconButton } from '../../components/IconButton';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
+import { Sheet } from '../../components/Sheet';
+import { Skeleton, SkeletonRows } from '../../components/Skeleton';
+import { StatusBanners } from '../../components/StatusBanners';
+import { formatCount, formatInteger } from '../../domain/formatting';
+import { WANTED_STATUSES, type WantedStatus } from '../../domain/wanted/wantedStatus';
+import { useEdit } from '../../hooks/useDatabaseMutation';
+import { useWantedItems } from '../../hooks/wanted';
+import type { TabScreenProps } from '../../navigation/routes';
+import type { WantedListItem } from '../../services/wanted/wantedQueries';
+import { deleteWantedItems } from '../../services/wanted/wantedWrites';
+import { SPACING } from '../../theme/tokens';
+import { WantedItemForm } from './WantedItemForm';
+import { WantedRow } from './WantedRow';
+import { WantedSummaryPanel } from './WantedSummaryPanel';
 
-export function WantedScreen(): ReactElement {
+const STATUS_TITLES: Record<WantedStatus, string> = {
+  affordable: 'At or below your max price',
+  open: 'Still looking',
+  acquired: 'Acquired',
+};
+
+function buildGroups(allItems: readonly WantedListItem[]): ListGroup<WantedListItem>[] {
+  return WANTED_STATUSES.map(status => {
+    const items = allItems.filter(item => item.status === status);
+    return {
+      key: status,
+      title: `${STATUS_TITLES[status]} · ${formatInteger(items.length)}`,
+      items,
+    };
+  });
+}
+
+export function WantedScreen({ navigation }: TabScreenProps<'Wanted'>): ReactElement {
+  const itemsQuery = useWantedItems();
+  const runEdit = useEdit();
+  const [editedItem, setEditedItem] = useState<WantedListItem | null>(null);
+
+  const acquiredItems = itemsQuery.data?.filter(item => item.status === 'acquired') ?? [];
+  const hideForm = (): void => setEditedItem(null);
+  const openSearch = (): void => navigation.navigate('Search', { target: 'wanted' });
+
+  function deleteItem(item: WantedListItem): void {
+    hideForm();
+    void runEdit(tx => deleteWantedItems(tx, [item]), `Removed ${item.printing.name}`);
+  }
+
+  function deleteAcquiredItems(): void {
+    void runEdit(
+      tx => deleteWantedItems(tx, acquiredItems),
+      `Cleared ${formatCount(acquiredItems.length, 'acquired card')}`,
+    );
+  }
+
   return (
     <Screen>
-      <TabHeader title="Wanted" />
+      <TabHeader title="Wanted">
+        <IconButton icon="plus" label="Add to wanted list" onPress={openSearch} />
+      </TabHeader>
+      <StatusBanners />
+      <QueryView
+        query={itemsQuery}
+        errorTitle="Couldn't load your wanted list"
+        skeleton={<WantedSkeleton />}
+      >
+        {items =>
+          items.length === 0 ? (
+            <ScrollView contentContainerStyle={styles.emptyContent}>
+              <EmptyState
+                title="Nothing wanted yet"
+                message="Keep track of the cards you're looking for, and see when they fall to your price."
+              >
+                <Button label="Find a card" icon="magnify" onPress={openSearch} />
+              </EmptyState>
+            </ScrollView>
+          ) : (
+            <GroupedList
+              groups={buildGroups(items)}
+              getItemKey={item => item.id}
+              renderRow={item => (
+                <WantedRow
+                  item={item}
+                  onPress={() => setEditedItem(item)}
+                  onDelete={() => deleteItem(item)}
+                />
+              )}
+              ListHeaderComponent={<WantedSummaryPanel items={items} />}
+              ListFooterComponent={
+                acquiredItems.length > 0 ? (
+                  <Button
+                    label="Clear acquired cards"
+                    variant="text"
+                    onPress={deleteAcquiredItems}
+                  />
+                ) : null
+              }
+              contentContainerStyle={styles.list}
+            />
+          )
+        }
+      </QueryView>
+      {editedItem && (
+        <Sheet isVisible title={editedItem.printing.name} onDismiss={hideForm}>
+          <WantedItemForm
+            item={editedItem}
+            onSaved={hideForm}
+            onDelete={() => deleteItem(editedItem)}
+            onViewCard={cardId => {
+              hideForm();
+              navigation.navigate('CardDetail', { cardId });
+            }}
+          />
+        </Sheet>
+      )}
     </Screen>
   );
 }
+
+function WantedSkeleton(): ReactElement {
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton width="100%" height={109} />
+      <SkeletonRows rowCount={5} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
+  list: { paddingBottom: SPACING.lg },
+  skeleton: { gap: SPACING.xl, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+});

@@ -1,0 +1,131 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { allowsCommander, type DeckForm } from '../domain/decks/deckForm';
+import { sumQuantities } from '../domain/decks/deckLine';
+import { formatCount } from '../domain/formatting';
+import { DECK_FORMAT_LABELS, DECK_SECTION_LABELS } from '../domain/labels';
+import { MAX_DECK_CARD_QUANTITY, type DeckSection } from '../domain/types/deck';
+import { useDeckList } from '../hooks/decks';
+import { useEdit, type Edit } from '../hooks/useDatabaseMutation';
+import { addDeckCards, createDeck } from '../services/decks/deckWrites';
+import { SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { DeckFormFields } from './DeckFormFields';
+import { ListRow } from './ListRow';
+import { buildOptions } from './OptionSheet';
+import { QueryView } from './QueryView';
+import { SegmentedControl } from './SegmentedControl';
+import { Sheet } from './Sheet';
+import { SkeletonRows } from './Skeleton';
+import { Stepper } from './Stepper';
+import { ColorSymbols } from './symbols/ManaCost';
+
+type CardCopies = readonly { cardId: string; quantity: number }[];
+
+interface AddToDeckSheetProps {
+  /** Null hides the sheet. With one card, the user can change its quantity. */
+  cards: CardCopies | null;
+  onDismiss(): void;
+}
+
+export function AddToDeckSheet({ cards, onDismiss }: AddToDeckSheetProps): ReactElement {
+  return (
+    <Sheet isVisible={cards !== null} isPadded={false} title="Add to deck" onDismiss={onDismiss}>
+      {cards && <DeckPicker cards={cards} onDone={onDismiss} />}
+    </Sheet>
+  );
+}
+
+function DeckPicker({ cards, onDone }: { cards: CardCopies; onDone(): void }): ReactElement {
+  const decksQuery = useDeckList();
+  const runEdit = useEdit();
+  const isSingleCard = cards.length === 1;
+  const [section, setSection] = useState<DeckSection>('main');
+  const [copyCount, setCopyCount] = useState(sumQuantities(cards));
+  const [isCreatingDeck, setIsCreatingDeck] = useState(false);
+  const [isSaving, setIsSaving] = useState(false);
+  const additions = cards.map(({ cardId, quantity }) => ({
+    cardId,
+    section,
+    quantity: isSingleCard ? copyCount : quantity,
+  }));
+  const sections: DeckSection[] = isSingleCard ? ['main', 'side', 'commander'] : ['main', 'side'];
+
+  async function saveAdditions(deckName: string, edit: Edit): Promise<void> {
+    setIsSaving(true);
+    if (await runEdit(edit, `Added ${formatCount(copyCount, 'card')} to ${deckName}`)) {
+      onDone();
+    }
+    setIsSaving(false);
+  }
+
+  function addToNewDeck(form: DeckForm): Promise<void> {
+    return saveAdditions(form.name, async tx => (await createDeck(tx, form, additions)).undoDrafts);
+  }
+
+  return (
+    <>
+      <View style={styles.block}>
+        {isSingleCard && (
+          <View style={styles.quantity}>
+            <AppText variant="name">Copies</AppText>
+            <Stepper
+              label="copies"
+              value={copyCount}
+              minimum={1}
+              maximum={MAX_DECK_CARD_QUANTITY}
+              onStep={delta => setCopyCount(count => count + delta)}
+            />
+          </View>
+        )}
+        <SegmentedControl<DeckSection>
+          label="Section"
+          segments={buildOptions(sections, DECK_SECTION_LABELS)}
+          value={section}
+          onChange={setSection}
+        />
+      </View>
+      <QueryView
+        query={decksQuery}
+        errorTitle="Couldn't load your decks"
+        skeleton={<SkeletonRows rowCount={2} />}
+      >
+        {decks =>
+          isCreatingDeck || decks.length === 0 ? (
+            <View style={styles.block}>
+              <DeckFormFields
+                submitLabel="Create deck and add"
+                isSaving={isSaving}
+                onSubmit={addToNewDeck}
+              />
+            </View>
+          ) : (
+            <>
+              <ListRow icon="plus" title="New deck" onPress={() => setIsCreatingDeck(true)} />
+              {decks
+                .filter(deck => section !== 'commander' || allowsCommander(deck.format))
+                .map(({ id, name, format, overview }) => (
+                  <ListRow
+                    key={id}
+                    icon="layers-triple-outline"
+                    title={name}
+                    subtitle={`${DECK_FORMAT_LABELS[format]} · ${formatCount(overview.cardCount, 'card')}`}
+                    trailing={
+                      overview.cardCount > 0 && <ColorSymbols colors={overview.colors.join('')} />
+                    }
+                    disabled={isSaving}
+                    onPress={() => saveAdditions(name, tx => addDeckCards(tx, id, additions))}
+                  />
+                ))}
+            </>
+          )
+        }
+      </QueryView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  quantity: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

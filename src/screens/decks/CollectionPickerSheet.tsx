@@ -1,0 +1,149 @@
+import { FlashList } from '@shopify/flash-list';
+import xor from 'lodash-es/xor';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Chip, ChipRow } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { PrintingLine, PrintingRow } from '../../components/PrintingRow';
+import { QueryView } from '../../components/QueryView';
+import { SearchField } from '../../components/SearchField';
+import { Sheet } from '../../components/Sheet';
+import { SkeletonRows } from '../../components/Skeleton';
+import { Stepper } from '../../components/Stepper';
+import type { ColorCategory } from '../../domain/collectionFilter';
+import { filterBySection } from '../../domain/decks/deckLine';
+import { formatInteger, formatPrintingCode } from '../../domain/formatting';
+import { COLOR_LABELS, DECK_SECTION_LABELS } from '../../domain/labels';
+import { COLORS } from '../../domain/types/catalogue';
+import { MAX_DECK_CARD_QUANTITY, type DeckSection } from '../../domain/types/deck';
+import { useOwnedPrintings } from '../../hooks/decks';
+import { useEdit } from '../../hooks/useDatabaseMutation';
+import type { DeckDetail } from '../../services/decks/deckQueries';
+import { addDeckCards } from '../../services/decks/deckWrites';
+import type { OwnedPrinting } from '../../services/decks/ownedPrintings';
+import { SPACING } from '../../theme/tokens';
+
+interface CollectionPickerProps {
+  detail: DeckDetail;
+  section: DeckSection;
+}
+
+/** Lists the owned printings, each with a stepper for its copies in one section of the deck. */
+export function CollectionPickerSheet({
+  detail,
+  section,
+  onDismiss,
+}: CollectionPickerProps & { onDismiss(): void }): ReactElement {
+  const title = `${DECK_SECTION_LABELS[section]} · ${detail.overview.sectionCounts[section]}`;
+  return (
+    <Sheet isVisible isTall title={`Add to ${title}`} onDismiss={onDismiss}>
+      <CollectionPicker detail={detail} section={section} />
+    </Sheet>
+  );
+}
+
+function CollectionPicker({ detail, section }: CollectionPickerProps): ReactElement {
+  const runEdit = useEdit();
+  const [searchText, setSearchText] = useState('');
+  const [colors, setColors] = useState<ColorCategory[]>([]);
+  const printingsQuery = useOwnedPrintings({ searchText, colors });
+  const deckQuantities = new Map(
+    filterBySection(detail.lines, section).map(line => [line.cardId, line.quantity]),
+  );
+  const isFiltered = searchText !== '' || colors.length > 0;
+
+  return (
+    <>
+      <SearchField
+        placeholder="Search your cards"
+        value={searchText}
+        onChangeText={setSearchText}
+        style={styles.search}
+      />
+      <ChipRow>
+        {[...COLORS, 'colorless' as const].map(color => (
+          <Chip
+            key={color}
+            label={color === 'colorless' ? 'Colourless' : COLOR_LABELS[color]}
+            isSelected={colors.includes(color)}
+            onPress={() => setColors(xor(colors, [color]))}
+          />
+        ))}
+      </ChipRow>
+      <QueryView
+        query={printingsQuery}
+        errorTitle="Couldn't load your cards"
+        skeleton={<SkeletonRows />}
+      >
+        {printings => (
+          <FlashList
+            data={printings}
+            keyExtractor={printing => printing.cardId}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            maintainVisibleContentPosition={{ disabled: true }}
+            onEndReached={() => printingsQuery.fetchNextPage({ cancelRefetch: false })}
+            ListEmptyComponent={
+              <EmptyState
+                icon="magnify"
+                title={isFiltered ? 'None of your cards match' : 'Your collection is empty'}
+                message="Choose “Search all cards” to add a card that you don't own."
+              />
+            }
+            renderItem={({ item }) => (
+              <PickerRow
+                printing={item}
+                deckQuantity={deckQuantities.get(item.cardId) ?? 0}
+                onStep={quantity =>
+                  runEdit(tx =>
+                    addDeckCards(tx, detail.deck.id, [{ cardId: item.cardId, section, quantity }]),
+                  )
+                }
+              />
+            )}
+          />
+        )}
+      </QueryView>
+    </>
+  );
+}
+
+interface PickerRowProps {
+  printing: OwnedPrinting;
+  deckQuantity: number;
+  onStep(delta: 1 | -1): void;
+}
+
+function PickerRow({ printing, deckQuantity, onStep }: PickerRowProps): ReactElement {
+  const control =
+    deckQuantity === 0 ? (
+      <IconButton
+        icon="plus"
+        label={`Add ${printing.name}`}
+        color="primary"
+        backgroundColor="primaryContainer"
+        onPress={() => onStep(1)}
+      />
+    ) : (
+      <Stepper
+        label={`copies of ${printing.name}`}
+        value={deckQuantity}
+        maximum={MAX_DECK_CARD_QUANTITY}
+        onStep={onStep}
+      />
+    );
+  return (
+    <PrintingRow printing={printing} trailing={control} style={styles.row}>
+      <PrintingLine
+        printing={printing}
+        text={`${formatPrintingCode(printing)} · Own ${formatInteger(printing.ownedQuantity)}`}
+      />
+    </PrintingRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs },
+  row: { paddingLeft: SPACING.xs, paddingRight: SPACING.lg },
+});

@@ -1,0 +1,118 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
+import { AppText } from '../../components/AppText';
+import { Gradient } from '../../components/Gradient';
+import { ColorSymbols } from '../../components/symbols/ManaCost';
+import { usePlatform } from '../../context/PlatformContext';
+import type { DeckOverview } from '../../domain/decks/deckOverview';
+import { formatCents, formatCount } from '../../domain/formatting';
+import { DECK_FORMAT_LABELS } from '../../domain/labels';
+import type { Deck } from '../../domain/types/deck';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getCardTint, PRINT_COLORS } from '../../theme/cardColors';
+import { DARK_THEME } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
+
+const SCRIM_COLORS = [PRINT_COLORS.ink, PRINT_COLORS.ink, PRINT_COLORS.ink];
+const TEXT_SCRIM_OPACITIES = [0, 0.7, 0.85];
+
+type BannerOverview = Omit<DeckOverview, 'contendedCount'>;
+
+interface DeckBannerProps {
+  deck: Deck;
+  overview: BannerOverview;
+  /** The height of the art above the text. */
+  artHeight: number;
+  isScreenTitle?: boolean;
+}
+
+/** Returns "Modern · 58 main · 15 side", or the total for a deck without a sideboard. */
+export function describeDeck(
+  { format }: Deck,
+  { cardCount, sectionCounts }: BannerOverview,
+): string {
+  const size =
+    sectionCounts.side > 0
+      ? `${cardCount - sectionCounts.side} main · ${sectionCounts.side} side`
+      : formatCount(cardCount, 'card');
+  return `${DECK_FORMAT_LABELS[format]} · ${size}`;
+}
+
+/** A deck's name, colors, size and value on its cover art, or on a gradient of its colors. */
+export function DeckBanner({
+  deck,
+  overview,
+  artHeight,
+  isScreenTitle = false,
+}: DeckBannerProps): ReactElement {
+  const { RemoteImage } = usePlatform();
+  const isOnline = useIsOnline();
+  const { colors, cover } = overview;
+  const tints = colors.length > 0 ? colors.map(getCardTint) : [getCardTint('')];
+  return (
+    <ThemeProvider theme={DARK_THEME}>
+      <View style={[styles.banner, { paddingTop: artHeight }]}>
+        <Gradient
+          direction="right"
+          colors={[...tints.map(tint => tint.frame), tints[0]?.dark ?? PRINT_COLORS.ink]}
+        />
+        {cover?.artUrl && (
+          <View aria-hidden style={StyleSheet.absoluteFill}>
+            <RemoteImage key={`${cover.artUrl} ${isOnline}`} url={cover.artUrl} />
+          </View>
+        )}
+        <View style={styles.text}>
+          <Gradient colors={SCRIM_COLORS} opacities={TEXT_SCRIM_OPACITIES} />
+          <View style={styles.line}>
+            <AppText
+              role={isScreenTitle ? 'heading' : undefined}
+              variant={isScreenTitle ? 'title' : 'header'}
+              numberOfLines={isScreenTitle ? 3 : 2}
+              style={styles.name}
+            >
+              {deck.name}
+            </AppText>
+            <AppText variant={isScreenTitle ? 'figure' : 'header'} isNumeric>
+              {formatCents(overview.valueCents)}
+            </AppText>
+          </View>
+          <View style={styles.line}>
+            <View style={styles.description}>
+              {overview.cardCount > 0 && <ColorSymbols colors={colors.join('')} />}
+              <AppText variant="meta" color="onSurface">
+                {describeDeck(deck, overview)}
+              </AppText>
+            </View>
+            {cover?.artist && (
+              <AppText variant="caption" color="onSurface" style={styles.artist}>
+                Art: {cover.artist}
+              </AppText>
+            )}
+          </View>
+        </View>
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { overflow: 'hidden', backgroundColor: PRINT_COLORS.ink },
+  text: { gap: 2, paddingHorizontal: SPACING.lg, paddingTop: 44, paddingBottom: SPACING.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  description: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  artist: { flexShrink: 1 },
+});

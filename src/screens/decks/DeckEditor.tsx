@@ -1,0 +1,192 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActionSheet } from '../../components/ActionSheet';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { GroupedList, type ListGroup } from '../../components/GroupedList';
+import { useBottomPadding } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { CARD_TYPE_PLURAL_LABELS } from '../../domain/cardTypes';
+import { filterBySection, sumQuantities } from '../../domain/decks/deckLine';
+import { groupByCardType } from '../../domain/decks/deckStatistics';
+import { formatCount } from '../../domain/formatting';
+import { DECK_SECTION_LABELS } from '../../domain/labels';
+import type { DeckSection } from '../../domain/types/deck';
+import type { DeckDetail, DeckDetailLine } from '../../services/decks/deckQueries';
+import { SPACING } from '../../theme/tokens';
+import { CollectionPickerSheet } from './CollectionPickerSheet';
+import { DeckBanner } from './DeckBanner';
+import { DeckEditorHeader } from './DeckEditorHeader';
+import { DeckLineRow } from './DeckLineRow';
+import { DeckLineSheet } from './DeckLineSheet';
+import { DeckOwnershipPanel } from './DeckOwnershipPanel';
+import { DeckStats } from './DeckStats';
+import { DeckWarnings } from './DeckWarnings';
+
+/** Excludes the status bar. */
+const ART_HEIGHT = 84;
+const ADD_BUTTON_CLEARANCE = 64;
+
+type EditorTab = 'main' | 'side' | 'stats';
+
+type VisibleSheet =
+  { type: 'source' | 'collection'; section: DeckSection } | { type: 'line'; lineId: string };
+
+const EMPTY_TAB_TEXTS: Record<EditorTab, { title: string; message: string }> = {
+  main: { title: 'No cards yet', message: 'Add cards from your collection, or search all cards.' },
+  side: {
+    title: 'No sideboard yet',
+    message: 'Add cards, or tap one in the main deck to move it here.',
+  },
+  stats: {
+    title: 'No stats yet',
+    message: 'Add cards to see the mana curve and draw a sample hand.',
+  },
+};
+
+function buildGroups(
+  lines: readonly DeckDetailLine[],
+  tab: EditorTab,
+): ListGroup<DeckDetailLine>[] {
+  if (tab === 'stats') {
+    return [];
+  }
+  const commanderLines = tab === 'main' ? filterBySection(lines, 'commander') : [];
+  return [
+    { key: 'commander', title: DECK_SECTION_LABELS.commander, items: commanderLines },
+    ...groupByCardType(filterBySection(lines, tab)).map(group => ({
+      key: group.type,
+      title: `${CARD_TYPE_PLURAL_LABELS[group.type]} · ${sumQuantities(group.lines)}`,
+      items: group.lines,
+    })),
+  ];
+}
+
+export function DeckEditor({ detail }: { detail: DeckDetail }): ReactElement {
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
+  const [tab, setTab] = useState<EditorTab>('main');
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [sheet, setSheet] = useState<VisibleSheet | null>(null);
+  const hideSheet = (): void => setSheet(null);
+
+  const { deck, lines, overview, warnings, unresolvedCount } = detail;
+  const { sectionCounts } = overview;
+  const selectedLine = sheet?.type === 'line' && lines.find(line => line.id === sheet.lineId);
+  const hasStats = sectionCounts.main + sectionCounts.commander > 0;
+
+  const listHeader = (
+    <>
+      <DeckBanner deck={deck} overview={overview} artHeight={top + ART_HEIGHT} isScreenTitle />
+      <View style={styles.summary}>
+        {unresolvedCount > 0 && (
+          <Banner
+            icon="cloud-download-outline"
+            message={`${formatCount(unresolvedCount, 'card')} will appear once the card catalogue has downloaded.`}
+          />
+        )}
+        <DeckWarnings warnings={warnings} />
+        {warnings.some(warning => warning.rule === 'commanderCount') &&
+          sectionCounts.commander === 0 && (
+            <Button
+              label="Choose a commander"
+              icon="crown-outline"
+              variant="tonal"
+              onPress={() => setSheet({ type: 'source', section: 'commander' })}
+            />
+          )}
+        {lines.length > 0 && <DeckOwnershipPanel detail={detail} />}
+        <SegmentedControl<EditorTab>
+          label="Deck view"
+          value={tab}
+          onChange={setTab}
+          segments={[
+            { value: 'main', label: `Main ${sectionCounts.commander + sectionCounts.main}` },
+            { value: 'side', label: `Sideboard ${sectionCounts.side}` },
+            { value: 'stats', label: 'Stats' },
+          ]}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <>
+      <DeckEditorHeader deck={deck} isOpaque={isScrolled} />
+      <GroupedList
+        groups={buildGroups(lines, tab)}
+        getItemKey={line => line.id}
+        renderRow={line => (
+          <DeckLineRow
+            line={line}
+            violation={warnings.find(warning => warning.cardNames.includes(line.card.name))?.title}
+            onPress={() => setSheet({ type: 'line', lineId: line.id })}
+          />
+        )}
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={
+          tab === 'stats' && hasStats ? (
+            <DeckStats detail={detail} />
+          ) : (
+            <EmptyState icon="cards-outline" {...EMPTY_TAB_TEXTS[tab]} />
+          )
+        }
+        contentContainerStyle={{
+          paddingBottom: bottomPadding + (tab === 'stats' ? 0 : ADD_BUTTON_CLEARANCE),
+        }}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > ART_HEIGHT)}
+      />
+      {tab !== 'stats' && (
+        <Button
+          label="Add cards"
+          icon="plus"
+          onPress={() => setSheet({ type: 'source', section: tab })}
+          style={[styles.addButton, { bottom: bottomPadding }]}
+        />
+      )}
+      {sheet?.type === 'source' && (
+        <ActionSheet
+          isVisible
+          title={`Add to ${DECK_SECTION_LABELS[sheet.section]}`}
+          onDismiss={hideSheet}
+          actions={[
+            {
+              icon: 'cards-outline',
+              title: 'From your collection',
+              onPress: () => setSheet({ type: 'collection', section: sheet.section }),
+            },
+            {
+              icon: 'magnify',
+              title: 'Search all cards',
+              onPress: () =>
+                navigation.navigate('Search', {
+                  target: { deckId: deck.id, section: sheet.section },
+                }),
+            },
+          ]}
+        />
+      )}
+      {sheet?.type === 'collection' && (
+        <CollectionPickerSheet detail={detail} section={sheet.section} onDismiss={hideSheet} />
+      )}
+      {selectedLine && (
+        <DeckLineSheet line={selectedLine} format={deck.format} onDismiss={hideSheet} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 10, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  addButton: {
+    position: 'absolute',
+    right: SPACING.lg,
+    minHeight: 52,
+    paddingHorizontal: SPACING.lg,
+    boxShadow: '0 4px 12px rgba(0, 0, 0, 0.25)',
+  },
+});

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
+import { ActionSheet } from '../../components/ActionSheet';
+import { DeckFormFields } from '../../components/DeckFormFields';
+import { Gradient } from '../../components/Gradient';
+import { IconButton } from '../../components/IconButton';
+import { LightStatusBar } from '../../components/LightStatusBar';
+import { StackHeader } from '../../components/ScreenHeader';
+import { Sheet } from '../../components/Sheet';
+import { useSnackbar } from '../../context/SnackbarContext';
+import type { DeckForm } from '../../domain/decks/deckForm';
+import type { Deck } from '../../domain/types/deck';
+import { useDatabaseMutation, useEdit } from '../../hooks/useDatabaseMutation';
+import { deleteDeck, duplicateDeck, updateDeck } from '../../services/decks/deckWrites';
+import { PRINT_COLORS } from '../../theme/cardColors';
+import { DARK_THEME } from '../../theme/theme';
+
+const SCRIM_COLORS = [PRINT_COLORS.ink, PRINT_COLORS.ink, PRINT_COLORS.ink];
+const SCRIM_OPACITIES = [0.7, 0.45, 0];
+
+interface DeckEditorHeaderProps {
+  deck: Deck;
+  /** True once the banner has scrolled away: the header then has a background and the deck's name. */
+  isOpaque: boolean;
+}
+
+/** The buttons above the banner, with the deck's menu, form and export sheets. */
+export function DeckEditorHeader({ deck, isOpaque }: DeckEditorHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const runEdit = useEdit();
+  const showSnackbar = useSnackbar();
+  const duplication = useDatabaseMutation(duplicateDeck);
+  const [visibleSheet, setVisibleSheet] = useState<'menu' | 'form' | 'export' | null>(null);
+  const hideSheet = (): void => setVisibleSheet(null);
+
+  async function submitForm(form: DeckForm): Promise<void> {
+    if (await runEdit(tx => updateDeck(tx, deck.id, form))) {
+      hideSheet();
+    }
+  }
+
+  function openDuplicate(): void {
+    duplication.mutate(deck.id, {
+      onSuccess: ({ deckId }) => {
+        showSnackbar(`Duplicated ${deck.name}`);
+        navigation.navigate('DeckEditor', { deckId });
+      },
+    });
+  }
+
+  function deleteAndClose(): void {
+    navigation.goBack();
+    void runEdit(tx => deleteDeck(tx, deck.id), `Deleted ${deck.name}`);
+  }
+
+  return (
+    <View style={[styles.header, isOpaque && styles.opaqueHeader]}>
+      <LightStatusBar />
+      {!isOpaque && <Gradient colors={SCRIM_COLORS} opacities={SCRIM_OPACITIES} />}
+      <ThemeProvider theme={DARK_THEME}>
+        <StackHeader title={isOpaque ? deck.name : undefined}>
+          <IconButton
+            icon="dots-vertical"
+            label="Deck options"
+            onPress={() => setVisibleSheet('menu')}
+          />
+        </StackHeader>
+      </ThemeProvider>
+      <ActionSheet
+        isVisible={visibleSheet === 'menu'}
+        title={deck.name}
+        onDismiss={hideSheet}
+        actions={[
+          {
+            icon: 'pencil-outline',
+            title: 'Rename or change format',
+            onPress: () => setVisibleSheet('form'),
+          },
+          { icon: 'content-copy', title: 'Duplicate', onPress: openDuplicate },
+          {
+            icon: 'trash-can-outline',
+            title: 'Delete deck',
+            isDestructive: true,
+            onPress: deleteAndClose,
+          },
+        ]}
+      />
+      <Sheet isVisible={visibleSheet === 'form'} title="Edit deck" onDismiss={hideSheet}>
+        <DeckFormFields
+          initialValues={{ name: deck.name, format: deck.format }}
+          submitLabel="Save"
+          onSubmit={submitForm}
+        />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  opaqueHeader: { backgroundColor: DARK_THEME.colors.surface, pointerEvents: 'auto' },
+});

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { CardImage } from '../../components/CardImage';
+import { ManaCost } from '../../components/symbols/ManaCost';
+import { Touchable } from '../../components/Touchable';
+import { formatCents } from '../../domain/formatting';
+import type { DeckDetailLine } from '../../services/decks/deckQueries';
+import { SPACING } from '../../theme/tokens';
+import { describeContention, describeQuantities } from './deckLabels';
+
+interface DeckLineRowProps {
+  line: DeckDetailLine;
+  /** The title of a warning that names the card. */
+  violation?: string;
+  onPress(): void;
+}
+
+export function DeckLineRow({ line, violation, onPress }: DeckLineRowProps): ReactElement {
+  const { printing, quantity, unitPriceCents, missingQuantity, locations } = line;
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <AppText variant="name" isNumeric style={styles.quantity}>
+        {quantity}
+      </AppText>
+      <CardImage card={printing} width={32} />
+      <View style={styles.columns}>
+        <View style={styles.description}>
+          <AppText variant="name" numberOfLines={2}>
+            {printing.name}
+          </AppText>
+          {violation !== undefined && (
+            <AppText variant="label" color="error">
+              {violation}
+            </AppText>
+          )}
+          {missingQuantity > 0 && (
+            <AppText variant="label" color="warning">
+              {missingQuantity} missing
+            </AppText>
+          )}
+          {line.contendedQuantity > 0 && (
+            <AppText variant="meta" color="primary" numberOfLines={2}>
+              {describeContention(line)}
+            </AppText>
+          )}
+          {locations.some(location => location.name !== null) && (
+            <AppText variant="meta" numberOfLines={1}>
+              {describeQuantities(locations)}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.values}>
+          <ManaCost manaCost={printing.manaCost} size={16} />
+          <AppText variant="meta" isNumeric>
+            {formatCents(unitPriceCents === null ? null : quantity * unitPriceCents)}
+          </AppText>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.md,
+    paddingVertical: 7,
+  },
+  quantity: { minWidth: 22, textAlign: 'center' },
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
+  description: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  values: { maxWidth: '100%', alignItems: 'flex-end', gap: 3 },
+});

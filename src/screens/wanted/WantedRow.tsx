@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { PrintingLine, PrintingRow } from '../../components/PrintingRow';
+import { formatCents, formatInteger } from '../../domain/formatting';
+import type { WantedListItem } from '../../services/wanted/wantedQueries';
+import { makeStyles } from '../../theme/makeStyles';
+import { SPACING } from '../../theme/tokens';
+
+const DELETE_THRESHOLD = 96;
+const DELETE_ACTIONS = [{ name: 'delete', label: 'Remove from wanted list' }];
+
+interface WantedRowProps {
+  item: WantedListItem;
+  onPress(): void;
+  onDelete(): void;
+}
+
+function DeleteBackground(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.deleteBackground}>
+      <Icon name="trash-can-outline" color="onError" />
+      <AppText variant="name" color="onError">
+        Remove
+      </AppText>
+    </View>
+  );
+}
+
+export function WantedRow({ item, onPress, onDelete }: WantedRowProps): ReactElement {
+  const styles = useStyles();
+  const { printing, status, maxPriceCents } = item;
+  return (
+    // The key keeps a recycled cell from inheriting the offset of the row that was swiped away.
+    <ReanimatedSwipeable
+      key={item.id}
+      rightThreshold={DELETE_THRESHOLD}
+      renderRightActions={() => <DeleteBackground />}
+      onSwipeableOpen={onDelete}
+      childrenContainerStyle={status === 'affordable' ? styles.affordableRow : styles.row}
+    >
+      <Pressable
+        role="button"
+        accessibilityActions={DELETE_ACTIONS}
+        onAccessibilityAction={onDelete}
+        onPress={onPress}
+        style={({ pressed }) => pressed && styles.pressed}
+      >
+        <PrintingRow
+          printing={printing}
+          value={formatCents(item.unitPriceCents)}
+          valueCaption={maxPriceCents === null ? undefined : `Max ${formatCents(maxPriceCents)}`}
+        >
+          {item.requiredCardId ? (
+            <PrintingLine printing={printing} />
+          ) : (
+            <AppText variant="meta">Any printing</AppText>
+          )}
+          <View style={styles.progress}>
+            <AppText variant="meta" color="onSurface" isNumeric>
+              Want {item.desiredQty} · Own {formatInteger(item.ownedQuantity)}
+            </AppText>
+            {status === 'acquired' && <Badge label="Acquired" tone="success" />}
+          </View>
+        </PrintingRow>
+      </Pressable>
+    </ReanimatedSwipeable>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  row: { backgroundColor: colors.surface },
+  affordableRow: { backgroundColor: colors.successContainer },
+  pressed: { backgroundColor: colors.pressed },
+  progress: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  deleteBackground: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 6,
+    paddingHorizontal: SPACING.lg,
+    backgroundColor: colors.error,
+  },
+}));
