@@ -31,6 +31,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupUiTests.ts'],
       testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
     },
   ],
