@@ -47,6 +47,5 @@ export default defineConfig(({ mode }) => ({
   optimizeDeps: {
     rolldownOptions: { resolve: { extensions: EXTENSIONS }, plugins: [workletsPlugin] },
   },
-  server: { port: 5173, strictPort: true },
   build: { minify: false, reportCompressedSize: false, chunkSizeWarningLimit: Infinity },
 }));
