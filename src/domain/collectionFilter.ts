@@ -1,3 +1,4 @@
+import isEqual from 'lodash-es/isEqual';
 import type { CardType } from './cardTypes';
 import type { Color, Finish, Rarity } from './types/catalogue';
 
@@ -42,3 +43,7 @@ export interface CollectionSort {
 }
 
 export const DEFAULT_SORT: CollectionSort = { key: 'value', isDescending: true };
+
+export function isFilterActive(filter: CollectionFilter): boolean {
+  return !isEqual({ ...filter, searchText: filter.searchText.trim() }, EMPTY_FILTER);
+}

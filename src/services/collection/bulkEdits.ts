@@ -1,9 +1,7 @@
-import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
-import partition from 'lodash-es/partition';
-import sumBy from 'lodash-es/sumBy';
+import { and, gt, sql, type SQL } from 'drizzle-orm';
 import type { MutationDraft } from '../../domain/sync/mutations';
 import type { Finish } from '../../domain/types/catalogue';
-import type { Entry, EntryKey } from '../../domain/types/collection';
+import type { EntryKey } from '../../domain/types/collection';
 import type { Queryable, Transaction } from '../database/database';
 import { buildInListSql } from '../database/printingSql';
 import { printings } from '../database/schema/catalogue';
@@ -13,64 +11,61 @@ import { deleteEntries, moveCopies } from './entryWrites';
 
 export type EntryKeyChange = Partial<Omit<EntryKey, 'cardId'>>;
 
-export interface BulkEditResult {
-  undoDrafts: MutationDraft[];
-  editedCopyCount: number;
-  /** Copies whose printing does not exist in the requested finish. */
-  skippedCopyCount: number;
-}
-
 export interface PrintingQuantity {
   cardId: string;
   quantity: number;
 }
 
-function listEntriesWithFinishes(
-  db: Queryable,
-  entryIds: readonly string[],
-): Promise<(Entry & { finishes: Finish[] | null })[]> {
-  return db
-    .select({ ...getTableColumns(entries), finishes: printings.finishes })
-    .from(entries)
-    .leftJoin(printings, eq(printings.cardId, entries.cardId))
-    .where(and(buildInListSql(entries.id, entryIds), gt(entries.quantity, 0)));
+/** With `finish`, only the entries whose printing exists in it. */
+function buildSelectionSql(entryIds: readonly string[], finish?: Finish): SQL | undefined {
+  return and(
+    buildInListSql(entries.id, entryIds),
+    gt(entries.quantity, 0),
+    finish &&
+      sql`EXISTS (SELECT 1 FROM ${printings}, json_each(${printings.finishes})
+        WHERE ${printings.cardId} = ${entries.cardId} AND value = ${finish})`,
+  );
 }
 
-/** Applies `change` to all copies of the entries, merging them into entries that already exist. */
+/** Counts the copies of the entries. With `finish`, it counts only those that can take it. */
+export async function countCopies(
+  db: Queryable,
+  entryIds: readonly string[],
+  finish?: Finish,
+): Promise<number> {
+  const [row] = await db
+    .select({ copyCount: sql<number | null>`sum(${entries.quantity})` })
+    .from(entries)
+    .where(buildSelectionSql(entryIds, finish));
+  return row?.copyCount ?? 0;
+}
+
+/**
+ * Applies `change` to all copies of the entries, merging them into entries that already exist.
+ * A change of finish skips the printings that do not exist in it. Returns the undo drafts.
+ */
 export async function changeEntriesByIds(
   tx: Transaction,
   entryIds: readonly string[],
   change: EntryKeyChange,
-): Promise<BulkEditResult> {
-  const [editableEntries, skippedEntries] = partition(
-    await listEntriesWithFinishes(tx, entryIds),
-    entry => change.finish === undefined || entry.finishes?.includes(change.finish),
-  );
-  const undoDrafts = await moveCopies(
+): Promise<MutationDraft[]> {
+  const rows = await tx.select().from(entries).where(buildSelectionSql(entryIds, change.finish));
+  return moveCopies(
     tx,
-    editableEntries.map(entry => ({
+    rows.map(entry => ({
       key: entry,
       targetKey: { ...entry, ...change },
       quantity: entry.quantity,
     })),
   );
-  return {
-    undoDrafts,
-    editedCopyCount: sumBy(editableEntries, 'quantity'),
-    skippedCopyCount: sumBy(skippedEntries, 'quantity'),
-  };
 }
 
+/** Returns the undo drafts. */
 export async function deleteEntriesByIds(
   tx: Transaction,
   entryIds: readonly string[],
-): Promise<BulkEditResult> {
-  const selectedEntries = await listEntriesWithFinishes(tx, entryIds);
-  return {
-    undoDrafts: await deleteEntries(tx, selectedEntries),
-    editedCopyCount: sumBy(selectedEntries, 'quantity'),
-    skippedCopyCount: 0,
-  };
+): Promise<MutationDraft[]> {
+  return deleteEntries(tx, await tx.select().from(entries).where(buildSelectionSql(entryIds)));
 }
 
 /** Returns the copies of the entries, summed by printing. */

@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { ActionSheet } from '../../components/ActionSheet';
+import { LocationPickerSheet } from '../../components/LocationPickerSheet';
+import { buildOptions, OptionSheet } from '../../components/OptionSheet';
+import { CONDITION_LABELS, FINISH_LABELS, LANGUAGE_LABELS } from '../../domain/labels';
+import { FINISHES } from '../../domain/types/catalogue';
+import { CONDITIONS, LANGUAGES } from '../../domain/types/collection';
+import { ActionBar } from './ActionBar';
+import { useBulkEdits } from './useBulkEdits';
+
+type SheetName = 'location' | 'edit' | 'condition' | 'finish' | 'language';
+
+interface SelectionBarProps {
+  selectedIds: ReadonlySet<string>;
+  onEnd(): void;
+}
+
+/** The actions of multi-select, with their sheets. */
+export function SelectionBar({ selectedIds, onEnd }: SelectionBarProps): ReactElement {
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const { changeSelection, deleteSelection } = useBulkEdits(selectedIds, onEnd);
+
+  function getSheetProps(name: SheetName): { isVisible: boolean; onDismiss(): void } {
+    return { isVisible: openSheet === name, onDismiss: () => setOpenSheet(null) };
+  }
+
+  return (
+    <>
+      <ActionBar
+        isDisabled={selectedIds.size === 0}
+        actions={[
+          {
+            label: 'Move',
+            icon: 'archive-arrow-down-outline',
+            onPress: () => setOpenSheet('location'),
+          },
+          { label: 'Edit', icon: 'pencil-outline', onPress: () => setOpenSheet('edit') },
+          {
+            label: 'Delete',
+            icon: 'trash-can-outline',
+            isDestructive: true,
+            onPress: deleteSelection,
+          },
+        ]}
+      />
+      <LocationPickerSheet
+        {...getSheetProps('location')}
+        title="Move all copies to"
+        onSelect={locationId => changeSelection({ locationId })}
+      />
+      <ActionSheet
+        {...getSheetProps('edit')}
+        title="Edit all selected copies"
+        actions={[
+          {
+            title: 'Condition',
+            icon: 'shield-check-outline',
+            onPress: () => setOpenSheet('condition'),
+          },
+          { title: 'Finish', icon: 'shimmer', onPress: () => setOpenSheet('finish') },
+          { title: 'Language', icon: 'translate', onPress: () => setOpenSheet('language') },
+        ]}
+      />
+      <OptionSheet
+        {...getSheetProps('condition')}
+        title="Condition"
+        options={buildOptions(CONDITIONS, CONDITION_LABELS)}
+        onSelect={condition => changeSelection({ condition })}
+      />
+      <OptionSheet
+        {...getSheetProps('finish')}
+        title="Finish"
+        options={buildOptions(FINISHES, FINISH_LABELS)}
+        onSelect={finish => changeSelection({ finish })}
+      />
+      <OptionSheet
+        {...getSheetProps('language')}
+        title="Language"
+        options={buildOptions(LANGUAGES, LANGUAGE_LABELS)}
+        onSelect={language => changeSelection({ language })}
+      />
+    </>
+  );
+}
