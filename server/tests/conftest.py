@@ -16,9 +16,9 @@ from dev.mail import MailOutbox
 from dev.settings import create_dev_settings
 from ninepocket.database import get_engine
 from ninepocket.main import create_app
-from ninepocket.models import metadata
 from ninepocket.settings import get_settings
 from tests.support.accounts import sign_up
+from tests.support.tables import delete_all_rows
 
 
 def pytest_configure():
@@ -46,9 +46,7 @@ def database():
 
 @pytest.fixture(autouse=True)
 def empty_tables(database):
-    with get_engine().begin() as connection:
-        for table in reversed(metadata.sorted_tables):
-            connection.execute(table.delete())
+    delete_all_rows()
 
 
 @pytest.fixture
