@@ -1,6 +1,7 @@
 import type { Database as SqlJsDatabase } from 'sql.js';
 import { normalizeName } from '../../src/domain/normalizeName';
 import type { TextFrame } from '../../src/domain/types/textFrame';
+import { CATALOGUE_CURSOR } from '../../src/services/catalogue/catalogueDownload';
 import { Database } from '../../src/services/database/database';
 import { readStoredValue } from '../../src/services/database/storedValues';
 import { LAST_SYNCED_AT } from '../../src/services/sync/syncValues';
@@ -85,7 +86,8 @@ function buildCardScene(connection: SqlJsDatabase, selector: CardSelector): Came
 
 async function isLoaded(database: PersistentDatabase): Promise<boolean> {
   const { reader } = new Database(database.driver, Date.now);
-  return (await readStoredValue(reader, LAST_SYNCED_AT)) !== null;
+  const { fetchedAt } = await readStoredValue(reader, CATALOGUE_CURSOR);
+  return fetchedAt !== null && (await readStoredValue(reader, LAST_SYNCED_AT)) !== null;
 }
 
 export function createPreviewController(
