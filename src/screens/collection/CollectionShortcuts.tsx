@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ActionSheet } from '../../components/ActionSheet';
-import type { CollectionFilter } from '../../domain/collectionFilter';
+import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
+import { CollectionExportSheet } from '../../components/CollectionExportSheet';
+import { useServices } from '../../context/ServicesContext';
+import { isFilterActive, type CollectionFilter } from '../../domain/collectionFilter';
+import { useErrorHandler } from '../../hooks/useErrorHandler';
+import { listEntryIds } from '../../services/collection/collectionQueries';
 import { ActionBar } from './ActionBar';
 
 interface CollectionShortcutsProps {
@@ -10,9 +14,46 @@ interface CollectionShortcutsProps {
 }
 
 /** The entry points to the collection's tools, at the foot of the total panel. */
-export function CollectionShortcuts({ onStartSelection }: CollectionShortcutsProps): ReactElement {
+export function CollectionShortcuts({
+  filter,
+  onStartSelection,
+}: CollectionShortcutsProps): ReactElement {
   const navigation = useNavigation();
+  const { reader } = useServices().database;
+  const handleError = useErrorHandler("Couldn't read the filtered cards.");
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const [exportScope, setExportScope] = useState<{ entryIds?: string[] } | null>(null);
+
+  const menuActions: SheetAction[] = [
+    {
+      title: 'Select cards',
+      subtitle: 'Move, edit or delete several at once',
+      icon: 'check-circle-outline',
+      onPress: onStartSelection,
+    },
+    {
+      title: 'Import',
+      subtitle: 'From another app or a spreadsheet',
+      icon: 'tray-arrow-down',
+      onPress: () => navigation.navigate('ImportCollection'),
+    },
+    {
+      title: 'Export collection',
+      subtitle: 'Every card, as a CSV file',
+      icon: 'export-variant',
+      onPress: () => setExportScope({}),
+    },
+  ];
+  if (isFilterActive(filter)) {
+    menuActions.push({
+      title: 'Export filtered cards',
+      subtitle: 'Only the cards in the list',
+      icon: 'filter-outline',
+      onPress: () =>
+        listEntryIds(reader, filter).then(entryIds => setExportScope({ entryIds }), handleError),
+    });
+  }
+
   return (
     <>
       <ActionBar
@@ -29,16 +70,14 @@ export function CollectionShortcuts({ onStartSelection }: CollectionShortcutsPro
       />
       <ActionSheet
         isVisible={isMenuVisible}
-        title="Collection"
+        title="Your collection"
+        actions={menuActions}
         onDismiss={() => setIsMenuVisible(false)}
-        actions={[
-          { title: 'Select cards', icon: 'check-circle-outline', onPress: onStartSelection },
-          {
-            title: 'Import',
-            icon: 'tray-arrow-down',
-            onPress: () => navigation.navigate('ImportCollection'),
-          },
-        ]}
+      />
+      <CollectionExportSheet
+        isVisible={exportScope !== null}
+        entryIds={exportScope?.entryIds}
+        onDismiss={() => setExportScope(null)}
       />
     </>
   );

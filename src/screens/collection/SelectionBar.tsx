@@ -1,14 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
+import { AddToDeckSheet } from '../../components/AddToDeckSheet';
+import { CollectionExportSheet } from '../../components/CollectionExportSheet';
 import { LocationPickerSheet } from '../../components/LocationPickerSheet';
 import { buildOptions, OptionSheet } from '../../components/OptionSheet';
+import { useServices } from '../../context/ServicesContext';
 import { CONDITION_LABELS, FINISH_LABELS, LANGUAGE_LABELS } from '../../domain/labels';
 import { FINISHES } from '../../domain/types/catalogue';
 import { CONDITIONS, LANGUAGES } from '../../domain/types/collection';
+import { useErrorHandler } from '../../hooks/useErrorHandler';
+import { listPrintingQuantities, type PrintingQuantity } from '../../services/collection/bulkEdits';
 import { ActionBar } from './ActionBar';
 import { useBulkEdits } from './useBulkEdits';
 
-type SheetName = 'location' | 'edit' | 'condition' | 'finish' | 'language';
+type SheetName = 'location' | 'edit' | 'condition' | 'finish' | 'language' | 'export';
 
 interface SelectionBarProps {
   selectedIds: ReadonlySet<string>;
@@ -19,6 +24,13 @@ interface SelectionBarProps {
 export function SelectionBar({ selectedIds, onEnd }: SelectionBarProps): ReactElement {
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const { changeSelection, deleteSelection } = useBulkEdits(selectedIds, onEnd);
+  const [deckAdditions, setDeckAdditions] = useState<PrintingQuantity[] | null>(null);
+  const { reader } = useServices().database;
+  const handleError = useErrorHandler("Couldn't read the selected cards.");
+
+  function openDeckSheet(): void {
+    listPrintingQuantities(reader, [...selectedIds]).then(setDeckAdditions, handleError);
+  }
 
   function getSheetProps(name: SheetName): { isVisible: boolean; onDismiss(): void } {
     return { isVisible: openSheet === name, onDismiss: () => setOpenSheet(null) };
@@ -35,6 +47,8 @@ export function SelectionBar({ selectedIds, onEnd }: SelectionBarProps): ReactEl
             onPress: () => setOpenSheet('location'),
           },
           { label: 'Edit', icon: 'pencil-outline', onPress: () => setOpenSheet('edit') },
+          { label: 'Add to deck', icon: 'layers-plus', onPress: openDeckSheet },
+          { label: 'Export', icon: 'export-variant', onPress: () => setOpenSheet('export') },
           {
             label: 'Delete',
             icon: 'trash-can-outline',
@@ -79,6 +93,10 @@ export function SelectionBar({ selectedIds, onEnd }: SelectionBarProps): ReactEl
         options={buildOptions(LANGUAGES, LANGUAGE_LABELS)}
         onSelect={language => changeSelection({ language })}
       />
+      <AddToDeckSheet cards={deckAdditions} onDismiss={() => setDeckAdditions(null)} />
+      {openSheet === 'export' && (
+        <CollectionExportSheet {...getSheetProps('export')} entryIds={[...selectedIds]} />
+      )}
     </>
   );
 }
