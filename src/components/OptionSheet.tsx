@@ -11,7 +11,7 @@ export interface Option<Value> extends Pick<ListRowProps, 'subtitle' | 'icon' | 
 interface OptionSheetProps<Value> extends Pick<SheetProps, 'isVisible' | 'title' | 'onDismiss'> {
   options: readonly Option<Value>[];
   selectedValue?: Value;
-  onSelect(value: Value): void;
+  onSelect(value: NoInfer<Value>): void;
 }
 
 /** Builds the options for `values` from a table of labels. */

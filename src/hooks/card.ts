@@ -1,0 +1,46 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { getCardDetail, type CardDetail } from '../services/card/cardDetail';
+import {
+  COLLECTION_ENTRY_TABLES,
+  listEntriesOfCards,
+  type CollectionEntry,
+} from '../services/collection/entryQueries';
+import { cards, printings } from '../services/database/schema/catalogue';
+import { getWantedItemsByPrinting, WANTED_SOURCE_TABLES } from '../services/wanted/wantedQueries';
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+export function useCardDetail(cardId: string): UseQueryResult<CardDetail | null> {
+  return useDatabaseQuery({
+    queryKey: ['cardDetail', cardId],
+    tables: [cards, printings],
+    keepsPreviousData: true,
+    queryFn: db => getCardDetail(db, cardId),
+  });
+}
+
+export function useEntriesOfCard(oracleId: string): UseQueryResult<CollectionEntry[]> {
+  return useDatabaseQuery({
+    queryKey: ['entriesOfCard', oracleId],
+    tables: COLLECTION_ENTRY_TABLES,
+    queryFn: db => listEntriesOfCards(db, [oracleId]),
+  });
+}
+
+/** Whether a copy of the printing counts towards a wanted item that is not acquired yet. */
+export function useIsPrintingWanted({
+  cardId,
+  oracleId,
+}: {
+  cardId: string;
+  oracleId: string;
+}): boolean {
+  const { data } = useDatabaseQuery({
+    queryKey: ['isPrintingWanted', cardId],
+    tables: WANTED_SOURCE_TABLES,
+    async queryFn(db) {
+      const item = (await getWantedItemsByPrinting(db, [{ cardId, oracleId }])).get(cardId);
+      return item !== undefined && item.status !== 'acquired';
+    },
+  });
+  return data ?? false;
+}

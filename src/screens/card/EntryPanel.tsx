@@ -1,0 +1,130 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Panel } from '../../components/Panel';
+import { Stepper } from '../../components/Stepper';
+import { useConfirm } from '../../context/ConfirmContext';
+import { formatCents, formatCount } from '../../domain/formatting';
+import { getEntryId } from '../../domain/sync/rowIds';
+import type { PrintingSummary } from '../../domain/types/catalogue';
+import type { EntryKey } from '../../domain/types/collection';
+import { useEdit } from '../../hooks/useDatabaseMutation';
+import { stepEntryQuantity } from '../../services/card/entryEdits';
+import type { CollectionEntry } from '../../services/collection/entryQueries';
+import {
+  deleteEntries,
+  moveCopies,
+  updateEntryDetails,
+} from '../../services/collection/entryWrites';
+import { SPACING } from '../../theme/tokens';
+import { CopyAttributeControls } from './CopyAttributeControls';
+import { CopyCountSheet } from './CopyCountSheet';
+import { EntryAttributeRows } from './EntryAttributeRows';
+
+interface EntryPanelProps {
+  entry: CollectionEntry;
+  printing: PrintingSummary;
+  /** Called with the entry that now holds the changed copies. */
+  onMoved(cardId: string, entryId: string): void;
+}
+
+export function EntryPanel({ entry, printing, onMoved }: EntryPanelProps): ReactElement {
+  const runEdit = useEdit();
+  const requestConfirmation = useConfirm();
+  const [pendingTargetKey, setPendingTargetKey] = useState<EntryKey | null>(null);
+
+  async function moveToKey(targetKey: EntryKey, quantity: number): Promise<void> {
+    const isPrintingCertain = targetKey.cardId === entry.cardId ? undefined : true;
+    const isSaved = await runEdit(
+      tx => moveCopies(tx, [{ key: entry, targetKey, quantity, isPrintingCertain }]),
+      `Changed ${formatCount(quantity, 'copy', 'copies')}`,
+    );
+    if (isSaved) {
+      onMoved(targetKey.cardId, getEntryId(targetKey));
+    }
+  }
+
+  function confirmPrinting(): void {
+    void runEdit(tx => updateEntryDetails(tx, entry, { isPrintingCertain: true }));
+  }
+
+  function changeKey(change: Partial<EntryKey>): void {
+    const targetKey = { ...entry, ...change };
+    if (getEntryId(targetKey) === entry.id) {
+      return;
+    }
+    if (entry.quantity === 1) {
+      void moveToKey(targetKey, 1);
+    } else {
+      setPendingTargetKey(targetKey);
+    }
+  }
+
+  async function deleteEntry(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete from your collection?',
+      message: `This removes ${formatCount(entry.quantity, 'copy', 'copies')} of ${printing.name}.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await runEdit(tx => deleteEntries(tx, [entry]), `Deleted ${printing.name}`);
+    }
+  }
+
+  function stepQuantity(delta: number): void {
+    void (entry.quantity + delta === 0
+      ? deleteEntry()
+      : runEdit(tx => stepEntryQuantity(tx, entry.id, delta)));
+  }
+
+  return (
+    <Panel isPadded={false}>
+      <View style={styles.controls}>
+        <View style={styles.quantityRow}>
+          <View>
+            <AppText variant="name">In your collection</AppText>
+            <AppText variant="meta" isNumeric>
+              {formatCount(entry.quantity, 'copy', 'copies')} · {formatCents(entry.lineValueCents)}
+            </AppText>
+          </View>
+          <Stepper label="quantity" value={entry.quantity} onStep={stepQuantity} />
+        </View>
+        {!entry.isPrintingCertain && (
+          <Banner
+            tone="warning"
+            icon="help-circle-outline"
+            message="Check printing"
+            action={{ label: "It's right", onPress: confirmPrinting }}
+          />
+        )}
+        <CopyAttributeControls entryKey={entry} finishes={printing.finishes} onChange={changeKey} />
+      </View>
+      <EntryAttributeRows
+        entry={entry}
+        printing={printing}
+        onChangeKey={changeKey}
+        onConfirmPrinting={confirmPrinting}
+        onDelete={deleteEntry}
+      />
+      <CopyCountSheet
+        isVisible={pendingTargetKey !== null}
+        maximum={entry.quantity}
+        onSubmit={quantity => pendingTargetKey && moveToKey(pendingTargetKey, quantity)}
+        onDismiss={() => setPendingTargetKey(null)}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.md },
+  quantityRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+});
