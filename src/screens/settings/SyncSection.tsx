@@ -8,6 +8,7 @@ import { formatCount } from '../../domain/formatting';
 import { useActiveSession, useRejectedEdits } from '../../hooks/account';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStore } from '../../hooks/useStore';
+import { CatalogueRow } from './CatalogueRow';
 import { describeSyncStatus } from './describeSyncStatus';
 import { RejectedEditsSheet } from './RejectedEditsSheet';
 import { LinkRow, RefreshButton, SettingsSection } from './SettingsSection';
@@ -27,6 +28,7 @@ export function SyncSection(): ReactElement {
             onPress={() => setIsReviewing(true)}
           />
         )}
+        <CatalogueRow />
       </SettingsSection>
       <RejectedEditsSheet
         isVisible={isReviewing}
