@@ -38,6 +38,18 @@ test('deletion signs out a second device', async ({ app, openSecondDevice }) => 
   await expect(secondDevice.getText(DELETION_NOTICE)).toBeVisible();
 });
 
+test('the deletion screen exports the collection', async ({ app, page }) => {
+  await app.start('lived-in');
+  await openSettings(app);
+  await app.getButton('Delete account and data').click();
+  const download = page.waitForEvent('download');
+
+  await app.getButton(/^Export your collection first/).click();
+  await app.getSheet().getByText('Ninepocket CSV').click();
+
+  expect((await download).suggestedFilename()).toMatch(/\.csv$/);
+});
+
 test('deletion with a wrong password is refused', async ({ app }) => {
   await app.start();
   await openSettings(app);

@@ -29,7 +29,7 @@ export function openSettings(app: AppDriver) {
 }
 
 export function openShare(app: AppDriver) {
-  return app.getButton(/^Share/).click();
+  return app.getButton('Share').click();
 }
 
 /** Turns sharing on in the Share screen and returns the link. */

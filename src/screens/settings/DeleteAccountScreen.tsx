@@ -1,12 +1,15 @@
-import { type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { AccountFormScreen, RequestNotice } from '../../components/AccountFormScreen';
 import { AppleButton } from '../../components/AppleButton';
 import { AppText } from '../../components/AppText';
+import { CollectionExportSheet } from '../../components/CollectionExportSheet';
+import { Panel } from '../../components/Panel';
 import { PasswordConfirmationForm } from '../../components/PasswordConfirmationForm';
 import { useConfirm, type ConfirmOptions } from '../../context/ConfirmContext';
 import { usePlatform } from '../../context/PlatformContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAccountRequest, useActiveSession } from '../../hooks/account';
+import { LinkRow } from './SettingsSection';
 
 const FAILURE_MESSAGE = "Couldn't delete your account. Try again.";
 const CONFIRMATION: ConfirmOptions = {
@@ -18,15 +21,25 @@ const CONFIRMATION: ConfirmOptions = {
 
 export function DeleteAccountScreen(): ReactElement {
   const account = useActiveSession();
+  const [isExporting, setIsExporting] = useState(false);
   return (
     <AccountFormScreen
       title="Delete account"
       introduction="This permanently removes your collection, decks, wanted list and shared link from our server, and signs out all your phones."
     >
+      <Panel isPadded={false}>
+        <LinkRow
+          icon="tray-arrow-up"
+          title="Export your collection first"
+          subtitle="Keep a file that other apps can import"
+          onPress={() => setIsExporting(true)}
+        />
+      </Panel>
       <AppText role="heading" variant="header">
         Confirm that it's you
       </AppText>
       {account?.hasPassword ? <PasswordDeletionForm /> : <AppleDeletionButton />}
+      <CollectionExportSheet isVisible={isExporting} onDismiss={() => setIsExporting(false)} />
     </AccountFormScreen>
   );
 }

@@ -1,6 +1,7 @@
-import { type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { CollectionExportSheet } from '../../components/CollectionExportSheet';
 import { ListRow } from '../../components/ListRow';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
@@ -32,6 +33,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
   const signOut = useSignOut();
   const themePreference = useStoredValue(THEME_PREFERENCE) ?? THEME_PREFERENCE.defaultValue;
   const setThemePreference = useSetStoredValue(THEME_PREFERENCE);
+  const [isExporting, setIsExporting] = useState(false);
 
   function openAuthenticatedScreen(name: 'ChangePassword' | 'DeleteAccount'): void {
     navigation.navigate(account?.status === 'expired' ? 'Reauthenticate' : name);
@@ -60,6 +62,11 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
             icon="tray-arrow-down"
             title="Import from another app"
             onPress={() => navigation.navigate('ImportCollection')}
+          />
+          <LinkRow
+            icon="tray-arrow-up"
+            title="Export collection"
+            onPress={() => setIsExporting(true)}
           />
         </SettingsSection>
         <SettingsSection title="Account">
@@ -94,6 +101,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
           {FAN_CONTENT_NOTICE}
         </AppText>
       </ScreenScrollView>
+      <CollectionExportSheet isVisible={isExporting} onDismiss={() => setIsExporting(false)} />
     </Screen>
   );
 }
