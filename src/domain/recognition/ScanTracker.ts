@@ -1,9 +1,8 @@
-import uniqBy from 'lodash-es/uniqBy';
 import type { Language } from '../types/collection';
 import type { Candidate } from './candidate';
-import { scoreCard } from './cardEvidence';
 import type { Observation } from './Observation';
 import { PrintingTally } from './PrintingTally';
+import { findWinner, MIN_MARGIN, rankCandidates, scoreFrames } from './ranking';
 
 export interface RecognizedCard {
   name: string;
@@ -28,11 +27,8 @@ interface TrackedCard {
   hasMissedFrame: boolean;
 }
 
-const CONFIRMATION_SCORE = 6.25;
-/** The lead that the best card needs over every other. */
-const CONFIRMATION_MARGIN = 1;
-/** The score from which one frame counts as a reading of a card. */
-const READING_SCORE = 3.5;
+/** The specificity from which one frame counts as a reading of a card. */
+const MIN_READING_SPECIFICITY = 1.5;
 const REQUIRED_READING_COUNT = 2;
 /** One reading with this score suffices, unless it would replace a card in view. */
 const CONCLUSIVE_SCORE = 7.75;
@@ -47,22 +43,6 @@ const UNREADABLE_VIEW_TIMEOUT_MS = 2500;
 const MIN_UNREADABLE_LINE_COUNT = 3;
 /** A longer interval between frames is a pause of the camera, during which no time counts as absence. */
 const MAX_FRAME_INTERVAL_MS = 400;
-
-function scoreFrames(observations: readonly Observation[], candidate: Candidate): number {
-  return scoreCard(observations.map(observation => observation.getEvidence(candidate)));
-}
-
-/** Ranks the cards that `observations` suggest, best first. */
-export function rankCandidates(
-  observations: readonly Observation[],
-): { candidate: Candidate; score: number }[] {
-  return uniqBy(
-    observations.flatMap(({ candidates }) => candidates),
-    'normalizedName',
-  )
-    .map(candidate => ({ candidate, score: scoreFrames(observations, candidate) }))
-    .sort((first, second) => second.score - first.score);
-}
 
 function addToTally(tally: PrintingTally, observation: Observation, candidate: Candidate): void {
   tally.addFrame(observation.getEvidence(candidate).printings, observation.reading);
@@ -103,9 +83,9 @@ export class ScanTracker {
   }
 
   private showsCard(observation: Observation, candidate: Candidate): boolean {
-    const score = scoreFrames([observation], candidate);
+    const { score, specificity } = scoreFrames([observation], candidate);
     const bestScore = rankCandidates([observation])[0]?.score ?? 0;
-    return score >= READING_SCORE && bestScore - score < CONFIRMATION_MARGIN;
+    return specificity >= MIN_READING_SPECIFICITY && bestScore - score < MIN_MARGIN;
   }
 
   private hasLeftView(tracked: TrackedCard, { reading, time }: Observation): boolean {
@@ -137,23 +117,16 @@ export class ScanTracker {
   }
 
   private confirmCard(time: number, setCodeFilter: string | null): ScanEvent | null {
-    const [best, runnerUp] = rankCandidates(this.window);
-    if (
-      !best ||
-      best.score < CONFIRMATION_SCORE ||
-      best.score - (runnerUp?.score ?? 0) < CONFIRMATION_MARGIN
-    ) {
+    const winner = findWinner(this.window);
+    if (!winner || winner.candidate.normalizedName === this.tracked?.candidate.normalizedName) {
       return null;
     }
-    const { candidate } = best;
+    const { candidate, score } = winner;
     const readings = this.window.filter(
-      observation => scoreFrames([observation], candidate) >= READING_SCORE,
+      observation => scoreFrames([observation], candidate).specificity >= MIN_READING_SPECIFICITY,
     );
-    const isConclusive = this.tracked === null && best.score >= CONCLUSIVE_SCORE;
-    if (
-      candidate.normalizedName === this.tracked?.candidate.normalizedName ||
-      (readings.length < REQUIRED_READING_COUNT && !isConclusive)
-    ) {
+    const isConclusive = this.tracked === null && score >= CONCLUSIVE_SCORE;
+    if (readings.length < REQUIRED_READING_COUNT && !isConclusive) {
       return null;
     }
     const tally = new PrintingTally(candidate.printings);

@@ -26,7 +26,8 @@ const MIN_SHARED_TRIGRAM_RATIO = 0.25;
 const MAX_QUERY_LENGTH = 160;
 /** Text of at least this length may be the beginning of a title that glare cuts off. */
 const MIN_PREFIX_LENGTH = 8;
-const PREFIX_SIMILARITY_FACTOR = 0.85;
+/** The similarity of a prefix rises from the first value to the second with the share of the title that it covers. */
+const PREFIX_SIMILARITY_RANGE = [0.55, 0.95] as const;
 const TRIGRAM_HASH_MASK = 0x7fff;
 
 /** Hashes each trigram of `key`, padded at both ends, to 5 bits a character. */
@@ -46,7 +47,9 @@ function getTitleSimilarity(queryKey: string, titleKey: string): number {
     return similarity;
   }
   const prefixSimilarity = getSimilarity(queryKey, titleKey.slice(0, queryKey.length));
-  return Math.max(similarity, prefixSimilarity * PREFIX_SIMILARITY_FACTOR);
+  const [lower, upper] = PREFIX_SIMILARITY_RANGE;
+  const factor = lower + ((upper - lower) * queryKey.length) / titleKey.length;
+  return Math.max(similarity, prefixSimilarity * factor);
 }
 
 /** Finds card titles by approximate text, through an inverted index of trigrams. */

@@ -46,10 +46,17 @@ export interface CandidatePrinting extends PrintingRow {
   isVariant: boolean;
 }
 
+export interface CandidateFace {
+  titleKey: string;
+  typeLine: string;
+  typeKey: string;
+  rulesWordPairs: string[];
+}
+
 export interface Candidate {
   normalizedName: string;
   name: string;
-  faces: { titleKey: string; typeLine: string; typeKey: string; rulesWordPairs: string[] }[];
+  faces: CandidateFace[];
   printings: CandidatePrinting[];
 }
 

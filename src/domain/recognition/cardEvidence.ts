@@ -1,4 +1,4 @@
-import type { Candidate } from './candidate';
+import type { Candidate, CandidateFace } from './candidate';
 import type { FrameReading } from './frameReading';
 import { comparePrintings, type PrintingEvidence } from './printingEvidence';
 import { getSimilarity, scaleToUnit } from './similarity';
@@ -8,6 +8,7 @@ export interface CardEvidence {
   title: number;
   /** Negative when the type line in view is that of another card type. */
   typeLine: number;
+  /** Negative when legible rules text shares nothing with the card's. */
   rulesText: number;
   /** The name recurs below the title. */
   mention: number;
@@ -28,17 +29,19 @@ const SECONDARY_TITLE_PENALTY = 1;
 
 const CARD_TYPE_POINTS = 1.5;
 const SUBTYPE_POINTS = 1;
-const TYPE_SIMILARITY_RANGE = [0.6, 0.9] as const;
+const TYPE_SIMILARITY_RANGE = [0.3, 0.9] as const;
 /** A type line shorter than this has no subtype, and is shared by thousands of cards. */
 const MIN_SPECIFIC_TYPE_LENGTH = 12;
 const TYPE_CONFLICT_POINTS = -2;
 
 const RULES_POINTS = 3;
 const RULES_COVERAGE_RANGE = [0.15, 0.65] as const;
-const RULES_PAIR_COUNT_RANGE = [0, 6] as const;
+const RULES_PAIR_COUNT_RANGE = [0, 9] as const;
+const RULES_CONFLICT_POINTS = -1.5;
+const MIN_CONFLICT_PAIR_COUNT = 5;
 
 const MENTION_POINTS = 2;
-const MIN_MENTION_LENGTH = 5;
+const MIN_EMBEDDED_MENTION_LENGTH = 12;
 const LAYOUT_POINTS = 0.75;
 const FOOTER_POINTS = { setCode: 2, number: 2, artist: 2.5, year: 0.5, setSize: 0.5 };
 
@@ -58,41 +61,60 @@ function scoreTitle(reading: FrameReading, candidate: Candidate): number {
   return points;
 }
 
-function scoreTypeLine({ types, typeKeys }: FrameReading, { faces }: Candidate): number {
-  if (types.length === 0) {
-    return 0;
-  }
-  const agreeingFaces = faces.filter(face => types.some(type => face.typeLine.includes(type)));
-  if (agreeingFaces.length === 0) {
+function scoreFaceType(face: CandidateFace, { types, typeKeys }: FrameReading): number {
+  if (!types.some(type => face.typeLine.includes(type))) {
     return TYPE_CONFLICT_POINTS;
   }
-  const similarities = agreeingFaces
-    .filter(face => face.typeKey.length >= MIN_SPECIFIC_TYPE_LENGTH)
-    .flatMap(face => typeKeys.map(key => getSimilarity(key, face.typeKey)));
+  if (face.typeLine.startsWith('Token') && !types.includes('Token')) {
+    return 0;
+  }
+  const subtypeKeys = typeKeys.filter(key => key.length >= MIN_SPECIFIC_TYPE_LENGTH);
+  if (subtypeKeys.length === 0) {
+    return CARD_TYPE_POINTS;
+  }
+  const similarity = Math.max(...subtypeKeys.map(key => getSimilarity(key, face.typeKey)));
   return (
-    CARD_TYPE_POINTS +
-    SUBTYPE_POINTS * scaleToUnit(Math.max(0, ...similarities), TYPE_SIMILARITY_RANGE)
+    CARD_TYPE_POINTS + SUBTYPE_POINTS * (2 * scaleToUnit(similarity, TYPE_SIMILARITY_RANGE) - 1)
   );
 }
 
-function scoreRulesText({ bodyWordPairs }: FrameReading, { faces }: Candidate): number {
-  const strengths = faces.map(({ rulesWordPairs }) => {
-    const foundCount = rulesWordPairs.filter(pair => bodyWordPairs.has(pair)).length;
-    return (
-      scaleToUnit(foundCount / Math.max(rulesWordPairs.length, 1), RULES_COVERAGE_RANGE) *
-      scaleToUnit(foundCount, RULES_PAIR_COUNT_RANGE)
-    );
+function scoreTypeLine(reading: FrameReading, { faces }: Candidate): number {
+  return reading.types.length > 0
+    ? Math.max(...faces.map(face => scoreFaceType(face, reading)))
+    : 0;
+}
+
+function scoreFaceRules({ rulesWordPairs }: CandidateFace, reading: FrameReading): number {
+  const foundCount = rulesWordPairs.filter(pair => reading.bodyWordPairs.has(pair)).length;
+  const coverage = foundCount / Math.max(rulesWordPairs.length, 1);
+  if (
+    reading.hasModernRulesText &&
+    rulesWordPairs.length >= MIN_CONFLICT_PAIR_COUNT &&
+    coverage < RULES_COVERAGE_RANGE[0]
+  ) {
+    return RULES_CONFLICT_POINTS;
+  }
+  return (
+    RULES_POINTS *
+    scaleToUnit(coverage, RULES_COVERAGE_RANGE) *
+    scaleToUnit(foundCount, RULES_PAIR_COUNT_RANGE)
+  );
+}
+
+function scoreMention(
+  { bodyKey, phraseKeys, typeKeys }: FrameReading,
+  { faces }: Candidate,
+): number {
+  const isMentioned = faces.some(({ titleKey, typeKey }) => {
+    // A basic land or a token repeats its name in the type line. Other cards' rules text names it too.
+    if (typeKey.endsWith(titleKey)) {
+      return typeKeys.some(key => key.endsWith(titleKey) && key[0] === typeKey[0]);
+    }
+    // A short name is often a part of a longer one, so it has to be a whole phrase.
+    return titleKey.length >= MIN_EMBEDDED_MENTION_LENGTH
+      ? bodyKey.includes(titleKey)
+      : phraseKeys.has(titleKey);
   });
-  return RULES_POINTS * Math.max(0, ...strengths);
-}
-
-function scoreMention({ bodyKey, typeKeys }: FrameReading, { faces }: Candidate): number {
-  // A basic land or a token repeats its name in the type line, and other cards' rules text names it too.
-  const isMentioned = faces.some(({ titleKey, typeKey }) =>
-    typeKey.endsWith(titleKey)
-      ? typeKeys.some(key => key.endsWith(titleKey) && key[0] === typeKey[0])
-      : titleKey.length >= MIN_MENTION_LENGTH && bodyKey.includes(titleKey),
-  );
   return isMentioned ? MENTION_POINTS : 0;
 }
 
@@ -116,7 +138,7 @@ export function compareCard(reading: FrameReading, candidate: Candidate): CardEv
   return {
     title: scoreTitle(reading, candidate),
     typeLine: scoreTypeLine(reading, candidate),
-    rulesText: scoreRulesText(reading, candidate),
+    rulesText: Math.max(...candidate.faces.map(face => scoreFaceRules(face, reading))),
     mention: scoreMention(reading, candidate),
     footer: scoreFooter(printings),
     layout: LAYOUT_POINTS * (Number(reading.hasFooterAnchor) + Number(reading.hasRulesBelowArt)),
@@ -124,17 +146,29 @@ export function compareCard(reading: FrameReading, candidate: Candidate): CardEv
   };
 }
 
-/** Scores a card over frames. Consecutive frames repeat their errors, so each part counts once, at its best. */
-export function scoreCard(frames: readonly CardEvidence[]): number {
-  const getBest = (part: Exclude<keyof CardEvidence, 'printings'>): number =>
-    Math.max(0, ...frames.map(frame => frame[part]));
-  const typeLine = getBest('typeLine') || Math.min(0, ...frames.map(frame => frame.typeLine));
-  return (
-    getBest('title') +
-    typeLine +
-    getBest('rulesText') +
-    getBest('mention') +
-    getBest('footer') +
-    getBest('layout')
-  );
+export interface CardScore {
+  score: number;
+  /** The part of `score` that a title of another game or on a page cannot earn. */
+  corroboration: number;
+  /** The part of `score` that other cards of the same type cannot earn. */
+  specificity: number;
+}
+
+/**
+ * Scores a card over frames. Consecutive frames repeat their errors, so each part counts once, at
+ * its best. A conflict counts only while no frame agrees.
+ */
+export function scoreCard(frames: readonly CardEvidence[]): CardScore {
+  function getPoints(part: Exclude<keyof CardEvidence, 'printings'>): number {
+    const points = frames.map(frame => frame[part]);
+    return Math.max(0, ...points) || Math.min(0, ...points);
+  }
+  const details = getPoints('rulesText') + getPoints('mention') + getPoints('footer');
+  const corroboration = details + getPoints('typeLine');
+  const title = getPoints('title');
+  return {
+    score: title + getPoints('layout') + corroboration,
+    corroboration,
+    specificity: title + details,
+  };
 }

@@ -56,3 +56,8 @@ export function findEras(layout: CardLayout): Era[] {
   }
   return markers.map(({ from = '0000', until = '9999' }) => ({ from, until }));
 }
+
+/** True for an era whose rules text has since been rewritten beyond recognition. */
+export function hasOutdatedWording(era: Era): boolean {
+  return era.until <= MAGIC_2010;
+}

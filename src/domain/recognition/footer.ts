@@ -1,5 +1,5 @@
 import type { Language } from '../types/collection';
-import { getTrigramCoverage, toMatchKey } from './similarity';
+import { getCoverage, toMatchKey } from './similarity';
 
 export interface SetLine {
   /** `toMatchKey` of the printed set code. */
@@ -19,6 +19,8 @@ export interface Footer {
   setLines: SetLine[];
   numbers: NumberReading[];
   years: number[];
+  /** `toMatchKey` of the text that can hold the artist's name. */
+  artistKey: string;
 }
 
 const LANGUAGE_BY_CODE: Record<string, Language> = {
@@ -64,7 +66,10 @@ const FIRST_COPYRIGHT_YEAR = 1993;
 
 const COPYRIGHT_KEY = toMatchKey('Wizards of the Coast');
 const MIN_COPYRIGHT_COVERAGE = 0.4;
-const ARTIST_CREDIT_PATTERN = /^\W*[Il1Tm]{1,3}us\b/;
+/** "Illus.", whose first three strokes OCR reads in many ways. */
+const ARTIST_CREDIT_PATTERN = /^\W*[Il1TLHUm]{1,4}[lu][aes]\b/;
+/** Rules text and the copyright line have adjacent lower-case words, and a name has none. */
+const SENTENCE_PATTERN = /^[^A-Z]*$|\b[a-z]{2,} [a-z]{2,} [A-Za-z]/;
 
 function parseDigits(text: string): number {
   return Number(text.replace(/[Oo]/g, '0').replace(/[Il]/g, '1'));
@@ -109,8 +114,7 @@ function parseYears(text: string): number[] {
 
 export function isCopyrightLine(text: string): boolean {
   return (
-    /Wi|Co/.test(text) &&
-    getTrigramCoverage(COPYRIGHT_KEY, toMatchKey(text)) >= MIN_COPYRIGHT_COVERAGE
+    /Wi|Co/.test(text) && getCoverage(COPYRIGHT_KEY, toMatchKey(text), 3) >= MIN_COPYRIGHT_COVERAGE
   );
 }
 
@@ -133,5 +137,8 @@ export function parseFooter(texts: readonly string[]): Footer {
     setLines: texts.flatMap(text => parseSetLine(text) ?? []),
     numbers: texts.flatMap(text => parseNumber(text) ?? []),
     years: texts.flatMap(parseYears),
+    artistKey: toMatchKey(
+      texts.filter(text => isArtistCredit(text) || !SENTENCE_PATTERN.test(text)).join(''),
+    ),
   };
 }

@@ -1,8 +1,9 @@
 import type { Language } from '../types/collection';
 import type { TextFrame } from '../types/textFrame';
-import { findEras, type Era } from './era';
+import { findEras, hasOutdatedWording, type Era } from './era';
 import { parseFooter, type Footer } from './footer';
-import { analyzeLayout } from './layout';
+import { analyzeLayout, type CardLayout } from './layout';
+import { orientLines, rotateHalfTurn } from './orientation';
 import { toMatchKey } from './similarity';
 import type { TitleIndex, TitleMatch } from './TitleIndex';
 import { listWordPairs } from './wordPairs';
@@ -21,11 +22,15 @@ export interface FrameReading {
   typeKeys: string[];
   bodyKey: string;
   bodyWordPairs: Set<string>;
+  /** The runs of capitalized words below the title. */
+  phraseKeys: Set<string>;
   footer: Footer;
-  footerKey: string;
+
   hasFooterAnchor: boolean;
   /** A gap follows the title, and the text after it has the vocabulary of Magic. */
   hasRulesBelowArt: boolean;
+  /** The rules text is legible, and recent enough to resemble the catalogue's current wording. */
+  hasModernRulesText: boolean;
   eras: Era[];
 }
 
@@ -42,6 +47,9 @@ const CAPITALIZED_PHRASE_PATTERN =
   /[A-Z][\w'’-]+(?:,? (?:(?:of|the|to|and|in|from) )*[A-Z][\w'’-]+)*/g;
 const SENTENCE_OPENER_PATTERN = /^(?:When|Whenever|If|As|Sacrifice|Return|Exile|Untap|Tap) /;
 const MAX_MENTION_COUNT = 4;
+/** An exact title of this length is no fragment of another, so the rules text need not be searched. */
+const MIN_COMPLETE_KEY_LENGTH = 12;
+const MIN_LEGIBLE_PAIR_COUNT = 12;
 const RULES_VOCABULARY_PATTERN =
   /\b(?:mana|creatures?|battlefield|upkeep|library|enchantment|artifact|sorcery|land|cast)\b/;
 
@@ -69,11 +77,14 @@ function matchTitles(texts: readonly string[], index: TitleIndex): TitleMatch[] 
   return matches.filter(match => match.similarity >= minSimilarity).slice(0, MAX_TITLE_MATCH_COUNT);
 }
 
-/** Finds the names that rules text repeats, and those of basic lands and tokens after the type. */
-function findMentionedNames(bodyText: string, typeTexts: string[], index: TitleIndex): string[] {
-  const phrases = (bodyText.match(CAPITALIZED_PHRASE_PATTERN) ?? []).map(phrase =>
+function listCapitalizedPhrases(text: string): string[] {
+  return (text.match(CAPITALIZED_PHRASE_PATTERN) ?? []).map(phrase =>
     phrase.replace(SENTENCE_OPENER_PATTERN, '').replace(/['’]s$/, ''),
   );
+}
+
+/** Finds the names that rules text repeats, and those of basic lands and tokens after the type. */
+function findMentionedNames(phrases: string[], typeTexts: string[], index: TitleIndex): string[] {
   const subtypes = typeTexts.flatMap(text => /^(?:Basic|Token).*[-—] ?(.+)/.exec(text)?.[1] ?? []);
   const matches = [...new Set([...subtypes, ...phrases])]
     .flatMap(phrase => index.findExactMatches(phrase))
@@ -82,28 +93,57 @@ function findMentionedNames(bodyText: string, typeTexts: string[], index: TitleI
   return [...new Set(matches.map(match => match.normalizedName))].slice(0, MAX_MENTION_COUNT);
 }
 
-export function readFrame(frame: TextFrame, index: TitleIndex): FrameReading {
-  const layout = analyzeLayout(frame.lines.slice(0, MAX_LINE_COUNT));
+/** Takes the likely orientation, unless only the opposite one has a title at its top. */
+function findTitledLayout(
+  frame: TextFrame,
+  index: TitleIndex,
+): { layout: CardLayout; titleMatches: TitleMatch[] } {
+  const orientation = orientLines(frame.lines.slice(0, MAX_LINE_COUNT));
+  const layout = analyzeLayout(orientation);
   const titleMatches = matchTitles(layout.titleTexts, index);
+  if (!titleMatches.some(isTrusted) && !layout.hasFooterAnchor) {
+    const oppositeLayout = analyzeLayout({
+      ...orientation,
+      lines: rotateHalfTurn(orientation.lines),
+    });
+    const oppositeMatches = matchTitles(oppositeLayout.titleTexts.slice(0, 1), index);
+    if (oppositeMatches.some(isTrusted) && !titleMatches.some(match => match.similarity === 1)) {
+      return { layout: oppositeLayout, titleMatches: oppositeMatches };
+    }
+  }
+  return { layout, titleMatches };
+}
+
+export function readFrame(frame: TextFrame, index: TitleIndex): FrameReading {
+  const { layout, titleMatches } = findTitledLayout(frame, index);
   const bodyText = layout.bodyTexts.join(' ');
+  const bodyWordPairs = new Set(listWordPairs(bodyText));
+  const phrases = listCapitalizedPhrases(bodyText);
+  const hasRulesVocabulary = RULES_VOCABULARY_PATTERN.test(bodyText);
+  const eras = findEras(layout);
+  const hasLongTitle = titleMatches.some(
+    match => match.similarity === 1 && match.key.length >= MIN_COMPLETE_KEY_LENGTH,
+  );
   return {
     lineCount: frame.lines.length,
     titleText: layout.titleTexts[0] ?? null,
     titleMatches,
-    mentionedNames:
-      titleMatches[0]?.similarity === 1 && titleMatches[0].key.length >= MIN_TRUSTED_KEY_LENGTH
-        ? []
-        : findMentionedNames(bodyText, layout.typeTexts, index),
+    mentionedNames: hasLongTitle ? [] : findMentionedNames(phrases, layout.typeTexts, index),
     types: layout.types,
     typeLanguage: layout.typeLanguage,
     typeKeys: layout.typeTexts.map(toMatchKey),
     bodyKey: toMatchKey(bodyText),
-    bodyWordPairs: new Set(listWordPairs(bodyText)),
+    bodyWordPairs,
+    phraseKeys: new Set(phrases.map(toMatchKey)),
     footer: parseFooter(layout.footerTexts),
-    footerKey: toMatchKey(layout.footerTexts.join('')),
+
     hasFooterAnchor: layout.hasFooterAnchor,
-    hasRulesBelowArt:
-      layout.hasArtGap && (layout.types.length > 0 || RULES_VOCABULARY_PATTERN.test(bodyText)),
-    eras: findEras(layout),
+    hasRulesBelowArt: layout.hasArtGap && (layout.types.length > 0 || hasRulesVocabulary),
+    hasModernRulesText:
+      hasRulesVocabulary &&
+      layout.types.length > 0 &&
+      bodyWordPairs.size >= MIN_LEGIBLE_PAIR_COUNT &&
+      !eras.some(hasOutdatedWording),
+    eras,
   };
 }

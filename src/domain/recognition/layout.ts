@@ -1,18 +1,11 @@
-import sumBy from 'lodash-es/sumBy';
 import type { Language } from '../types/collection';
-import type { TextLine } from '../types/textFrame';
-import { isFooterAnchor } from './footer';
-import { parseTypeLine, type TypeLine } from './typeLine';
-
-/** A line in the coordinates of the upright card. Distances are in median character widths. */
-interface CardLine {
-  text: string;
-  left: number;
-  right: number;
-  centerY: number;
-  typeLine: TypeLine | null;
-  isFooterAnchor: boolean;
-}
+import {
+  FULL_ART_HEIGHT,
+  hasLetters,
+  MAX_ROW_OFFSET,
+  type CardLine,
+  type OrientedLines,
+} from './orientation';
 
 /** The text of a frame, divided by the part of a card that it lies in. */
 export interface CardLayout {
@@ -29,74 +22,12 @@ export interface CardLayout {
   hasArtGap: boolean;
 }
 
-const MIN_MEASURABLE_LENGTH = 4;
 /** The art separates the title from the type line and the footer by at least this distance. */
 const MIN_ART_HEIGHT = 7;
-/** A gap of this size between two lines can only be the art. */
-const FULL_ART_HEIGHT = 14;
-const MAX_TITLE_LINE_COUNT = 4;
-const MAX_ROW_OFFSET = 1.6;
+const TOP_LINE_COUNT = 4;
 const MAX_WORD_GAP = 4;
 /** The footer is at most this far above the lowest footer anchor, or above the last line without one. */
 const FOOTER_HEIGHT = 9;
-
-function isVertical(line: TextLine): boolean {
-  return line.text.length >= MIN_MEASURABLE_LENGTH && line.height > line.width;
-}
-
-function rotateQuarterTurn(line: TextLine): TextLine {
-  const { text, x, y, width, height } = line;
-  return { text, x: -(y + height), y: x, width: height, height: width };
-}
-
-function toCardLines(lines: readonly TextLine[]): CardLine[] {
-  const characterWidths = lines
-    .filter(line => line.text.length >= MIN_MEASURABLE_LENGTH)
-    .map(line => line.width / line.text.length)
-    .sort((first, second) => first - second);
-  const unit = characterWidths[characterWidths.length >> 1] || 1;
-  return lines
-    .map(({ text, x, y, width, height }) => ({
-      text,
-      left: x / unit,
-      right: (x + width) / unit,
-      centerY: (y + height / 2) / unit,
-      typeLine: parseTypeLine(text),
-      isFooterAnchor: isFooterAnchor(text),
-    }))
-    .sort((first, second) => first.centerY - second.centerY);
-}
-
-function hasLetters(line: CardLine): boolean {
-  return /\p{L}{2}/u.test(line.text);
-}
-
-/** True when the footer is above the other text or, without a footer, the art is below the type line. */
-function isUpsideDown(lines: readonly CardLine[]): boolean {
-  const wordLines = lines.filter(hasLetters);
-  const anchors = lines.filter(line => line.isFooterAnchor);
-  const others = wordLines.filter(line => !line.isFooterAnchor);
-  if (anchors.length > 0 && others.length > 0) {
-    return sumBy(anchors, 'centerY') / anchors.length < sumBy(others, 'centerY') / others.length;
-  }
-  const typeY = wordLines.filter(line => line.typeLine).pop()?.centerY;
-  if (typeY === undefined) {
-    return false;
-  }
-  const offsets = wordLines.map(line => line.centerY - typeY);
-  const gapAbove = -(offsets.filter(offset => offset < -MAX_ROW_OFFSET).pop() ?? 0);
-  const gapBelow = offsets.find(offset => offset > MAX_ROW_OFFSET) ?? 0;
-  return gapBelow > FULL_ART_HEIGHT && gapBelow > 2 * gapAbove && gapAbove < FULL_ART_HEIGHT;
-}
-
-function orientUpright(lines: CardLine[]): CardLine[] {
-  if (!isUpsideDown(lines)) {
-    return lines;
-  }
-  return lines
-    .map(line => ({ ...line, left: -line.right, right: -line.left, centerY: -line.centerY }))
-    .reverse();
-}
 
 /** Returns the text of `line` followed by that of the box to its right, if there is one. */
 function joinRow(line: CardLine, lines: readonly CardLine[]): string {
@@ -110,27 +41,31 @@ function joinRow(line: CardLine, lines: readonly CardLine[]): string {
   return next ? `${line.text} ${joinRow(next, lines)}` : line.text;
 }
 
-function findArtGapIndex(wordLines: readonly CardLine[]): number {
-  return wordLines.findIndex(
-    (line, index) => (wordLines[index + 1]?.centerY ?? -Infinity) - line.centerY > FULL_ART_HEIGHT,
+/** Returns the index of each line that a gap of the art's height follows. */
+function listArtGapIndexes(wordLines: readonly CardLine[]): number[] {
+  return wordLines.flatMap((line, index) =>
+    (wordLines[index + 1]?.centerY ?? -Infinity) - line.centerY > FULL_ART_HEIGHT ? index : [],
   );
 }
 
-/** Returns the top lines that the art separates from the type line and the footer. */
-function selectTitleLines(wordLines: readonly CardLine[]): CardLine[] {
-  const artGapIndex = findArtGapIndex(wordLines);
+/** Returns the lines above the type line and the footer that are topmost or that the art follows. */
+function selectTitleLines(
+  wordLines: readonly CardLine[],
+  gapIndexes: readonly number[],
+): CardLine[] {
   // A title such as "Land Tax" resembles a type line, but the art follows it.
   const boundary = wordLines.find(
-    (line, index) => (line.typeLine || line.isFooterAnchor) && (index > 0 || artGapIndex !== 0),
+    (line, index) =>
+      (line.typeLine || line.isFooterAnchor) && (index > 0 || !gapIndexes.includes(0)),
   );
   const maxY = (boundary?.centerY ?? Infinity) - MIN_ART_HEIGHT;
-  const hasTypeLine = Boolean(boundary?.typeLine);
-  return wordLines
-    .filter(
-      (line, index) =>
-        line.centerY <= maxY && (hasTypeLine || artGapIndex < 0 || index <= artGapIndex),
-    )
-    .slice(0, MAX_TITLE_LINE_COUNT);
+  const lastIndex = boundary?.typeLine ? Infinity : (gapIndexes.at(-1) ?? Infinity);
+  return wordLines.filter(
+    (line, index) =>
+      line.centerY <= maxY &&
+      index <= lastIndex &&
+      (index < TOP_LINE_COUNT || gapIndexes.includes(index)),
+  );
 }
 
 function selectFooterLines(lines: readonly CardLine[]): CardLine[] {
@@ -139,22 +74,16 @@ function selectFooterLines(lines: readonly CardLine[]): CardLine[] {
   return lines.filter(line => line.isFooterAnchor || line.centerY >= lowestY - FOOTER_HEIGHT);
 }
 
-/** Divides the lines of a card that lies upright, sideways or upside down. */
-export function analyzeLayout(lines: readonly TextLine[]): CardLayout {
-  const isSideways = sumBy(lines, line => (isVertical(line) ? 1 : -1) * line.text.length) > 0;
-  // The footer of a split card or a battle is at a right angle to the rest of its text.
-  const crossLines = isSideways ? lines.filter(line => line.width > 2 * line.height) : [];
-  const mainLines = isSideways
-    ? lines.filter(line => !crossLines.includes(line)).map(rotateQuarterTurn)
-    : lines;
-
-  const cardLines = orientUpright(toCardLines(mainLines));
+/** Divides the lines into the parts of a card. */
+export function analyzeLayout({ lines: cardLines, crossLines }: OrientedLines): CardLayout {
   const wordLines = cardLines.filter(hasLetters);
-  const titleLines = selectTitleLines(wordLines);
+  const gapIndexes = listArtGapIndexes(wordLines);
+  const titleLines = selectTitleLines(wordLines, gapIndexes);
+  const linesAboveArt = titleLines.filter(line => gapIndexes.includes(wordLines.indexOf(line)));
   const titleY = titleLines[0]?.centerY ?? -Infinity;
   const lowerLines = cardLines.filter(line => line.centerY > titleY + MAX_ROW_OFFSET * 2);
   const typeLines = lowerLines.filter(line => line.typeLine);
-  const footerLines = [...selectFooterLines(lowerLines), ...toCardLines(crossLines)];
+  const footerLines = [...selectFooterLines(lowerLines), ...crossLines];
   return {
     titleTexts: [
       ...new Set([
@@ -165,9 +94,11 @@ export function analyzeLayout(lines: readonly TextLine[]): CardLayout {
     typeTexts: typeLines.map(line => joinRow(line, cardLines)),
     types: typeLines.flatMap(line => line.typeLine?.types ?? []),
     typeLanguage: typeLines[0]?.typeLine?.language ?? null,
-    bodyTexts: lowerLines.filter(line => !line.typeLine).map(line => line.text),
+    bodyTexts: lowerLines
+      .filter(line => !line.typeLine && !linesAboveArt.includes(line))
+      .map(line => line.text),
     footerTexts: footerLines.map(line => line.text),
-    hasArtGap: findArtGapIndex(wordLines) >= 0,
+    hasArtGap: gapIndexes.length > 0,
     hasFooterAnchor: footerLines.some(line => line.isFooterAnchor),
   };
 }

@@ -2,7 +2,7 @@ import memoize from 'lodash-es/memoize';
 import { distance } from 'fastest-levenshtein';
 import type { CandidatePrinting } from './candidate';
 import type { FrameReading } from './frameReading';
-import { getTrigramCoverage, scaleToUnit } from './similarity';
+import { getCoverage, scaleToUnit } from './similarity';
 
 /** How far each part of the text agrees with a printing, from 0 (unread or different) to 1. */
 export interface PrintingEvidence {
@@ -22,7 +22,7 @@ const NEAR_MATCH_AGREEMENT = 0.4;
 /** A set that is released early in a year can carry the copyright of the year before. */
 const LAST_MONTH_OF_PREVIOUS_COPYRIGHT = '03';
 const PREVIOUS_YEAR_AGREEMENT = 0.9;
-const ARTIST_COVERAGE_RANGE = [0.2, 0.7] as const;
+const ARTIST_COVERAGE_RANGE = [0.15, 0.75] as const;
 const MIN_ARTIST_KEY_LENGTH = 4;
 
 function compareCodes(readCodes: readonly string[], code: string): number {
@@ -44,6 +44,14 @@ function compareYears(
   return isEarlyRelease && readYears.includes(year - 1) ? PREVIOUS_YEAR_AGREEMENT : 0;
 }
 
+function compareArtist(textKey: string, artistKey: string): number {
+  if (artistKey.length < MIN_ARTIST_KEY_LENGTH || textKey.length < MIN_ARTIST_KEY_LENGTH) {
+    return 0;
+  }
+  const coverage = (getCoverage(artistKey, textKey, 2) + getCoverage(artistKey, textKey, 3)) / 2;
+  return scaleToUnit(coverage, ARTIST_COVERAGE_RANGE);
+}
+
 function compareStyle(reading: FrameReading, printing: CandidatePrinting): number {
   const { releasedAt } = printing;
   let fitCount = Number(printing.isToken === reading.types.includes('Token'));
@@ -62,20 +70,19 @@ export function comparePrintings(
   const setKeys = setLines.map(line => line.setKey);
   const readNumbers = numbers.map(({ number }) => number);
   const totals = numbers.map(({ total }) => total);
+  const [bestMatch] = reading.titleMatches;
   const titleKeys = reading.titleMatches
-    .filter(match => match.kind === 'alternative')
+    .filter(match => match.kind === 'alternative' && match.similarity === bestMatch?.similarity)
     .map(match => match.key);
   // A basic land has hundreds of printings, which share far fewer artists.
-  const compareArtist = memoize((artistKey: string) =>
-    artistKey.length < MIN_ARTIST_KEY_LENGTH
-      ? 0
-      : scaleToUnit(getTrigramCoverage(artistKey, reading.footerKey), ARTIST_COVERAGE_RANGE),
+  const getArtistAgreement = memoize((artistKey: string) =>
+    compareArtist(reading.footer.artistKey, artistKey),
   );
   return printings.map(printing => ({
     setCode: compareCodes(setKeys, printing.setKey),
     number: compareCodes(readNumbers, printing.printedNumber),
     setSize: Number(totals.includes(printing.cardCount)),
-    artist: compareArtist(printing.artistKey),
+    artist: getArtistAgreement(printing.artistKey),
     year: compareYears(years, printing),
     title: Number(printing.alternativeTitleKeys.some(key => titleKeys.includes(key))),
     style: compareStyle(reading, printing),

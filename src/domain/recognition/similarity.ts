@@ -20,16 +20,16 @@ export function getSimilarity(firstKey: string, secondKey: string): number {
   return 1 - distance(firstKey, secondKey) / Math.max(firstKey.length, secondKey.length, 1);
 }
 
-/** Returns the fraction of the trigrams of `key` that occur anywhere in `textKey`. */
-export function getTrigramCoverage(key: string, textKey: string): number {
-  const trigramCount = key.length - 2;
+/** Returns the fraction of the substrings of `key` of length `gramLength` that occur in `textKey`. */
+export function getCoverage(key: string, textKey: string, gramLength: number): number {
+  const gramCount = key.length - gramLength + 1;
   let foundCount = 0;
-  for (let start = 0; start < trigramCount; start++) {
-    if (textKey.includes(key.slice(start, start + 3))) {
+  for (let start = 0; start < gramCount; start++) {
+    if (textKey.includes(key.slice(start, start + gramLength))) {
       foundCount++;
     }
   }
-  return foundCount / Math.max(trigramCount, 1);
+  return foundCount / Math.max(gramCount, 1);
 }
 
 /** Maps `value` linearly from the range to 0..1, clamped at both ends. */
