@@ -1,4 +1,9 @@
-import { changePrinting, includeRow, replaceRows, summarizeRows } from '../../../src/domain/import/importRows';
+import {
+  changePrinting,
+  includeRow,
+  replaceRows,
+  summarizeRows,
+} from '../../../src/domain/import/importRows';
 import type { ImportRow } from '../../../src/domain/import/types';
 import type { Database } from '../../../src/services/database/database';
 import { insertPrinting, type PrintingFixture } from '../../support/catalogueFixtures';
