@@ -96,8 +96,11 @@ export class SimulatedDevice {
       transport: {
         fetch: async request => {
           assertAlive();
-          const isSyncRequest = new URL(request.url).pathname === '/sync';
-          return isSyncRequest ? this.fetchSync(request) : fetch(request);
+          const { pathname } = new URL(request.url);
+          if (pathname.startsWith('/catalogue')) {
+            throw new TypeError('A simulated device downloads no catalogue.');
+          }
+          return pathname === '/sync' ? this.fetchSync(request) : fetch(request);
         },
         openSocket,
       },
