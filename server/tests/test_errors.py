@@ -48,6 +48,7 @@ def test_database_outage_is_a_503_and_not_a_sign_out(client, user, monkeypatch):
         monkeypatch.setattr(database, "get_engine", lambda: engine)
 
         assert client.get("/account", headers=user.headers).status_code == 503
+        assert '<p class="muted">Ninepocket is unavailable' in client.get("/b/AbCdEf123456").text
         assert client.get("/health").status_code == 503
         assert client.get("/health/live").status_code == 200
 

@@ -28,6 +28,12 @@ class ApiError(HTTPException):
         return JSONResponse(body, self.status_code, self.headers)
 
 
+def report_database_outage(error: OperationalError) -> ApiError:
+    # Only the lines after the first can quote a row.
+    logger.error("Database operation failed: %s", str(error.orig).partition("\n")[0])
+    return ApiError(503, "service_unavailable", "Ninepocket is unavailable. Try again in a moment.")
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
@@ -49,10 +55,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OperationalError)
     async def handle_database_outage(_: Request, error: OperationalError) -> JSONResponse:
-        # Only the lines after the first can quote a row.
-        logger.error("Database operation failed: %s", str(error.orig).partition("\n")[0])
-        message = "The service is unavailable. Try again in a moment."
-        return ApiError(503, "service_unavailable", message).to_response()
+        return report_database_outage(error).to_response()
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:

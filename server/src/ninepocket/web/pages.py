@@ -9,8 +9,9 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import HTMLResponse
 from fastapi.routing import APIRoute
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
+from sqlalchemy.exc import OperationalError
 
-from ninepocket.errors import ApiError
+from ninepocket.errors import ApiError, report_database_outage
 from ninepocket.rate_limits import PAGE_PER_ADDRESS, limit_by_address
 from ninepocket.web.filters import TEMPLATE_FILTERS
 
@@ -59,6 +60,13 @@ def render_message(title: str, message: str, status_code: int = 200) -> HTMLResp
     return render_page("message.html", {"title": title, "message": message}, status_code)
 
 
+def render_error(error: ApiError) -> HTMLResponse:
+    title = ERROR_TITLES.get(error.code, "That didn't work")
+    response = render_message(title, error.message, error.status_code)
+    response.headers.update(error.headers or {})
+    return response
+
+
 class PageRoute(APIRoute):
     """Shows a refusal as a page instead of the API's JSON body."""
 
@@ -71,10 +79,9 @@ class PageRoute(APIRoute):
             except RequestValidationError:
                 return render_message("This link isn't valid", "Check it and try again.", 422)
             except ApiError as error:
-                title = ERROR_TITLES.get(error.code, "That didn't work")
-                response = render_message(title, error.message, error.status_code)
-                response.headers.update(error.headers or {})
-                return response
+                return render_error(error)
+            except OperationalError as error:
+                return render_error(report_database_outage(error))
 
         return handle_page_request
 

@@ -9,8 +9,16 @@
   line-height: 1.25;
   letter-spacing: -0.02em;
 }
-.summary time {
-  display: inline-block;
+@media (min-width: 48rem) {
+  .summary {
+    position: relative;
+    padding: 20px 24px;
+  }
+  .price-time {
+    position: absolute;
+    right: 24px;
+    bottom: 20px;
+  }
 }
 
 .toolbar {
@@ -163,6 +171,8 @@
   container-type: inline-size;
 }
 .card-picture img {
+  /* Moves the broken image icon out of view. */
+  text-indent: 200%;
   position: absolute;
   inset: 0;
   width: 100%;
@@ -259,6 +269,9 @@
   white-space: nowrap;
 }
 .pager span {
-  grid-column: 2;
   font-size: 0.8125rem;
+}
+.pager [aria-disabled] {
+  opacity: 0.4;
+  pointer-events: none;
 }

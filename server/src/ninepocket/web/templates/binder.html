@@ -26,10 +26,10 @@
     {% if binder.totals.unpriced_count %}
     · {{ binder.totals.unpriced_count | count_of("card") }} unpriced
     {% endif %}
-    {% if binder.prices_as_of %}
-    · <time datetime="{{ binder.prices_as_of.isoformat() }}">as of {{ binder.prices_as_of | utc_time }}</time>
-    {% endif %}
   </p>
+  {% if binder.prices_as_of %}
+  <p class="muted small price-time">Prices as of {{ binder.prices_as_of | utc_time }}</p>
+  {% endif %}
 </section>
 
 {% if binder.totals.card_count %}
@@ -65,10 +65,14 @@
 <nav class="pager" aria-label="Pages">
   {% if query.page > 1 %}
   <a class="button button-tonal" rel="prev" href="{{ query.build_link(page=query.page - 1) }}">Previous</a>
+  {% else %}
+  <a class="button button-tonal" role="link" aria-disabled="true">Previous</a>
   {% endif %}
   <span class="muted">Page {{ query.page | integer }} of {{ binder.page_count | integer }}</span>
   {% if query.page < binder.page_count %}
   <a class="button button-tonal" rel="next" href="{{ query.build_link(page=query.page + 1) }}">Next</a>
+  {% else %}
+  <a class="button button-tonal" role="link" aria-disabled="true">Next</a>
   {% endif %}
 </nav>
 {% endif %}

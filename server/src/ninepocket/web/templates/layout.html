@@ -11,7 +11,7 @@
   <link rel="stylesheet" href="/static/site.css">
   {% block head %}{% endblock %}
 </head>
-<body class="{% block body_class %}narrow{% endblock %}">
+<body id="app" class="{% block body_class %}narrow{% endblock %}">
   <header class="brand">{{ mark("mark-small") }} Ninepocket</header>
   <main>
     {% block content %}{% endblock %}
