@@ -34,6 +34,11 @@ body {
   visibility: hidden;
 }
 
+/* A browser scrolls an overflow: hidden box to reveal a focused child, which displaces a sheet. */
+[role='dialog'] > div > div {
+  overflow: clip !important;
+}
+
 #controls details {
   width: 280px;
   padding: 16px;

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import sortBy from 'lodash-es/sortBy';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatCents, formatPrintingCode } from '../domain/formatting';
 import { normalizeName } from '../domain/normalizeName';
 import { getDefaultPriceCents } from '../domain/pricing';
@@ -19,7 +19,7 @@ import { Sheet } from './Sheet';
 import { SkeletonRows } from './Skeleton';
 import { Touchable } from './Touchable';
 
-const MIN_TILE_WIDTH = 112;
+const MIN_TILE_WIDTH = 98;
 const TILE_PADDING = 6;
 const MIN_PRINTING_COUNT_FOR_SEARCH = 7;
 
@@ -88,7 +88,8 @@ function PrintingPicker({
   const printingsQuery = usePrintingsOfCard(oracleId);
   const [query, setQuery] = useState('');
   const [gridWidth, setGridWidth] = useState(0);
-  const columnCount = Math.floor(gridWidth / MIN_TILE_WIDTH);
+  const { fontScale } = useWindowDimensions();
+  const columnCount = Math.max(2, Math.floor(gridWidth / (MIN_TILE_WIDTH * fontScale)));
 
   return (
     <View style={styles.picker} onLayout={event => setGridWidth(event.nativeEvent.layout.width)}>
@@ -107,7 +108,7 @@ function PrintingPicker({
                 style={styles.search}
               />
             )}
-            {columnCount > 0 && (
+            {gridWidth > 0 && (
               <FlashList
                 data={rankPrintings(filterPrintings(options, query), rankedCardIds)}
                 numColumns={columnCount}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatPrintingCode } from '../domain/formatting';
 import type { PrintingSummary } from '../domain/types/catalogue';
 import { SPACING } from '../theme/tokens';
@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 import { CardImage } from './CardImage';
 import { SetSymbol } from './symbols/SetSymbol';
 import { Touchable, type TouchableProps } from './Touchable';
+
+const MIN_DESCRIPTION_WIDTH = 110;
 
 interface PrintingLineProps {
   printing: Pick<PrintingSummary, 'setCode' | 'setIconUrl' | 'collectorNumber' | 'rarity'>;
@@ -62,12 +64,13 @@ export function PrintingRow({
   style,
   ...touchableProps
 }: PrintingRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
       <CardImage card={printing} width={40} />
       <View style={styles.columns}>
-        <View style={styles.description}>
+        <View style={[styles.description, { flexBasis: MIN_DESCRIPTION_WIDTH * fontScale }]}>
           <AppText variant="name" numberOfLines={2}>
             {title ?? printing.name}
           </AppText>
@@ -121,7 +124,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACING.sm,
   },
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 2 },
+  description: { flexGrow: 1, flexShrink: 1, gap: 2 },
   values: { alignItems: 'flex-end', gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
   symbolAndText: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 5 },
