@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { ActionSheet } from '../../components/ActionSheet';
+import { DeckExportSheet } from '../../components/DeckExportSheet';
 import { DeckFormFields } from '../../components/DeckFormFields';
 import { Gradient } from '../../components/Gradient';
 import { IconButton } from '../../components/IconButton';
@@ -62,6 +63,11 @@ export function DeckEditorHeader({ deck, isOpaque }: DeckEditorHeaderProps): Rea
       <ThemeProvider theme={DARK_THEME}>
         <StackHeader title={isOpaque ? deck.name : undefined}>
           <IconButton
+            icon="export-variant"
+            label="Export deck"
+            onPress={() => setVisibleSheet('export')}
+          />
+          <IconButton
             icon="dots-vertical"
             label="Deck options"
             onPress={() => setVisibleSheet('menu')}
@@ -94,6 +100,11 @@ export function DeckEditorHeader({ deck, isOpaque }: DeckEditorHeaderProps): Rea
           onSubmit={submitForm}
         />
       </Sheet>
+      <DeckExportSheet
+        deckId={deck.id}
+        isVisible={visibleSheet === 'export'}
+        onDismiss={hideSheet}
+      />
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { TabHeader } from '../../components/ScreenHeader';
 import { Sheet } from '../../components/Sheet';
 import { Skeleton, SkeletonRows } from '../../components/Skeleton';
 import { StatusBanners } from '../../components/StatusBanners';
+import { WantedExportSheet } from '../../components/WantedExportSheet';
 import { formatCount, formatInteger } from '../../domain/formatting';
 import { WANTED_STATUSES, type WantedStatus } from '../../domain/wanted/wantedStatus';
 import { useEdit } from '../../hooks/useDatabaseMutation';
@@ -44,6 +45,7 @@ export function WantedScreen({ navigation }: TabScreenProps<'Wanted'>): ReactEle
   const runEdit = useEdit();
   const [editedItem, setEditedItem] = useState<WantedListItem | null>(null);
 
+  const [isExportVisible, setIsExportVisible] = useState(false);
   const acquiredItems = itemsQuery.data?.filter(item => item.status === 'acquired') ?? [];
   const hideForm = (): void => setEditedItem(null);
   const openSearch = (): void => navigation.navigate('Search', { target: 'wanted' });
@@ -63,6 +65,13 @@ export function WantedScreen({ navigation }: TabScreenProps<'Wanted'>): ReactEle
   return (
     <Screen>
       <TabHeader title="Wanted">
+        {Boolean(itemsQuery.data?.length) && (
+          <IconButton
+            icon="export-variant"
+            label="Export wanted list"
+            onPress={() => setIsExportVisible(true)}
+          />
+        )}
         <IconButton icon="plus" label="Add to wanted list" onPress={openSearch} />
       </TabHeader>
       <StatusBanners />
@@ -120,6 +129,7 @@ export function WantedScreen({ navigation }: TabScreenProps<'Wanted'>): ReactEle
           />
         </Sheet>
       )}
+      <WantedExportSheet isVisible={isExportVisible} onDismiss={() => setIsExportVisible(false)} />
     </Screen>
   );
 }
