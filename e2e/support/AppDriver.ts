@@ -29,11 +29,15 @@ export class AppDriver {
     return response.json();
   }
 
-  /** Signs in through the form and waits for the catalogue and the account's data. */
-  async signIn(account: Account) {
+  async submitSignIn(account: Account) {
     await this.page.getByRole('textbox', { name: 'Email' }).fill(account.email);
     await this.page.getByRole('textbox', { name: 'Password', exact: true }).fill(account.password);
     await this.getButton('Sign in').click();
+  }
+
+  /** Signs in through the form and waits for the catalogue and the account's data. */
+  async signIn(account: Account) {
+    await this.submitSignIn(account);
     await this.waitUntilLoaded();
   }
 
