@@ -14,11 +14,12 @@ let lastPrintingKey = 0;
 
 export function buildCard(fixture: PrintingFixture): Card {
   const { name, manaCost = '{R}', typeLine = 'Instant', rulesText = '', colors = 'R' } = fixture;
+  const titles = [...new Set([name, ...name.split(' // ')])];
   return {
     oracleId: fixture.oracleId ?? uuidV5(name, uuidV5.URL),
     name,
     normalizedName: normalizeName(name),
-    searchText: fixture.searchText ?? `| ${name.split(' // ').map(normalizeName).join(' | ')} |`,
+    searchText: fixture.searchText ?? `| ${titles.map(normalizeName).join(' | ')} |`,
     printingCount: fixture.printingCount ?? 1,
     layout: fixture.layout ?? 'normal',
     manaCost,

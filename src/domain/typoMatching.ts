@@ -41,10 +41,13 @@ export function analyzeTypoQuery(query: string): TypoQuery | null {
   );
   // An exchange leaves little of a short query intact, so the corrected forms are looked up whole.
   const corrections = isLong ? [] : transpositions.map(transposition => ` ${transposition}`);
+  const uncoveredCorrections = corrections.filter(
+    correction => !segments.some(segment => correction.includes(segment)),
+  );
   return {
     text,
     maxTypoCount,
-    segments: [...segments, ...corrections],
+    segments: [...segments, ...uncoveredCorrections],
     fragments: [...grams, ...segments, ...corrections, ...corrections],
     transpositions,
   };

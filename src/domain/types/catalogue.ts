@@ -26,7 +26,7 @@ export interface Card {
   name: string;
   /** `normalizeName(name)`. */
   normalizedName: string;
-  /** The normalized name, face names and alternative titles: "| fire | fire ice | ice |". */
+  /** The normalized name, face names and alternative titles: "| fire ice | fire | ice |". */
   searchText: string;
   printingCount: number;
   layout: string;

@@ -60,7 +60,7 @@ async function startDownload(
   if (since > 0) {
     return { ...cursor, pendingDownload };
   }
-  // Stored printing keys are meaningless to a server that does not know the stored version.
+  // An earlier copy came from a version that the server does not know, so its keys are invalid.
   if (cursor.pricesAsOf !== null) {
     await clearCatalogue(tx);
   }

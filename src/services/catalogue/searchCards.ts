@@ -1,4 +1,4 @@
-import { and, desc, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, or, sql, type SQL } from 'drizzle-orm';
 import groupBy from 'lodash-es/groupBy';
 import sortBy from 'lodash-es/sortBy';
 import { normalizeName } from '../../domain/normalizeName';
@@ -20,34 +20,46 @@ export interface CardSearchResult {
   printings: PrintingOption[];
 }
 
-/** The columns of the covering index `cards_by_search_text`, which spares reading the wide rows. */
+/** Columns of the covering index `cards_by_search_text`, which spares reading the wide rows. */
 const matchColumns = {
   rowId: sql<number>`rowid`,
   searchText: cards.searchText,
-  isPlayable: cards.isPlayable,
 };
 
 interface Match {
   rowId: number;
   searchText: string;
-  isPlayable: boolean;
 }
 
 function buildContainsSql(text: string): SQL {
   return sql`(instr(${cards.searchText}, ${text}) > 0)`;
 }
 
-/** Finds cards with a word that starts with each word of `query`: whole titles, then prefixes. */
+/** `instr` is several times slower with a leading space, so most rows are rejected without it. */
+function buildFilterSql(text: string): SQL {
+  return sql`(${buildContainsSql(text.trimStart())} AND ${buildContainsSql(text)})`;
+}
+
+/** A range of the index. The card's name is the first title, and U+FFFF sorts after any letter. */
+function buildNamePrefixSql(query: string): SQL {
+  return sql`(${between(cards.searchText, `| ${query}`, `| ${query}\uffff`)})`;
+}
+
+/**
+ * Finds cards with a word that starts with each word of `query`: whole titles first, then names
+ * that start with it, then the most reprinted. A single letter matches only the start of a name.
+ */
 function findWordMatches(db: Queryable, query: string): Promise<Match[]> {
   const longestWordsFirst = sortBy(query.split(' '), word => -word.length);
+  const wordFilters = longestWordsFirst.map(word => buildFilterSql(` ${word}`));
   return db
     .select(matchColumns)
     .from(cards)
-    .where(and(...longestWordsFirst.map(word => buildContainsSql(` ${word}`))))
+    .where(query.length === 1 ? buildNamePrefixSql(query) : and(...wordFilters))
     .orderBy(
       desc(buildContainsSql(`| ${query} |`)),
       desc(cards.isPlayable),
-      desc(buildContainsSql(`| ${query}`)),
+      desc(buildNamePrefixSql(query)),
       desc(cards.printingCount),
       cards.searchText,
     )
@@ -62,7 +74,7 @@ async function findTypoMatches(db: Queryable, query: string): Promise<Match[]> {
   const candidates = await db
     .select(matchColumns)
     .from(cards)
-    .where(or(...typoQuery.segments.map(buildContainsSql)))
+    .where(or(...typoQuery.segments.map(buildFilterSql)))
     .orderBy(
       desc(sql.join(typoQuery.fragments.map(buildContainsSql), sql` + `)),
       desc(cards.printingCount),

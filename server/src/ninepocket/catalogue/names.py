@@ -15,10 +15,10 @@ def normalize_name(name: str) -> str:
     return SEPARATOR_PATTERN.sub(" ", text.replace("æ", "ae")).strip()
 
 
-def build_search_text(titles: Iterable[str]) -> str:
-    """Join normalized titles as "| fire | ice |", so that substrings express every match type."""
-    normalized_titles = sorted({normalize_name(title) for title in titles} - {""})
-    return f"| {' | '.join(normalized_titles)} |"
+def build_search_text(normalized_name: str, titles: Iterable[str]) -> str:
+    """Join the name and other titles as "| fire ice | fire | ice |", for substring search."""
+    other_titles = sorted({normalize_name(title) for title in titles} - {"", normalized_name})
+    return f"| {' | '.join([normalized_name, *other_titles])} |"
 
 
 def build_collector_sort_key(collector_number: str) -> str:

@@ -1,4 +1,4 @@
-"""Name search over `cards.search_text`, which has the form "| fire | fire ice | ice |"."""
+"""Name search over `cards.search_text`, which has the form "| fire ice | fire | ice |"."""
 
 from sqlalchemy import TextClause, text
 from sqlmodel import Session
@@ -16,7 +16,7 @@ SELECT_WORD_MATCHES = text("""
     SELECT * FROM cards
     WHERE search_text LIKE :indexed_pattern AND search_text LIKE ALL(:word_patterns)
     ORDER BY strpos(search_text, :exact_text) > 0 DESC, is_playable DESC,
-        strpos(search_text, :prefix_text) > 0 DESC, printing_count DESC, normalized_name
+        starts_with(search_text, :prefix_text) DESC, printing_count DESC, normalized_name
     LIMIT :limit
 """)
 
@@ -64,7 +64,8 @@ def find_cards(session: Session, query: str) -> list[Row]:
     cards = fetch_rows(
         session,
         SELECT_WORD_MATCHES,
-        indexed_pattern=max(word_patterns, key=len),
+        # A single letter matches only the start of a name.
+        indexed_pattern=f"| {query}%" if len(query) == 1 else max(word_patterns, key=len),
         word_patterns=word_patterns,
         exact_text=f"| {query} |",
         prefix_text=f"| {query}",

@@ -33,9 +33,9 @@ class CardSummary:
     alternative_titles: list[str] = field(default_factory=list)
 
     def build_values(self) -> tuple[object, ...]:
-        names = [self.row.name, *self.alternative_titles]
-        titles = [self.row.name, *FACE_SEPARATOR.join(names).split(FACE_SEPARATOR)]
-        return (*self.row, build_search_text(titles), self.printing_count)
+        names = {self.row.name, *self.alternative_titles}
+        titles = {title for name in names for title in name.split(FACE_SEPARATOR)} - {self.row.name}
+        return (*self.row, build_search_text(self.row.normalized_name, titles), self.printing_count)
 
 
 class FeedAggregator:
@@ -65,9 +65,9 @@ class FeedAggregator:
             self.sets[record.set] = map_set(record, self.listed_sets.get(record.set))
 
     def add_card(self, record: FeedCard, printing: PrintingRow) -> None:
-        # Reversible printings and memorabilia describe their card incompletely. The id breaks
-        # ties, so that the result does not depend on the feed's order.
-        rank = (record.oracle_id is not None, len(map_legalities(record)), record.id.int)
+        # Reversible printings and memorabilia describe their card incompletely. Random bits of
+        # the id break ties, so that the result does not depend on the feed's order.
+        rank = (record.oracle_id is not None, len(map_legalities(record)), record.id.node)
         card = self.cards.get(printing.oracle_id)
         if card is None:
             card = self.cards[printing.oracle_id] = CardSummary(map_card(record), rank)
