@@ -4,6 +4,7 @@ import { Session } from './auth/session';
 import { CatalogueService } from './catalogue/catalogueService';
 import type { Database } from './database/database';
 import { openDatabase } from './database/openDatabase';
+import { ScannerService } from './scanner/scannerService';
 import { SyncEngine } from './sync/syncEngine';
 
 export interface Services {
@@ -12,6 +13,7 @@ export interface Services {
   session: Session;
   sync: SyncEngine;
   catalogue: CatalogueService;
+  scanner: ScannerService;
   /** Ends all timers, sockets and background requests. */
   stop(): Promise<void>;
 }
@@ -25,14 +27,17 @@ export async function createServices(platform: ServicePlatform): Promise<Service
   await sync.start();
   const catalogue = new CatalogueService(platform, database, session);
   await catalogue.start();
+  const scanner = new ScannerService(platform, database, session, catalogue);
+  scanner.start();
   return {
     database,
     api: session.api,
     session,
     sync,
     catalogue,
+    scanner,
     async stop() {
-      await Promise.all([sync.stop(), catalogue.stop()]);
+      await Promise.all([sync.stop(), catalogue.stop(), scanner.stop()]);
     },
   };
 }

@@ -27,6 +27,7 @@ export const LIGHT_PALETTE = {
   inversePrimary: '#5AB0F7',
   backdrop: 'rgba(10, 12, 16, 0.5)',
   pressed: 'rgba(22, 24, 29, 0.08)',
+  cameraOverlay: 'rgba(10, 12, 16, 0.72)',
 };
 
 export type Palette = typeof LIGHT_PALETTE;
@@ -61,4 +62,5 @@ export const DARK_PALETTE: Palette = {
   inversePrimary: '#1268BB',
   backdrop: 'rgba(0, 0, 0, 0.65)',
   pressed: 'rgba(242, 244, 247, 0.1)',
+  cameraOverlay: 'rgba(10, 12, 16, 0.72)',
 };

@@ -3,14 +3,20 @@ import { CandidateFinder, type CandidateSource } from './CandidateFinder';
 import { readFrame } from './frameReading';
 import { Observation } from './Observation';
 import { ScanTracker, type ScanEvent } from './ScanTracker';
-import type { SetDirectory } from './SetDirectory';
-import type { TitleIndex } from './TitleIndex';
+import { SetDirectory } from './SetDirectory';
+import { TitleIndex } from './TitleIndex';
 import { UnmatchedTextTracker } from './UnmatchedTextTracker';
 
 export interface RecognitionIndex {
   titles: TitleIndex;
   sets: SetDirectory;
 }
+
+/** Matches nothing, so that every card in view is reported as unmatched. */
+export const EMPTY_INDEX: RecognitionIndex = {
+  titles: new TitleIndex(),
+  sets: new SetDirectory([]),
+};
 
 export interface FrameResult {
   event: ScanEvent | null;

@@ -27,7 +27,7 @@ export interface RecordedScan {
 }
 
 /** Returns `preferredFinish` if the printing has it, else its closest finish. */
-export function resolveFinish(finishes: readonly Finish[], preferredFinish: Finish): Finish {
+function resolveFinish(finishes: readonly Finish[], preferredFinish: Finish): Finish {
   if (finishes.includes(preferredFinish)) {
     return preferredFinish;
   }

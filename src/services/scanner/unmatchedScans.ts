@@ -12,7 +12,7 @@ import { createCandidateSource } from './candidateSource';
 import type { ScannerSettings } from './scannerSettings';
 import { recordScan } from './scanSessionWrites';
 
-export const MAX_UNMATCHED_SCAN_COUNT = 500;
+const MAX_UNMATCHED_SCAN_COUNT = 500;
 
 export interface UnmatchedScan {
   id: number;
@@ -55,6 +55,15 @@ export async function listUnmatchedScans(db: Queryable): Promise<UnmatchedScan[]
     ...row,
     matchedPrinting: (card && summaries.get(card.cardId)) ?? null,
   }));
+}
+
+export async function hasScanWithoutMatch(db: Queryable): Promise<boolean> {
+  const rows = await db
+    .select({ id: unmatchedScans.id })
+    .from(unmatchedScans)
+    .where(isNull(unmatchedScans.matchedCard))
+    .limit(1);
+  return rows.length > 0;
 }
 
 /** Matches the queued text against `index` and stores the results for review. It adds no card. */

@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge, FinishBadge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { PrintingLine, PrintingRow } from '../../components/PrintingRow';
+import { formatCents } from '../../domain/formatting';
+import { FINISH_LABELS, LANGUAGE_LABELS } from '../../domain/labels';
+import { useScannerWrite } from '../../hooks/scanner';
+import type { ScanItem } from '../../services/scanner/scanSessionQueries';
+import {
+  addScanCopy,
+  removeScanCopy,
+  setScanFinish,
+} from '../../services/scanner/scanSessionWrites';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+
+export interface ScanItemViewProps {
+  item: ScanItem;
+  onChoosePrinting(item: ScanItem): void;
+  /** Shown before the item's own badges. */
+  badges?: ReactNode;
+}
+
+/** A scanned card with the actions that correct it, for the toast and the review list. */
+export function ScanItemView({ item, onChoosePrinting, badges }: ScanItemViewProps): ReactElement {
+  const write = useScannerWrite();
+  const { id, printing, finish, quantity, unitPriceCents } = item;
+  const { finishes } = printing;
+  const nextFinish = finishes[(finishes.indexOf(finish) + 1) % finishes.length] ?? finish;
+  const finishLabel = FINISH_LABELS[finish === 'nonfoil' ? nextFinish : finish];
+  return (
+    <>
+      <PrintingRow
+        printing={printing}
+        value={formatCents(unitPriceCents === null ? null : unitPriceCents * quantity)}
+        valueCaption={quantity > 1 ? `${quantity} × ${formatCents(unitPriceCents)}` : undefined}
+      >
+        <PrintingLine printing={printing} text={`${printing.setName} #${printing.collectorNumber}`}>
+          {badges}
+          {!item.isPrintingCertain && <Badge label="Check printing" tone="warning" />}
+          {finishes.length === 1 && <FinishBadge finish={finish} />}
+          {item.condition !== 'NM' && <Badge label={item.condition} />}
+          {item.language !== 'en' && <Badge label={LANGUAGE_LABELS[item.language]} />}
+        </PrintingLine>
+      </PrintingRow>
+      <View style={styles.actions}>
+        <Chip icon="swap-horizontal" label="Printing" onPress={() => onChoosePrinting(item)} />
+        {finishes.length > 1 && (
+          <Chip
+            icon="creation-outline"
+            label={finishLabel}
+            accessibilityLabel={`Finish: ${FINISH_LABELS[finish]}`}
+            isSelected={finish !== 'nonfoil'}
+            onPress={() => write(tx => setScanFinish(tx, id, nextFinish))}
+          />
+        )}
+        <Chip
+          label="+1"
+          accessibilityLabel="Add one more"
+          onPress={() => write(tx => addScanCopy(tx, id))}
+        />
+        <Button
+          label="Undo"
+          variant="text"
+          style={styles.undo}
+          onPress={() => write(tx => removeScanCopy(tx, id))}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    marginTop: -SPACING.xs,
+    paddingLeft: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
+  undo: { minHeight: MIN_TOUCH_SIZE, marginLeft: 'auto' },
+});
