@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, Text } from 'react-native';
 import { useAppTheme } from '../theme/theme';
-import { RADIUS, SPACING } from '../theme/tokens';
+import { FONT_FAMILIES, RADIUS, SPACING } from '../theme/tokens';
 import { renderPaperIcon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -30,7 +30,10 @@ export function AppleButton({ title, isDisabled, onPress }: AppleButtonProps): R
       style={[styles.button, { backgroundColor }]}
     >
       {!hasSystemLogo && renderPaperIcon({ name: 'apple', size: 22, color })}
-      <Text maxFontSizeMultiplier={1.3} style={[styles.title, { color }]}>
+      <Text
+        maxFontSizeMultiplier={1.3}
+        style={[styles.title, hasSystemLogo ? styles.systemFont : styles.appFont, { color }]}
+      >
         {hasSystemLogo ? `${SYSTEM_LOGO} ${title}` : title}
       </Text>
     </Touchable>
@@ -44,8 +47,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
+    padding: SPACING.sm,
     borderRadius: RADIUS.medium,
   },
-  title: { flexShrink: 1, fontSize: 19, fontWeight: '600', textAlign: 'center' },
+  title: { flexShrink: 1, fontSize: 19, textAlign: 'center' },
+  systemFont: { fontWeight: '600' },
+  appFont: { fontFamily: FONT_FAMILIES.medium },
 });

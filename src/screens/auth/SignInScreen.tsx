@@ -5,10 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EMAIL_FIELD, NEXT_KEY, PASSWORD_FIELD } from '../../components/accountFields';
 import { RequestNotice } from '../../components/AccountFormScreen';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Logo } from '../../components/Logo';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { FormTextField } from '../../components/TextField';
 import { useServices } from '../../context/ServicesContext';
@@ -18,6 +16,7 @@ import { useStore } from '../../hooks/useStore';
 import type { StackScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
 import { AppleSignInButton } from './AppleSignInButton';
+import { BrandHeader } from './BrandHeader';
 
 export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactElement {
   const { top } = useSafeAreaInsets();
@@ -35,15 +34,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
   return (
     <Screen>
       <ScreenScrollView style={{ marginTop: top }} contentContainerStyle={styles.content}>
-        <View style={styles.brand}>
-          <Logo width={92} />
-          <AppText role="heading" variant="total" style={styles.name}>
-            Ninepocket
-          </AppText>
-          <AppText color="onSurfaceVariant" style={styles.tagline}>
-            Scan your cards, know their value and build your decks.
-          </AppText>
-        </View>
+        <BrandHeader />
         {sessionState.status === 'signedOut' && sessionState.wasAccountDeleted && (
           <Banner
             icon="check-circle-outline"
@@ -88,14 +79,5 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
-  brand: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingTop: SPACING.xl,
-    paddingBottom: SPACING.sm,
-  },
-  name: { marginTop: SPACING.lg },
-  tagline: { maxWidth: 280, textAlign: 'center' },
   forgotPassword: { alignSelf: 'flex-end', paddingHorizontal: 0, marginBottom: -SPACING.sm },
 });

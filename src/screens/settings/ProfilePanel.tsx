@@ -35,7 +35,9 @@ export function ProfilePanel(): ReactElement {
         ) : (
           <Skeleton width="60%" height={25} />
         )}
-        <AppText variant="meta">{account?.email ?? 'Signed in with Apple'}</AppText>
+        <AppText variant="meta" numberOfLines={1} ellipsizeMode="middle">
+          {account?.email ?? 'Signed in with Apple'}
+        </AppText>
       </View>
       <IconButton
         icon="pencil-outline"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Panel } from '../../components/Panel';
 import { Screen, ScreenScrollView } from '../../components/Screen';
@@ -49,7 +50,14 @@ export function ShareScreen(): ReactElement {
           <EmptyState
             title="Show off your collection"
             message="Get a link that opens in any browser. It shows your display name, your cards and their value, and nothing else."
-          />
+          >
+            <Button
+              label="Create a link"
+              icon="link-variant"
+              isDisabled={obstacle !== null || isRequestPending}
+              onPress={() => setSharing(true)}
+            />
+          </EmptyState>
         )}
       </ScreenScrollView>
     </Screen>

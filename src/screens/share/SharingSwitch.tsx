@@ -18,7 +18,7 @@ function describeStatus(status: ShareStatus | null): string {
   if (status === null) {
     return 'Not checked yet';
   }
-  return status.link ? 'Anyone with the link can see your cards' : 'Only you can see your cards';
+  return status.link ? 'Anyone with the link can look' : 'Only you can see your cards';
 }
 
 /** Shows only a confirmed status: a spinner replaces the switch until the server has answered. */

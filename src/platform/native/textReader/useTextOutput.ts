@@ -51,11 +51,7 @@ export function useTextOutput(
         // Omitting the words of each line keeps the message to the JavaScript thread small.
         const lines = scanText(frame)
           .blocks.flatMap(block => block.lines)
-          .map(line => ({
-            lineText: line.lineText,
-            lineFrame: line.lineFrame,
-            lineCornerPoints: line.lineCornerPoints,
-          }));
+          .map(({ lineText, lineFrame }) => ({ lineText, lineFrame }));
         const result = { lines, bufferWidth: frame.width, bufferHeight: frame.height };
         scheduleOnRN(handleResult, result, Date.now());
       } finally {
