@@ -63,6 +63,21 @@ test('the collection picker adds copies while offline', async ({ app }) => {
   await expect(app.getText('1 missing · $1.42 to finish')).toBeVisible();
 });
 
+test('a card from the catalogue search joins the deck', async ({ app, page }) => {
+  await openDeck(app, []);
+  await app.getButton('Add cards').click();
+  await app.getButton('Search all cards').click();
+
+  await page.getByRole('searchbox').fill('Spell Pierce');
+  await app
+    .getButton(/^Add Spell Pierce/)
+    .first()
+    .click();
+  await app.goBack();
+
+  await expect(app.getButton(/Spell Pierce/)).toContainText('1 missing');
+});
+
 test('one copy moves to the sideboard, and Undo moves it back', async ({ app }) => {
   await openDeck(app, [[4, 'Lightning Bolt']]);
   await app.getButton(/Lightning Bolt/).click();
@@ -99,9 +114,7 @@ test('setting a commander reveals the cards outside its color identity', async (
   await app.getButton(/Krenko/).click();
   await app.getButton('Set as commander').click();
 
-  await expect(app.getButton(/Counterspell/)).toContainText(
-    "Outside your commander's colour identity",
-  );
+  await expect(app.getButton(/Counterspell/)).toContainText('Outside the colour identity');
   await expect(app.getText('Replace with red or colourless cards.')).toBeVisible();
 });
 

@@ -41,6 +41,18 @@ test('a max price at the current price shows the tab badge', async ({ app, page 
   ).toBeVisible();
 });
 
+test('closing the form asks before it discards a change', async ({ app }) => {
+  const { row } = await openWantedList(app);
+  await row.click();
+  await app.getButton('Increase copies wanted').click();
+
+  await app.getButton('Close').click();
+  await app.getConfirmation().getByRole('button', { name: 'Keep editing' }).click();
+  await app.getButton('Save').click();
+
+  await expect(row).toContainText('Want 3');
+});
+
 test('an invalid max price shows an error beside the field', async ({ app }) => {
   const { row } = await openWantedList(app);
   await row.click();

@@ -20,7 +20,11 @@ test('decks of a lived-in account', async ({ app, page }) => {
   await captureScreen(page, 'deck-editor');
   await app.getButton(/Ragavan/).click();
   await captureScreen(page, 'deck-row-sheet');
+  await app.getButton('View card').click();
+  await app.getButton('Add to deck').click();
+  await captureScreen(page, 'add-to-deck');
   await app.getButton('Close').click();
+  await app.goBack();
   await app.getButton('Add cards').click();
   await captureState(page, 'deck-add-cards');
   await app.getButton('From your collection').click();

@@ -28,21 +28,21 @@ interface AddToDeckSheetProps {
   onDismiss(): void;
 }
 
-export function AddToDeckSheet({ cards, onDismiss }: AddToDeckSheetProps): ReactElement {
-  return (
-    <Sheet isVisible={cards !== null} isPadded={false} title="Add to deck" onDismiss={onDismiss}>
-      {cards && <DeckPicker cards={cards} onDone={onDismiss} />}
-    </Sheet>
-  );
+export function AddToDeckSheet({ cards, onDismiss }: AddToDeckSheetProps): ReactElement | null {
+  return cards && <DeckPickerSheet cards={cards} onDismiss={onDismiss} />;
 }
 
-function DeckPicker({ cards, onDone }: { cards: CardCopies; onDone(): void }): ReactElement {
+function DeckPickerSheet({
+  cards,
+  onDismiss,
+}: AddToDeckSheetProps & { cards: CardCopies }): ReactElement {
   const decksQuery = useDeckList();
   const runEdit = useEdit();
   const isSingleCard = cards.length === 1;
   const [section, setSection] = useState<DeckSection>('main');
   const [copyCount, setCopyCount] = useState(sumQuantities(cards));
   const [isCreatingDeck, setIsCreatingDeck] = useState(false);
+  const [isNameDirty, setIsNameDirty] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const additions = cards.map(({ cardId, quantity }) => ({
     cardId,
@@ -54,17 +54,23 @@ function DeckPicker({ cards, onDone }: { cards: CardCopies; onDone(): void }): R
   async function saveAdditions(deckName: string, edit: Edit): Promise<void> {
     setIsSaving(true);
     if (await runEdit(edit, `Added ${formatCount(copyCount, 'card')} to ${deckName}`)) {
-      onDone();
+      onDismiss();
     }
     setIsSaving(false);
   }
 
-  function addToNewDeck(form: DeckForm): Promise<void> {
-    return saveAdditions(form.name, async tx => (await createDeck(tx, form, additions)).undoDrafts);
+  function addToNewDeck(form: DeckForm): void {
+    void saveAdditions(form.name, async tx => (await createDeck(tx, form, additions)).undoDrafts);
   }
 
   return (
-    <>
+    <Sheet
+      isVisible
+      isPadded={false}
+      title="Add to deck"
+      hasUnsavedInput={isNameDirty}
+      onDismiss={onDismiss}
+    >
       <View style={styles.block}>
         {isSingleCard && (
           <View style={styles.quantity}>
@@ -85,6 +91,7 @@ function DeckPicker({ cards, onDone }: { cards: CardCopies; onDone(): void }): R
           onChange={setSection}
         />
       </View>
+
       <QueryView
         query={decksQuery}
         errorTitle="Couldn't load your decks"
@@ -97,6 +104,7 @@ function DeckPicker({ cards, onDone }: { cards: CardCopies; onDone(): void }): R
                 submitLabel="Create deck and add"
                 isSaving={isSaving}
                 onSubmit={addToNewDeck}
+                onNameDirtyChange={setIsNameDirty}
               />
             </View>
           ) : (
@@ -121,7 +129,7 @@ function DeckPicker({ cards, onDone }: { cards: CardCopies; onDone(): void }): R
           )
         }
       </QueryView>
-    </>
+    </Sheet>
   );
 }
 

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { deckFormSchema, type DeckForm } from '../domain/decks/deckForm';
@@ -18,21 +18,26 @@ interface DeckFormFieldsProps {
   submitLabel: string;
   isSaving?: boolean;
   onSubmit(form: DeckForm): void;
+  /** Reports whether the name differs from its initial value, for a sheet's discard guard. */
+  onNameDirtyChange?(isDirty: boolean): void;
 }
 
-/** A deck's name and format with the submit button, as the content of a sheet. */
+/** A deck's name and format with the submit button. */
 export function DeckFormFields({
   initialValues = NEW_DECK_VALUES,
   submitLabel,
   isSaving,
   onSubmit,
+  onNameDirtyChange,
 }: DeckFormFieldsProps): ReactElement {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(deckFormSchema),
     defaultValues: initialValues,
   });
   const { field: formatField } = useController({ control, name: 'format' });
-  const submitForm = handleSubmit(onSubmit);
+  const submitForm = handleSubmit(form => onSubmit(form));
+  const isNameDirty = Boolean(formState.dirtyFields.name);
+  useEffect(() => onNameDirtyChange?.(isNameDirty), [isNameDirty, onNameDirtyChange]);
   return (
     <>
       <FormTextField
@@ -49,7 +54,7 @@ export function DeckFormFields({
             <Chip
               key={format}
               label={DECK_FORMAT_LABELS[format]}
-              icon={format === formatField.value ? 'check' : undefined}
+
               isSelected={format === formatField.value}
               onPress={() => formatField.onChange(format)}
             />

@@ -110,7 +110,7 @@ function checkColorIdentity(lines: readonly DeckLine[]): DeckWarning[] {
     lines.filter(line => forbiddenColors.some(color => line.card.colorIdentity.includes(color))),
     {
       rule: 'colorIdentity',
-      title: "Outside your commander's colour identity",
+      title: 'Outside the colour identity',
       fix: `Replace with ${colorNames && `${colorNames} or `}colourless cards.`,
     },
   );

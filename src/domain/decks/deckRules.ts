@@ -49,7 +49,7 @@ function isMeldResult(card: Card): boolean {
 
 function checkLegality(lines: readonly DeckLine[], format: DeckFormat): DeckWarning[] {
   const linesByLegality = groupBy(lines, line => line.card.legalities[format] ?? 'not_legal');
-  const fix = "Remove from the deck, or change the deck's format.";
+  const fix = 'Remove from the deck, or change the format.';
   return [
     ...warnAboutLines(linesByLegality.banned ?? [], {
       rule: 'banned',

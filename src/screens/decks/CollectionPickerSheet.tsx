@@ -47,11 +47,15 @@ function CollectionPicker({ detail, section }: CollectionPickerProps): ReactElem
   const runEdit = useEdit();
   const [searchText, setSearchText] = useState('');
   const [colors, setColors] = useState<ColorCategory[]>([]);
-  const printingsQuery = useOwnedPrintings({ searchText, colors });
+  const hasColorIdentity = section !== 'commander' && detail.overview.sectionCounts.commander > 0;
+  const [isLimitedToIdentity, setIsLimitedToIdentity] = useState(hasColorIdentity);
+  const [isLegendary, setIsLegendary] = useState(section === 'commander');
+  const allowedColors = isLimitedToIdentity ? detail.overview.colors : null;
+  const printingsQuery = useOwnedPrintings({ searchText, colors, allowedColors, isLegendary });
   const deckQuantities = new Map(
     filterBySection(detail.lines, section).map(line => [line.cardId, line.quantity]),
   );
-  const isFiltered = searchText !== '' || colors.length > 0;
+  const isFiltered = searchText !== '' || colors.length > 0 || isLimitedToIdentity || isLegendary;
 
   return (
     <>
@@ -62,6 +66,20 @@ function CollectionPicker({ detail, section }: CollectionPickerProps): ReactElem
         style={styles.search}
       />
       <ChipRow>
+        {hasColorIdentity && (
+          <Chip
+            label="Commander's colours"
+            isSelected={isLimitedToIdentity}
+            onPress={() => setIsLimitedToIdentity(!isLimitedToIdentity)}
+          />
+        )}
+        {section === 'commander' && (
+          <Chip
+            label="Legendary"
+            isSelected={isLegendary}
+            onPress={() => setIsLegendary(!isLegendary)}
+          />
+        )}
         {[...COLORS, 'colorless' as const].map(color => (
           <Chip
             key={color}

@@ -15,6 +15,7 @@ import { DARK_THEME } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 
 const SCRIM_COLORS = [PRINT_COLORS.ink, PRINT_COLORS.ink, PRINT_COLORS.ink];
+const BASE_BACKDROP_COLORS = [DARK_THEME.colors.primaryContainer, DARK_THEME.colors.surface];
 const TEXT_SCRIM_OPACITIES = [0, 0.7, 0.85];
 
 type BannerOverview = Omit<DeckOverview, 'contendedCount'>;
@@ -49,14 +50,14 @@ export function DeckBanner({
   const { RemoteImage } = usePlatform();
   const isOnline = useIsOnline();
   const { colors, cover } = overview;
-  const tints = colors.length > 0 ? colors.map(getCardTint) : [getCardTint('')];
+  const backdropColors = [
+    ...colors.map(color => getCardTint(color).frame),
+    ...BASE_BACKDROP_COLORS,
+  ];
   return (
     <ThemeProvider theme={DARK_THEME}>
       <View style={[styles.banner, { paddingTop: artHeight }]}>
-        <Gradient
-          direction="right"
-          colors={[...tints.map(tint => tint.frame), tints[0]?.dark ?? PRINT_COLORS.ink]}
-        />
+        <Gradient direction="right" colors={backdropColors} />
         {cover?.artUrl && (
           <View aria-hidden style={StyleSheet.absoluteFill}>
             <RemoteImage key={`${cover.artUrl} ${isOnline}`} url={cover.artUrl} />
@@ -68,7 +69,7 @@ export function DeckBanner({
             <AppText
               role={isScreenTitle ? 'heading' : undefined}
               variant={isScreenTitle ? 'title' : 'header'}
-              numberOfLines={isScreenTitle ? 3 : 2}
+              numberOfLines={isScreenTitle ? undefined : 2}
               style={styles.name}
             >
               {deck.name}
@@ -106,7 +107,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  name: { flexShrink: 1 },
   description: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -90,15 +90,14 @@ export function DeckEditor({ detail }: { detail: DeckDetail }): ReactElement {
           />
         )}
         <DeckWarnings warnings={warnings} />
-        {warnings.some(warning => warning.rule === 'commanderCount') &&
-          sectionCounts.commander === 0 && (
-            <Button
-              label="Choose a commander"
-              icon="crown-outline"
-              variant="tonal"
-              onPress={() => setSheet({ type: 'source', section: 'commander' })}
-            />
-          )}
+        {deck.format === 'commander' && sectionCounts.commander === 0 && (
+          <Button
+            label="Choose a commander"
+            icon="crown-outline"
+            variant="tonal"
+            onPress={() => setSheet({ type: 'source', section: 'commander' })}
+          />
+        )}
         {lines.length > 0 && <DeckOwnershipPanel detail={detail} />}
         <SegmentedControl<EditorTab>
           label="Deck view"

@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { ActionSheet } from '../../components/ActionSheet';
 import { DeckExportSheet } from '../../components/DeckExportSheet';
-import { DeckFormFields } from '../../components/DeckFormFields';
 import { Gradient } from '../../components/Gradient';
 import { IconButton } from '../../components/IconButton';
 import { LightStatusBar } from '../../components/LightStatusBar';
 import { StackHeader } from '../../components/ScreenHeader';
-import { Sheet } from '../../components/Sheet';
 import { useSnackbar } from '../../context/SnackbarContext';
 import type { DeckForm } from '../../domain/decks/deckForm';
 import type { Deck } from '../../domain/types/deck';
 import { useDatabaseMutation, useEdit } from '../../hooks/useDatabaseMutation';
 import { deleteDeck, duplicateDeck, updateDeck } from '../../services/decks/deckWrites';
 import { PRINT_COLORS } from '../../theme/cardColors';
-import { DARK_THEME } from '../../theme/theme';
+import { makeStyles } from '../../theme/makeStyles';
+import { DARK_THEME, useAppTheme } from '../../theme/theme';
+import { DeckFormSheet } from './DeckFormSheet';
 
 const SCRIM_COLORS = [PRINT_COLORS.ink, PRINT_COLORS.ink, PRINT_COLORS.ink];
 const SCRIM_OPACITIES = [0.7, 0.45, 0];
@@ -29,6 +29,8 @@ interface DeckEditorHeaderProps {
 
 /** The buttons above the banner, with the deck's menu, form and export sheets. */
 export function DeckEditorHeader({ deck, isOpaque }: DeckEditorHeaderProps): ReactElement {
+  const styles = useStyles();
+  const theme = useAppTheme();
   const navigation = useNavigation();
   const runEdit = useEdit();
   const showSnackbar = useSnackbar();
@@ -58,9 +60,9 @@ export function DeckEditorHeader({ deck, isOpaque }: DeckEditorHeaderProps): Rea
 
   return (
     <View style={[styles.header, isOpaque && styles.opaqueHeader]}>
-      <LightStatusBar />
+      {!isOpaque && <LightStatusBar />}
       {!isOpaque && <Gradient colors={SCRIM_COLORS} opacities={SCRIM_OPACITIES} />}
-      <ThemeProvider theme={DARK_THEME}>
+      <ThemeProvider theme={isOpaque ? theme : DARK_THEME}>
         <StackHeader title={isOpaque ? deck.name : undefined}>
           <IconButton
             icon="export-variant"
@@ -93,13 +95,15 @@ export function DeckEditorHeader({ deck, isOpaque }: DeckEditorHeaderProps): Rea
           },
         ]}
       />
-      <Sheet isVisible={visibleSheet === 'form'} title="Edit deck" onDismiss={hideSheet}>
-        <DeckFormFields
+      {visibleSheet === 'form' && (
+        <DeckFormSheet
+          title="Edit deck"
           initialValues={{ name: deck.name, format: deck.format }}
           submitLabel="Save"
           onSubmit={submitForm}
+          onDismiss={hideSheet}
         />
-      </Sheet>
+      )}
       <DeckExportSheet
         deckId={deck.id}
         isVisible={visibleSheet === 'export'}
@@ -109,7 +113,7 @@ export function DeckEditorHeader({ deck, isOpaque }: DeckEditorHeaderProps): Rea
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(colors => ({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
-  opaqueHeader: { backgroundColor: DARK_THEME.colors.surface, pointerEvents: 'auto' },
-});
+  opaqueHeader: { backgroundColor: colors.background, pointerEvents: 'auto' },
+}));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CardImage } from '../../components/CardImage';
 import { ManaCost } from '../../components/symbols/ManaCost';
@@ -9,6 +9,8 @@ import type { DeckDetailLine } from '../../services/decks/deckQueries';
 import { SPACING } from '../../theme/tokens';
 import { describeContention, describeQuantities } from './deckLabels';
 
+const MIN_DESCRIPTION_WIDTH = 100;
+
 interface DeckLineRowProps {
   line: DeckDetailLine;
   /** The title of a warning that names the card. */
@@ -17,6 +19,7 @@ interface DeckLineRowProps {
 }
 
 export function DeckLineRow({ line, violation, onPress }: DeckLineRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const { printing, quantity, unitPriceCents, missingQuantity, locations } = line;
   return (
     <Touchable onPress={onPress} style={styles.row}>
@@ -25,7 +28,7 @@ export function DeckLineRow({ line, violation, onPress }: DeckLineRowProps): Rea
       </AppText>
       <CardImage card={printing} width={32} />
       <View style={styles.columns}>
-        <View style={styles.description}>
+        <View style={[styles.description, { flexBasis: MIN_DESCRIPTION_WIDTH * fontScale }]}>
           <AppText variant="name" numberOfLines={2}>
             {printing.name}
           </AppText>
@@ -79,6 +82,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACING.sm,
   },
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  description: { flexGrow: 1, flexShrink: 1 },
   values: { maxWidth: '100%', alignItems: 'flex-end', gap: 3 },
 });

@@ -57,5 +57,5 @@ export function DeckOwnershipPanel({ detail }: { detail: DeckDetail }): ReactEle
 const styles = StyleSheet.create({
   panel: { gap: SPACING.md },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  text: { flexGrow: 1, flexBasis: 140, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

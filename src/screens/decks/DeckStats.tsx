@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Panel } from '../../components/Panel';
 import { ColorSymbols } from '../../components/symbols/ManaCost';
@@ -13,6 +13,8 @@ import { RADIUS, SPACING } from '../../theme/tokens';
 import { ManaCurve } from './ManaCurve';
 import { SampleHand } from './SampleHand';
 
+const BAR_LABEL_WIDTH = 104;
+
 interface CountBar {
   label: string;
   count: number;
@@ -23,6 +25,7 @@ interface CountBar {
 
 function CountBars({ title, bars }: { title: string; bars: readonly CountBar[] }): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const maxCount = Math.max(...bars.map(bar => bar.count));
   return (
     <Panel style={styles.panel}>
@@ -37,9 +40,9 @@ function CountBars({ title, bars }: { title: string; bars: readonly CountBar[] }
           aria-label={`${label}: ${count}`}
           style={styles.barRow}
         >
-          <View style={styles.barLabel}>
+          <View style={[styles.barLabel, { width: BAR_LABEL_WIDTH * fontScale }]}>
             {symbol}
-            <AppText variant="meta" color="onSurface" maxFontSizeMultiplier={1.3} numberOfLines={1}>
+            <AppText variant="meta" color="onSurface">
               {label}
             </AppText>
           </View>
@@ -111,7 +114,7 @@ const useStyles = makeStyles(colors => ({
     columnGap: SPACING.sm,
   },
   barRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  barLabel: { width: 116, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  barLabel: { maxWidth: '70%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   track: { flex: 1, height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.surfaceVariant },
   fill: { height: '100%', minWidth: 8, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
   count: { minWidth: 24, textAlign: 'right' },

@@ -4,13 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AdSlot } from '../../components/AdSlot';
 import { Button } from '../../components/Button';
-import { DeckFormFields } from '../../components/DeckFormFields';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
-import { Sheet } from '../../components/Sheet';
 import { Skeleton } from '../../components/Skeleton';
 import { StatusBanners } from '../../components/StatusBanners';
 import type { DeckForm } from '../../domain/decks/deckForm';
@@ -19,6 +17,8 @@ import { useDatabaseMutation } from '../../hooks/useDatabaseMutation';
 import type { TabScreenProps } from '../../navigation/routes';
 import { createDeck } from '../../services/decks/deckWrites';
 import { SPACING } from '../../theme/tokens';
+import { CollectionRefreshControl } from '../collection/CollectionRefreshControl';
+import { DeckFormSheet } from './DeckFormSheet';
 import { DeckListCard } from './DeckListCard';
 
 export function DecksScreen({ navigation }: TabScreenProps<'Decks'>): ReactElement {
@@ -74,6 +74,7 @@ export function DecksScreen({ navigation }: TabScreenProps<'Decks'>): ReactEleme
             ) : (
               <FlashList
                 data={decks}
+                refreshControl={<CollectionRefreshControl />}
                 keyExtractor={deck => deck.id}
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.list}
@@ -89,13 +90,15 @@ export function DecksScreen({ navigation }: TabScreenProps<'Decks'>): ReactEleme
         </QueryView>
       </View>
       <AdSlot />
-      <Sheet isVisible={isFormVisible} title="New deck" onDismiss={() => setIsFormVisible(false)}>
-        <DeckFormFields
+      {isFormVisible && (
+        <DeckFormSheet
+          title="New deck"
           submitLabel="Create deck"
           isSaving={creation.isPending}
           onSubmit={submitNewDeck}
+          onDismiss={() => setIsFormVisible(false)}
         />
-      </Sheet>
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import range from 'lodash-es/range';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -25,8 +25,8 @@ import { SetPrintingTile, TILE_PADDING } from './SetPrintingTile';
 import { SetSummaryPanel } from './SetSummaryPanel';
 
 const GRID_PADDING = SPACING.lg - TILE_PADDING;
-const MIN_COLUMN_COUNT = 3;
-const PREFERRED_TILE_WIDTH = 130;
+const PREFERRED_TILE_WIDTH = 118;
+const MIN_COLUMN_COUNT = 2;
 
 export function SetDetailScreen({ route }: StackScreenProps<'SetDetail'>): ReactElement {
   const { setCode } = route.params;
@@ -38,7 +38,11 @@ export function SetDetailScreen({ route }: StackScreenProps<'SetDetail'>): React
   const listRef = useRef<FlashListRef<SetPrinting>>(null);
   const paddingBottom = useBottomPadding();
   const [gridWidth, setGridWidth] = useState(0);
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / PREFERRED_TILE_WIDTH));
+  const { fontScale } = useWindowDimensions();
+  const columnCount = Math.max(
+    MIN_COLUMN_COUNT,
+    Math.round(gridWidth / (PREFERRED_TILE_WIDTH * fontScale)),
+  );
   const cardWidth = gridWidth / columnCount - 2 * TILE_PADDING;
 
   const { set, printings } = contentsQuery.data ?? {};

@@ -46,12 +46,12 @@ export const SetPrintingTile = memo(function SetPrintingTile({
     if (isOnWantedList) {
       void runEdit(
         tx => deleteWantedItems(tx, [{ oracleId, requiredCardId: cardId }]),
-        `Removed ${name} from your wanted list`,
+        `Removed ${name} from Wanted`,
       );
     } else {
       void runEdit(
         tx => addWantedItem(tx, { cardId, isPrintingRequired: true }),
-        `Added ${name} to your wanted list`,
+        `Added ${name} to Wanted`,
       );
     }
   }
@@ -75,15 +75,15 @@ export const SetPrintingTile = memo(function SetPrintingTile({
         />
       )}
       <View style={styles.caption}>
-        <AppText variant="meta" maxFontSizeMultiplier={1.3}>
+        <AppText variant="meta">
           #{collectorNumber}
           {isOwned && (
-            <AppText variant="label" color="primary" maxFontSizeMultiplier={1.3}>
+            <AppText variant="label" color="primary">
               {` ×${formatInteger(ownedQuantity)}`}
             </AppText>
           )}
         </AppText>
-        <AppText variant="meta" isNumeric maxFontSizeMultiplier={1.3}>
+        <AppText variant="meta" isNumeric>
           {price}
         </AppText>
       </View>
@@ -106,12 +106,7 @@ function CardPlaceholder({
         { minHeight: cardWidth / CARD_ASPECT_RATIO },
       ]}
     >
-      <AppText
-        variant="label"
-        color="onSurfaceVariant"
-        numberOfLines={4}
-        maxFontSizeMultiplier={1.3}
-      >
+      <AppText variant="label" color="onSurfaceVariant" numberOfLines={4}>
         {printing.name}
       </AppText>
       <ManaCost manaCost={printing.manaCost} size={16} />
@@ -121,7 +116,7 @@ function CardPlaceholder({
           size={16}
           color={actionColor}
         />
-        <AppText variant="label" color={actionColor} maxFontSizeMultiplier={1.3}>
+        <AppText variant="label" color={actionColor}>
           {isOnWantedList ? 'Wanted' : 'Want'}
         </AppText>
       </View>
@@ -146,5 +141,11 @@ const useStyles = makeStyles(colors => ({
     borderColor: colors.outline,
   },
   wantedPlaceholder: { borderColor: colors.wanted },
-  action: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: 'auto' },
+  action: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginTop: 'auto',
+  },
 }));

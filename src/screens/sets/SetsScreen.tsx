@@ -22,6 +22,7 @@ import {
 import { useSetProgressList } from '../../hooks/sets';
 import type { TabScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
+import { CollectionRefreshControl } from '../collection/CollectionRefreshControl';
 import { SetRow } from './SetRow';
 
 const CATEGORY_LABELS: Record<SetCategory, string> = {
@@ -60,7 +61,10 @@ export function SetsScreen({ navigation }: TabScreenProps<'Sets'>): ReactElement
     }
     if (category === 'started' && query === '') {
       return (
-        <EmptyState title="No sets started" message="Every card you add counts towards its set.">
+        <EmptyState
+          title="No sets started"
+          message="Scan or add a card, and its set appears here with your progress."
+        >
           <Button
             label="Scan a card"
             icon="line-scan"
@@ -109,6 +113,7 @@ export function SetsScreen({ navigation }: TabScreenProps<'Sets'>): ReactElement
               // A new filter starts at the top of the list.
               key={`${category} ${query}`}
               groups={buildGroups(filterSets(sets, category, query))}
+              refreshControl={<CollectionRefreshControl />}
               getItemKey={set => set.setCode}
               renderRow={set => (
                 <SetRow

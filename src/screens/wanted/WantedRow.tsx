@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
@@ -20,15 +21,17 @@ interface WantedRowProps {
   onDelete(): void;
 }
 
-function DeleteBackground(): ReactElement {
+function DeleteBackground({ translation }: { translation: SharedValue<number> }): ReactElement {
   const styles = useStyles();
+  // Hidden at rest, because its color would show around the row's rounded corners.
+  const visibility = useAnimatedStyle(() => ({ opacity: translation.value < 0 ? 1 : 0 }));
   return (
-    <View aria-hidden style={styles.deleteBackground}>
+    <Animated.View aria-hidden style={[styles.deleteBackground, visibility]}>
       <Icon name="trash-can-outline" color="onError" />
       <AppText variant="name" color="onError">
         Remove
       </AppText>
-    </View>
+    </Animated.View>
   );
 }
 
@@ -40,7 +43,9 @@ export function WantedRow({ item, onPress, onDelete }: WantedRowProps): ReactEle
     <ReanimatedSwipeable
       key={item.id}
       rightThreshold={DELETE_THRESHOLD}
-      renderRightActions={() => <DeleteBackground />}
+      renderRightActions={(_progress, translation) => (
+        <DeleteBackground translation={translation} />
+      )}
       onSwipeableOpen={onDelete}
       childrenContainerStyle={status === 'affordable' ? styles.affordableRow : styles.row}
     >

@@ -7,7 +7,6 @@ import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
-import { Sheet } from '../../components/Sheet';
 import { Skeleton, SkeletonRows } from '../../components/Skeleton';
 import { StatusBanners } from '../../components/StatusBanners';
 import { WantedExportSheet } from '../../components/WantedExportSheet';
@@ -19,12 +18,13 @@ import type { TabScreenProps } from '../../navigation/routes';
 import type { WantedListItem } from '../../services/wanted/wantedQueries';
 import { deleteWantedItems } from '../../services/wanted/wantedWrites';
 import { SPACING } from '../../theme/tokens';
-import { WantedItemForm } from './WantedItemForm';
+import { CollectionRefreshControl } from '../collection/CollectionRefreshControl';
+import { WantedItemSheet } from './WantedItemSheet';
 import { WantedRow } from './WantedRow';
 import { WantedSummaryPanel } from './WantedSummaryPanel';
 
 const STATUS_TITLES: Record<WantedStatus, string> = {
-  affordable: 'At or below your max price',
+  affordable: 'At your price',
   open: 'Still looking',
   acquired: 'Acquired',
 };
@@ -93,6 +93,7 @@ export function WantedScreen({ navigation }: TabScreenProps<'Wanted'>): ReactEle
           ) : (
             <GroupedList
               groups={buildGroups(items)}
+              refreshControl={<CollectionRefreshControl />}
               getItemKey={item => item.id}
               renderRow={item => (
                 <WantedRow
@@ -117,17 +118,11 @@ export function WantedScreen({ navigation }: TabScreenProps<'Wanted'>): ReactEle
         }
       </QueryView>
       {editedItem && (
-        <Sheet isVisible title={editedItem.printing.name} onDismiss={hideForm}>
-          <WantedItemForm
-            item={editedItem}
-            onSaved={hideForm}
-            onDelete={() => deleteItem(editedItem)}
-            onViewCard={cardId => {
-              hideForm();
-              navigation.navigate('CardDetail', { cardId });
-            }}
-          />
-        </Sheet>
+        <WantedItemSheet
+          item={editedItem}
+          onDelete={() => deleteItem(editedItem)}
+          onDismiss={hideForm}
+        />
       )}
       <WantedExportSheet isVisible={isExportVisible} onDismiss={() => setIsExportVisible(false)} />
     </Screen>

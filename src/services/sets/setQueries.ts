@@ -15,7 +15,7 @@ export interface SetOwnership {
   valueCents: number;
 }
 
-/** Returns the started sets, most complete first, and then the others, newest first. */
+/** Returns the started sets, most owned printings first, and then the others, newest first. */
 export async function listSetProgress(db: Queryable): Promise<SetProgress[]> {
   // The inner GROUP BY follows owned_entries_by_set, which avoids count(DISTINCT)'s temporary index.
   const ownedCounts = new Map(
@@ -32,7 +32,7 @@ export async function listSetProgress(db: Queryable): Promise<SetProgress[]> {
     .orderBy(desc(sets.releasedAt), desc(sets.cardCount), sets.name);
   return sortBy(
     allSets.map(set => ({ ...set, ownedCount: ownedCounts.get(set.setCode) ?? 0 })),
-    set => -set.ownedCount / set.cardCount,
+    set => -set.ownedCount,
   );
 }
 

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +11,7 @@ import { Chip } from '../../components/Chip';
 import { PrintingPickerSheet } from '../../components/PrintingPickerSheet';
 import { PrintingLine } from '../../components/PrintingRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { Sheet } from '../../components/Sheet';
 import { Stepper } from '../../components/Stepper';
 import { FormTextField } from '../../components/TextField';
 import { formatCents, formatInteger } from '../../domain/formatting';
@@ -28,19 +30,14 @@ const SCOPE_SEGMENTS = [
   { value: 'printing', label: 'This printing' },
 ] as const;
 
-interface WantedItemFormProps {
+interface WantedItemSheetProps {
   item: WantedListItem;
-  onSaved(): void;
-  onViewCard(cardId: string): void;
   onDelete(): void;
+  onDismiss(): void;
 }
 
-export function WantedItemForm({
-  item,
-  onSaved,
-  onViewCard,
-  onDelete,
-}: WantedItemFormProps): ReactElement {
+export function WantedItemSheet({ item, onDelete, onDismiss }: WantedItemSheetProps): ReactElement {
+  const navigation = useNavigation();
   const runEdit = useEdit();
   const [printing, setPrinting] = useState(item.printing);
   const [isPrintingRequired, setIsPrintingRequired] = useState(item.requiredCardId !== null);
@@ -50,21 +47,26 @@ export function WantedItemForm({
     resolver: zodResolver(formSchema),
     defaultValues: { maxPrice: formatPriceInput(item.maxPriceCents) },
   });
+  const { cardId } = printing;
+  const hasChanges =
+    formState.isDirty ||
+    desiredQty !== item.desiredQty ||
+    (isPrintingRequired ? cardId : null) !== item.requiredCardId;
 
   const submitForm = handleSubmit(async ({ maxPrice }) => {
-    const values = {
-      cardId: printing.cardId,
-      isPrintingRequired,
-      desiredQty,
-      maxPriceCents: maxPrice,
-    };
+    const values = { cardId, isPrintingRequired, desiredQty, maxPriceCents: maxPrice };
     if (await runEdit(tx => updateWantedItem(tx, item.id, values))) {
-      onSaved();
+      onDismiss();
     }
   });
 
+  function openCardDetail(): void {
+    onDismiss();
+    navigation.navigate('CardDetail', { cardId });
+  }
+
   return (
-    <>
+    <Sheet isVisible title={printing.name} hasUnsavedInput={hasChanges} onDismiss={onDismiss}>
       <View style={styles.row}>
         <CardImage card={printing} width={64} />
         <View style={styles.fill}>
@@ -80,7 +82,7 @@ export function WantedItemForm({
               accessibilityLabel="Change printing"
               onPress={() => setIsPickingPrinting(true)}
             />
-            <Chip label="View card" onPress={() => onViewCard(printing.cardId)} />
+            {!hasChanges && <Chip label="View card" onPress={openCardDetail} />}
           </View>
         </View>
       </View>
@@ -92,10 +94,8 @@ export function WantedItemForm({
       />
       <View style={styles.row}>
         <View style={styles.fill}>
-          <AppText variant="name">Copies wanted</AppText>
-          <AppText variant="meta">
-            Including the {formatInteger(item.ownedQuantity)} you own
-          </AppText>
+          <AppText variant="name">Copies in total</AppText>
+          <AppText variant="meta">You own {formatInteger(item.ownedQuantity)}</AppText>
         </View>
         <Stepper
           label="copies wanted"
@@ -110,7 +110,7 @@ export function WantedItemForm({
         name="maxPrice"
         label="Max price per copy ($)"
         placeholder="No limit"
-        hint="The Wanted tab shows a badge when the card falls to this price."
+        hint="A badge tells you when the card falls to this price."
         inputMode="decimal"
         onSubmitEditing={() => submitForm()}
       />
@@ -130,14 +130,14 @@ export function WantedItemForm({
       </View>
       <PrintingPickerSheet
         oracleId={isPickingPrinting ? item.oracleId : null}
-        selectedCardId={printing.cardId}
+        selectedCardId={cardId}
         onDismiss={() => setIsPickingPrinting(false)}
         onSelect={option => {
           setPrinting(option);
           setIsPrintingRequired(true);
         }}
       />
-    </>
+    </Sheet>
   );
 }
 
