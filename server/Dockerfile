@@ -11,8 +11,7 @@ RUN useradd --system --create-home ninepocket
 WORKDIR /app
 COPY --from=build /app /app
 COPY migrations migrations
-ENV PATH=/app/.venv/bin:$PATH PYTHONUNBUFFERED=1 WEB_CONCURRENCY=2
+ENV PATH=/app/.venv/bin:$PATH PYTHONUNBUFFERED=1 API_HOST=0.0.0.0
 USER ninepocket
 EXPOSE 8000
-CMD ["uvicorn", "--factory", "ninepocket.production:create_production_app", \
-     "--host", "0.0.0.0", "--ws-max-size", "16384"]
+CMD ["python", "-m", "ninepocket.production"]

@@ -170,13 +170,12 @@
   background: #16181d;
   container-type: inline-size;
 }
+/* Given a width or height, Chromium would draw a failed image as a box with an icon. */
 .card-picture img {
-  /* Moves the broken image icon out of view. */
-  text-indent: 200%;
   position: absolute;
-  inset: 0;
-  width: 100%;
-  height: 100%;
+  min-width: 100%;
+  max-width: 100%;
+  min-height: 100%;
 }
 
 /* Printed colors, from src/theme/cardColors.ts. They are the same in both themes. */
