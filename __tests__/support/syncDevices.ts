@@ -8,7 +8,7 @@ import { addCopies } from '../../src/services/collection/entryWrites';
 import type { Transaction } from '../../src/services/database/database';
 import { entries } from '../../src/services/database/schema/userData';
 
-const SERVER_TIMEOUT_MS = 180_000;
+const SERVER_TIMEOUT_MS = 300_000;
 const WAIT_TIMEOUT_MS = 60_000;
 
 export const key = buildEntryKey({

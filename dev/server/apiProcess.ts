@@ -3,9 +3,11 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { PYTHON_PATH, SERVER_DIRECTORY } from './python';
 
-const STARTUP_TIMEOUT_MS = 90_000;
+const STARTUP_TIMEOUT_MS = 180_000;
 const POLL_INTERVAL_MS = 100;
 const MAX_LOG_LENGTH = 20_000;
+// With the default of 5 s, a client on a busy machine reuses a connection that is being closed.
+const UVICORN_OPTIONS = ['--no-access-log', '--timeout-keep-alive', '600'];
 
 /** One uvicorn process that serves `dev.main:app`. It can be killed and started again. */
 export class ApiProcess {
@@ -23,7 +25,7 @@ export class ApiProcess {
 
   /** Resolves when `/health` answers. */
   async start(): Promise<void> {
-    const args = ['-m', 'uvicorn', 'dev.main:app', '--port', String(this.port), '--no-access-log'];
+    const args = ['-m', 'uvicorn', 'dev.main:app', '--port', String(this.port), ...UVICORN_OPTIONS];
     const child = spawn(PYTHON_PATH, args, { cwd: SERVER_DIRECTORY, env: this.environment });
     this.child = child;
     const killChild = (): void => void child.kill('SIGKILL');

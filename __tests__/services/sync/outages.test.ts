@@ -39,6 +39,7 @@ beforeEach(async () => {
   [phone, tablet] = await signInPair();
 });
 afterEach(() => Promise.all([postgresProxy.resume(), redisProxy.resume()]));
+afterEach(() => jest.useRealTimers());
 afterAll(() => [postgresProxy, redisProxy].forEach(proxy => proxy.interrupt()));
 
 function waitForFailure(device: SimulatedDevice) {
@@ -106,6 +107,25 @@ test('an edit made while Redis is down reaches a connected device', async () => 
   await redisProxy.resume();
 
   await expectRecovery(1);
+});
+
+test('a hanging request times out, and the retry succeeds', async () => {
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['Date', 'nextTick', 'setImmediate'] });
+  await connect(phone, tablet);
+  const hangingRequest = new Promise<Request>(resolve => {
+    phone.fetchSync = request => {
+      phone.fetchSync = fetch;
+      resolve(request);
+      return new Promise(() => undefined);
+    };
+  });
+  await addCard(phone);
+  const { signal } = await hangingRequest;
+
+  jest.advanceTimersByTime(25_000);
+
+  await expectRecovery(1);
+  expect(signal.aborted).toBe(true);
 });
 
 test('a response that cannot be stored is fetched again, and the error is reported', async () => {

@@ -2,7 +2,8 @@ import { UserError } from '../../domain/UserError';
 import type { AppleCredential } from '../../platform/device';
 import type { ServicePlatform } from '../../platform/platform';
 import { ApiClient, type ApiSchemas } from '../api/apiClient';
-import { ApiError } from '../api/ApiError';
+import type { ApiError } from '../api/ApiError';
+import { reportUnexpectedError } from '../api/reportError';
 import type { Database } from '../database/database';
 import { readStoredValue, writeStoredValue } from '../database/storedValues';
 import { createStateStore, type StateStore } from '../stateStore';
@@ -201,9 +202,7 @@ export class Session {
   }
 
   private readonly recordError = (error: unknown): null => {
-    if (!(error instanceof ApiError)) {
-      this.platform.crashReporter.recordError(error);
-    }
+    reportUnexpectedError(this.platform.crashReporter, error);
     return null;
   };
 

@@ -1,6 +1,7 @@
 import { getTableName } from 'drizzle-orm';
 import type { ServicePlatform } from '../../platform/platform';
 import { ApiError } from '../api/ApiError';
+import { reportUnexpectedError } from '../api/reportError';
 import type { Session } from '../auth/session';
 import type { Database } from '../database/database';
 import { outbox } from '../database/schema/outbox';
@@ -14,7 +15,7 @@ import { LAST_SYNCED_AT, SYNC_CURSOR } from './syncValues';
 
 /** Lets a burst of edits share one request. */
 const EDIT_DELAY_MS = 150;
-const MAX_BATCH_SIZE = 2000;
+export const MAX_BATCH_SIZE = 2000;
 const MIN_BATCH_SIZE = 25;
 
 export interface SyncState {
@@ -222,8 +223,6 @@ export class SyncEngine {
   }
 
   private readonly recordError = (error: unknown): void => {
-    if (!(error instanceof ApiError)) {
-      this.platform.crashReporter.recordError(error);
-    }
+    reportUnexpectedError(this.platform.crashReporter, error);
   };
 }

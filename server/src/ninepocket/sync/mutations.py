@@ -36,6 +36,7 @@ Note = Annotated[str, Field(max_length=MAX_NOTE_LENGTH), STORABLE_TEXT]
 DisplayName = Annotated[str, Field(min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH), STORABLE_TEXT]
 # The default of a field whose column is not nullable.
 Absent = SkipJsonSchema[None]
+NULLABLE_FIELD_NAMES = {"purchase_price_cents", "purchase_currency", "note", "max_price_cents"}
 
 
 class Fields(ApiModel):
@@ -49,9 +50,6 @@ class Fields(ApiModel):
             for name in self.model_fields_set
             if (value := getattr(self, name)) is not None or name in NULLABLE_FIELD_NAMES
         }
-
-
-NULLABLE_FIELD_NAMES = {"purchase_price_cents", "purchase_currency", "note", "max_price_cents"}
 
 
 class EntryDetails(Fields):
