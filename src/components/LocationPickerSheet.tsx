@@ -3,7 +3,7 @@ import { formatCount } from '../domain/formatting';
 import { useLocations } from '../hooks/locations';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
-import { LocationEditor } from './LocationEditor';
+import { LocationFormSheet } from './LocationFormSheet';
 import { LOCATION_KIND_ICONS, NO_LOCATION_ICON, NO_LOCATION_LABEL } from './locationKinds';
 import { QueryView } from './QueryView';
 import { Sheet } from './Sheet';
@@ -55,42 +55,36 @@ function VisiblePicker({
     );
   }
 
+  if (isCreating) {
+    return <LocationFormSheet onSaved={selectLocation} onDismiss={onDismiss} />;
+  }
   return (
-    <Sheet
-      isVisible
-      title={isCreating ? 'New location' : title}
-      isPadded={isCreating}
-      onDismiss={onDismiss}
-    >
-      {isCreating ? (
-        <LocationEditor onSaved={selectLocation} />
-      ) : (
-        <QueryView
-          query={locationsQuery}
-          errorTitle="Couldn't load your locations"
-          skeleton={<SkeletonRows rowCount={2} />}
-        >
-          {locations => (
-            <>
-              {renderOption(null, { title: NO_LOCATION_LABEL, icon: NO_LOCATION_ICON })}
-              {locations
-                .filter(location => !location.isDeleted || location.id === selectedLocationId)
-                .map(({ id, name, kind, copyCount }) =>
-                  renderOption(id, {
-                    title: name,
-                    subtitle: formatCount(copyCount, 'card'),
-                    icon: LOCATION_KIND_ICONS[kind],
-                  }),
-                )}
-              <ListRow
-                title="New location"
-                leading={<Icon name="plus" color="primary" />}
-                onPress={() => setIsCreating(true)}
-              />
-            </>
-          )}
-        </QueryView>
-      )}
+    <Sheet isVisible title={title} isPadded={false} onDismiss={onDismiss}>
+      <QueryView
+        query={locationsQuery}
+        errorTitle="Couldn't load your locations"
+        skeleton={<SkeletonRows rowCount={2} />}
+      >
+        {locations => (
+          <>
+            {renderOption(null, { title: NO_LOCATION_LABEL, icon: NO_LOCATION_ICON })}
+            {locations
+              .filter(location => !location.isDeleted || location.id === selectedLocationId)
+              .map(({ id, name, kind, copyCount }) =>
+                renderOption(id, {
+                  title: name,
+                  subtitle: formatCount(copyCount, 'card'),
+                  icon: LOCATION_KIND_ICONS[kind],
+                }),
+              )}
+            <ListRow
+              title="New location"
+              leading={<Icon name="plus" color="primary" />}
+              onPress={() => setIsCreating(true)}
+            />
+          </>
+        )}
+      </QueryView>
     </Sheet>
   );
 }

@@ -26,7 +26,7 @@ export function CatalogueBanner(): ReactElement | null {
             : "Couldn't download the card catalogue"
         }
         action={
-          isRefreshing
+          isRefreshing && isOnline
             ? undefined
             : { label: 'Retry', onPress: () => catalogue.refresh({ isForced: true }) }
         }
@@ -43,7 +43,7 @@ export function CatalogueBanner(): ReactElement | null {
       tone="info"
       icon="cloud-download-outline"
       message={
-        isRefreshing
+        isRefreshing && isOnline
           ? `Downloading the card catalogue · ${percent}%`
           : `Card catalogue download paused · ${percent}%`
       }

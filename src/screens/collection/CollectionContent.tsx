@@ -18,6 +18,7 @@ import { EntryList } from './EntryList';
 import { FilterControls } from './FilterControls';
 import { TotalPanel } from './TotalPanel';
 import type { EntrySelection } from './useEntrySelection';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 interface CollectionContentProps {
   totals: CollectionTotals;
@@ -42,6 +43,7 @@ export function CollectionContent({
     ({ id, cardId }: CollectionEntry) => navigation.navigate('CardDetail', { cardId, entryId: id }),
     [navigation],
   );
+  const isKeyboardVisible = useIsKeyboardVisible();
   const searchText = filter.searchText.trim();
 
   async function loadNextPage(): Promise<void> {
@@ -65,12 +67,15 @@ export function CollectionContent({
       refreshControl={<CollectionRefreshControl />}
       ListHeaderComponent={
         <View style={styles.header}>
-          <TotalPanel totals={totals}>
-            <CollectionShortcuts
-              filter={filter}
-              onStartSelection={() => selection.selectEntries([])}
-            />
-          </TotalPanel>
+          {/* With the keyboard open, the panel would leave no space for the results. */}
+          <View style={isKeyboardVisible && styles.hidden}>
+            <TotalPanel totals={totals}>
+              <CollectionShortcuts
+                filter={filter}
+                onStartSelection={() => selection.selectEntries([])}
+              />
+            </TotalPanel>
+          </View>
           <FilterControls
             filter={filter}
             view={view}
@@ -111,4 +116,7 @@ export function CollectionContent({
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.md, paddingBottom: SPACING.xs } });
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingBottom: SPACING.xs },
+  hidden: { display: 'none' },
+});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { TabHeader } from '../../components/ScreenHeader';
 import { useServices } from '../../context/ServicesContext';
@@ -22,10 +23,11 @@ export function CollectionHeader({ filter, selection }: CollectionHeaderProps): 
   if (selection.selectedIds) {
     return (
       <TabHeader title={`${formatInteger(selection.selectedIds.size)} selected`}>
-        <IconButton
-          icon="checkbox-multiple-marked-circle-outline"
-          label="Select all"
-          color="primary"
+        <Button
+          icon="check-all"
+          label="All"
+          accessibilityLabel="Select all"
+          variant="text"
           onPress={() => listEntryIds(reader, filter).then(selection.selectEntries, handleError)}
         />
         <IconButton icon="close" label="Cancel selection" onPress={selection.endSelection} />

@@ -60,11 +60,12 @@ export function EntryList({
   return (
     <View style={styles.container} onLayout={event => setListWidth(event.nativeEvent.layout.width)}>
       <FlashList
+        // A reused list would keep the grid's row heights.
+        key={layout}
         testID="entry-list"
         data={entries}
         numColumns={columnCount}
         keyExtractor={entry => entry.id}
-        getItemType={() => layout}
         renderItem={renderEntry}
         // Otherwise a change of sort scrolls to the new position of the first visible row.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.xs,
     rowGap: 2,
+    paddingHorizontal: SPACING.xs,
   },
   value: { flexGrow: 1, flexShrink: 1, paddingTop: 2 },
 });

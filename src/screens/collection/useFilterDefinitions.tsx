@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import {
   LOCATION_KIND_ICONS,
   NO_LOCATION_ICON,
@@ -50,7 +51,11 @@ export function useFilterDefinitions(): FilterDefinition[] {
     value: setCode,
     label: name,
     subtitle: setCode.toUpperCase(),
-    leading: <SetSymbol setCode={setCode} iconUrl={iconUrl} size={SYMBOL_SIZE} />,
+    leading: (
+      <View style={styles.setSymbol}>
+        <SetSymbol setCode={setCode} iconUrl={iconUrl} size={SYMBOL_SIZE} />
+      </View>
+    ),
   }));
   const locationOptions = [
     ...locations.map(({ id, name, kind }) => ({
@@ -69,3 +74,6 @@ export function useFilterDefinitions(): FilterDefinition[] {
     { field: 'locationIds', label: 'Location', options: locationOptions },
   ];
 }
+
+// The glyphs differ in width.
+const styles = StyleSheet.create({ setSymbol: { width: 28, alignItems: 'center' } });

@@ -3,7 +3,7 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { LocationEditor } from '../../components/LocationEditor';
+import { LocationFormSheet } from '../../components/LocationFormSheet';
 import {
   LOCATION_KIND_ICONS,
   NO_LOCATION_ICON,
@@ -14,7 +14,6 @@ import { QueryView } from '../../components/QueryView';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
-import { Sheet } from '../../components/Sheet';
 import { SkeletonRows } from '../../components/Skeleton';
 import { formatCount } from '../../domain/formatting';
 import { useLocations, useUnassignedTotals } from '../../hooks/locations';
@@ -128,13 +127,7 @@ export function LocationsScreen({ navigation }: StackScreenProps<'Locations'>): 
         />
       )}
       {sheet?.type === 'editor' && (
-        <Sheet
-          isVisible
-          title={sheet.location ? 'Rename location' : 'New location'}
-          onDismiss={closeSheet}
-        >
-          <LocationEditor location={sheet.location} onSaved={closeSheet} />
-        </Sheet>
+        <LocationFormSheet location={sheet.location} onSaved={closeSheet} onDismiss={closeSheet} />
       )}
     </Screen>
   );

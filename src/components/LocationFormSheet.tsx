@@ -10,18 +10,24 @@ import { Button } from './Button';
 import { LOCATION_KIND_LABELS } from './locationKinds';
 import { buildOptions } from './OptionSheet';
 import { SegmentedControl } from './SegmentedControl';
+import { Sheet } from './Sheet';
 import { FormTextField } from './TextField';
 
 const KIND_SEGMENTS = buildOptions(LOCATION_KINDS, LOCATION_KIND_LABELS);
 
-interface LocationEditorProps {
+interface LocationFormSheetProps {
   /** The location to edit. Without it, the form creates one. */
   location?: LocationForm & { id: string };
   onSaved(locationId: string): void;
+  onDismiss(): void;
 }
 
-/** The fields and submit button of a location's form, for the body of a sheet. */
-export function LocationEditor({ location, onSaved }: LocationEditorProps): ReactElement {
+/** Creates or renames a location. It is visible while it is mounted. */
+export function LocationFormSheet({
+  location,
+  onSaved,
+  onDismiss,
+}: LocationFormSheetProps): ReactElement {
   const saveLocation = useSaveLocation(location?.id);
   const handleError = useErrorHandler("Couldn't save the location.");
   const { control, handleSubmit, setError, formState } = useForm<LocationForm>({
@@ -42,7 +48,12 @@ export function LocationEditor({ location, onSaved }: LocationEditorProps): Reac
   });
 
   return (
-    <>
+    <Sheet
+      isVisible
+      title={location ? 'Rename location' : 'New location'}
+      hasUnsavedInput={formState.isDirty}
+      onDismiss={onDismiss}
+    >
       <FormTextField
         control={control}
         name="name"
@@ -69,6 +80,6 @@ export function LocationEditor({ location, onSaved }: LocationEditorProps): Reac
         isLoading={formState.isSubmitting}
         onPress={() => submitForm()}
       />
-    </>
+    </Sheet>
   );
 }
