@@ -1,3 +1,4 @@
+import sortBy from 'lodash-es/sortBy';
 import sumBy from 'lodash-es/sumBy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -12,6 +13,8 @@ import {
   formatPrintingCode,
 } from '../../domain/formatting';
 import { LANGUAGE_LABELS } from '../../domain/labels';
+import { FINISHES } from '../../domain/types/catalogue';
+import { CONDITIONS } from '../../domain/types/collection';
 import type { CollectionEntry } from '../../services/collection/entryQueries';
 import { makeStyles } from '../../theme/makeStyles';
 import { SPACING } from '../../theme/tokens';
@@ -22,13 +25,22 @@ interface EntryListProps {
   onSelect(cardId: string, entryId: string): void;
 }
 
+function sortEntries(entries: readonly CollectionEntry[]): CollectionEntry[] {
+  return sortBy(entries, [
+    entry => entry.printing?.setCode,
+    entry => entry.cardId,
+    entry => FINISHES.indexOf(entry.finish),
+    entry => CONDITIONS.indexOf(entry.condition),
+  ]);
+}
+
 /** Every entry of the card, over all printings. */
 export function EntryList({ entries, selectedEntryId, onSelect }: EntryListProps): ReactElement {
   const styles = useStyles();
   return (
     <View testID="entry-list" style={styles.list}>
       <SectionTitle title={`All your copies · ${formatInteger(sumBy(entries, 'quantity'))}`} />
-      {entries.map(
+      {sortEntries(entries).map(
         ({ printing, ...entry }, index) =>
           printing && (
             <PanelItem key={entry.id} isFirst={index === 0} isLast={index === entries.length - 1}>
