@@ -1,10 +1,10 @@
-import memoize from 'lodash-es/memoize';
 import { unescapeFormula } from '../formulaEscape';
 import { MAX_PRICE_CENTS } from '../sync/prepareDraft';
 import { MAX_LOCATION_NAME_LENGTH, MAX_NOTE_LENGTH } from '../types/collection';
 import type { CsvRecord } from './csvRecords';
 import { parseDate } from './dates';
 import type { Header } from './header';
+import { memoizeByText } from './memoizeByText';
 import { parseCents, parseCurrency, parseQuantity } from './numbers';
 import { createProblem, createSetAside, createSourceRow, ZERO_QUANTITY } from './sourceRows';
 import { parseBoolean, parseCondition, parseFinish, parseLanguage } from './terms';
@@ -27,17 +27,17 @@ export function getCell({ cells }: CsvRecord, header: Header, field: Field): str
 
 /** Converts the records of one file. Columns repeat few values, so each is parsed only once. */
 export class RecordConverter {
-  private readonly parseBoolean = memoize(parseBoolean);
-  private readonly parseCurrency = memoize(parseCurrency);
-  private readonly parseFinish = memoize(parseFinish);
-  private readonly parseLanguage = memoize(parseLanguage);
-  private readonly parseQuantity = memoize(parseQuantity);
-  private readonly toVocabularyKey = memoize(toVocabularyKey);
-  private readonly parseDate = memoize((text: string) => parseDate(text, this.formats.dateOrder));
-  private readonly parseCents = memoize((text: string) =>
+  private readonly parseBoolean = memoizeByText(parseBoolean);
+  private readonly parseCurrency = memoizeByText(parseCurrency);
+  private readonly parseFinish = memoizeByText(parseFinish);
+  private readonly parseLanguage = memoizeByText(parseLanguage);
+  private readonly parseQuantity = memoizeByText(parseQuantity);
+  private readonly toVocabularyKey = memoizeByText(toVocabularyKey);
+  private readonly parseDate = memoizeByText((text: string) => parseDate(text, this.formats.dateOrder));
+  private readonly parseCents = memoizeByText((text: string) =>
     parseCents(text, this.formats.decimalSeparator),
   );
-  private readonly parseCondition = memoize((text: string) =>
+  private readonly parseCondition = memoizeByText((text: string) =>
     parseCondition(text, this.isSevenGrade),
   );
 

@@ -1,7 +1,7 @@
 import groupBy from 'lodash-es/groupBy';
-import memoize from 'lodash-es/memoize';
 import { normalizeName } from '../normalizeName';
 import type { CardSet } from '../types/catalogue';
+import { memoizeByText } from './memoizeByText';
 import type { CardReference } from './types';
 import { SET_CODE_ALIASES, SET_NAME_WORDS } from './vocabulary';
 
@@ -20,7 +20,7 @@ export class SetResolver {
   private readonly setsByCode: Map<string, SetIdentity>;
   private readonly setsByName: Map<string, SetIdentity>;
   private readonly setsByNameKey: Map<string, SetIdentity[]>;
-  private readonly findByText = memoize((text: string) => this.searchSets(text));
+  private readonly findByText = memoizeByText((text: string) => this.searchSets(text));
 
   constructor(sets: SetIdentity[]) {
     this.setsByCode = new Map(sets.map(set => [set.setCode, set]));
@@ -39,8 +39,7 @@ export class SetResolver {
 
   /** True when `setCode` is a token, promo or other supplement of one of `parentCodes`. */
   isSupplement(setCode: string, parentCodes: string[]): boolean {
-    const parentCode = this.setsByCode.get(setCode)?.parentSetCode;
-    return !!parentCode && parentCodes.includes(parentCode);
+    return parentCodes.some(code => code === this.setsByCode.get(setCode)?.parentSetCode);
   }
 
   private searchSets(text: string): string[] {

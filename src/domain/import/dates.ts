@@ -23,9 +23,13 @@ function removeTime(text: string): string {
   return text.replace(TIME_PATTERN, '').trim();
 }
 
+function matchYearLast(text: string): string[] {
+  return (/^\d\d?\D/.test(text) && YEAR_LAST_PATTERN.exec(removeTime(text))) || [];
+}
+
 /** Returns the order that a date such as "23/4/2023" proves, if it proves one. */
 export function detectDateOrder(text: string): DateOrder | undefined {
-  const [, first, , second] = YEAR_LAST_PATTERN.exec(removeTime(text)) ?? [];
+  const [, first, , second] = matchYearLast(text);
   if (Number(first) > 12) {
     return 'dayFirst';
   }
@@ -34,7 +38,7 @@ export function detectDateOrder(text: string): DateOrder | undefined {
 
 /** True when `text` gives two different dates in the two orders. Dots imply day first. */
 export function isAmbiguousDate(text: string): boolean {
-  const [match, first, separator, second] = YEAR_LAST_PATTERN.exec(removeTime(text)) ?? [];
+  const [match, first, separator, second] = matchYearLast(text);
   return !!match && separator !== '.' && Number(first) !== Number(second) && !detectDateOrder(text);
 }
 
@@ -56,7 +60,7 @@ function parseDateParts(text: string, columnOrder?: DateOrder): DateParts | unde
     const [, year, month, day, compactMonth, compactDay] = yearFirst;
     return [Number(year), Number(month ?? compactMonth), Number(day ?? compactDay)];
   }
-  const [match, first, , second, year = ''] = YEAR_LAST_PATTERN.exec(text) ?? [];
+  const [match, first, , second, year = ''] = matchYearLast(text);
   if (!match) {
     return parseNamedMonth(text);
   }

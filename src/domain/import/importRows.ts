@@ -70,9 +70,19 @@ export function buildImportRow(
     finish && isFoilChanged && !source.section
       ? `This printing doesn’t exist as ${FINISH_LABELS[requestedFinish]}, so it is imported as ${FINISH_LABELS[finish]}.`
       : null;
+  // Spreading `source` into an object of another shape is many times slower than listing its fields.
   return {
-    ...source,
     index,
+    lineNumber: source.lineNumber,
+    sourceText: source.sourceText,
+    reference: source.reference,
+    condition: source.condition,
+    section: source.section,
+    location: source.location,
+    purchasePriceCents: source.purchasePriceCents,
+    purchaseCurrency: source.purchaseCurrency,
+    note: source.note,
+    addedAt: source.addedAt,
     printing: match?.printing ?? null,
     quantity: source.quantity ?? (exclusion ? 0 : 1),
     finish: finish ?? 'nonfoil',

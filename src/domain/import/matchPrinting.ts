@@ -1,3 +1,4 @@
+import minBy from 'lodash-es/minBy';
 import { selectDefaultPrinting } from '../selectDefaultPrinting';
 import type { Finish } from '../types/catalogue';
 import { isCommonSpelling } from './nameVariants';
@@ -100,7 +101,7 @@ function selectPrinting(
   candidates: NamedCandidate[],
   { reference }: PrintingQuery,
 ): PrintingMatch | null {
-  const bestRank = candidates.reduce((rank, { nameRank }) => Math.min(rank, nameRank), Infinity);
+  const bestRank = minBy(candidates, candidate => candidate.nameRank)?.nameRank;
   const printings = narrowByFinish(
     candidates.filter(({ nameRank }) => nameRank === bestRank).map(({ printing }) => printing),
     reference.finish,
@@ -115,9 +116,8 @@ function matchInSets(
   setResolver: SetResolver,
 ): PrintingMatch | null {
   const { reference, setCodes, collectorNumber } = query;
-  const byProductId = candidates.filter(
-    ({ printing }) => String(printing.tcgplayerId) === reference.tcgplayerId,
-  );
+  const tcgplayerId = Number(reference.tcgplayerId);
+  const byProductId = candidates.filter(({ printing }) => printing.tcgplayerId === tcgplayerId);
   if (byProductId.length > 0) {
     return selectPrinting(narrowByNumber(byProductId, query), query);
   }
@@ -154,7 +154,7 @@ export function matchByName(
   }
   const candidates = candidateGroups.find(group => group.length > 0) ?? [];
   // A number without its set only improves the guess, and only for the most direct name.
-  const oracleId = selectPrinting(candidates, query)?.printing.oracleId;
+  const oracleId = minBy(candidates, candidate => candidate.nameRank)?.printing.oracleId;
   const cardCandidates = candidates.filter(({ printing }) => printing.oracleId === oracleId);
   const match = selectPrinting(narrowByNumber(cardCandidates, query), query);
   const isOnlyPrinting = cardCandidates.length === 1 && query.setCodes.length === 0;

@@ -1,6 +1,6 @@
 import groupBy from 'lodash-es/groupBy';
-import memoize from 'lodash-es/memoize';
 import type { NamedCandidate } from '../../domain/import/matchPrinting';
+import { memoizeByText } from '../../domain/import/memoizeByText';
 import { listNameVariants } from '../../domain/import/nameVariants';
 import type { CandidatePrinting } from '../../domain/import/types';
 import { normalizeName } from '../../domain/normalizeName';
@@ -25,7 +25,7 @@ export class NameLookup {
   private readonly targetsByName = new Map<string, NameTarget[]>();
   private readonly printingsByCard = new Map<string, CandidatePrinting[]>();
   private readonly loadedNames = new Set<string>();
-  private readonly listVariants = memoize(listNameVariants);
+  private readonly listVariants = memoizeByText(listNameVariants);
   private hasAlternativeNames = false;
 
   constructor(private readonly db: Queryable) {}
@@ -55,7 +55,7 @@ export class NameLookup {
   }
 
   /** Returns the printings of each variant of a name that `loadNames` has loaded. */
-  readonly getCandidateGroups = memoize((name: string): NamedCandidate[][] =>
+  readonly getCandidateGroups = memoizeByText((name: string): NamedCandidate[][] =>
     this.listVariants(name).map(({ normalizedName, isNonPlayable }) =>
       (this.targetsByName.get(normalizedName) ?? [])
         .flatMap(target => this.listTargetCandidates(target))

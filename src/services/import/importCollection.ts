@@ -1,3 +1,4 @@
+import sortBy from 'lodash-es/sortBy';
 import { v4 as uuidV4 } from 'uuid';
 import { sumQuantities } from '../../domain/decks/deckLine';
 import { forEachBatch } from '../../domain/import/batches';
@@ -74,7 +75,9 @@ export async function importCollection(
 
   const { locationIds, undoDrafts } = await ensureLocations(tx, rows);
   await storeUndoBatch(undoDrafts);
-  await forEachBatch(mergeRows(rows), onProgress, async batch => {
+  // In the order of the printing indexes, each batch touches few of their pages.
+  const mergedRows = sortBy(mergeRows(rows), row => row.printing.cardId);
+  await forEachBatch(mergedRows, onProgress, async batch => {
     const additions = batch.map(row => buildAddition(row, locationIds));
     await storeUndoBatch(await addCopies(tx, additions));
   });
