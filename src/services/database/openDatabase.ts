@@ -4,6 +4,9 @@ import type { SqlDriver } from '../../platform/sqlDriver';
 import { Database } from './database';
 import { MIGRATIONS } from './migrations';
 
+/** SQLite's default of 2 MB makes a bulk write spill index pages to disk again and again. */
+const PAGE_CACHE_KIBIBYTES = 32 * 1024;
+
 /** Wraps `driver` and applies the pending migrations, each in its own transaction. */
 export async function openDatabase(
   driver: SqlDriver,
@@ -11,6 +14,7 @@ export async function openDatabase(
   migrations = MIGRATIONS,
 ): Promise<Database> {
   const database = new Database(driver, getTime);
+  await database.reader.run(sql.raw(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`));
   const [[appliedCount] = [0]] = await database.reader.values<[number]>(sql`PRAGMA user_version`);
   if (appliedCount > migrations.length) {
     throw new UserError(

@@ -1,4 +1,3 @@
-import sortBy from 'lodash-es/sortBy';
 import { v4 as uuidV4 } from 'uuid';
 import { sumQuantities } from '../../domain/decks/deckLine';
 import { forEachBatch } from '../../domain/import/batches';
@@ -76,7 +75,9 @@ export async function importCollection(
   const { locationIds, undoDrafts } = await ensureLocations(tx, rows);
   await storeUndoBatch(undoDrafts);
   // In the order of the printing indexes, each batch touches few of their pages.
-  const mergedRows = sortBy(mergeRows(rows), row => row.printing.cardId);
+  const mergedRows = mergeRows(rows).sort((left, right) =>
+    left.printing.cardId < right.printing.cardId ? -1 : 1,
+  );
   await forEachBatch(mergedRows, onProgress, async batch => {
     const additions = batch.map(row => buildAddition(row, locationIds));
     await storeUndoBatch(await addCopies(tx, additions));

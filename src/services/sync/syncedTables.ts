@@ -41,10 +41,12 @@ export async function writeRows(
   const oldValues = sql.raw(updatedNames.join(', '));
   const newValues = sql.raw(updatedNames.map(name => `excluded.${name}`).join(', '));
   for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
+    // `json_each` would serialize `value` again for each field, so it is materialized once.
     // SQLite's grammar needs a WHERE clause between SELECT and ON CONFLICT.
     await tx.run(sql`
+      WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(batch)}))
       INSERT INTO ${table} (${columns})
-      SELECT ${values} FROM json_each(${JSON.stringify(batch)}) WHERE true
+      SELECT ${values} FROM batch WHERE true
       ON CONFLICT (id) DO UPDATE SET (${oldValues}) = (${newValues})
       WHERE (${oldValues}) IS NOT (${newValues})`);
   }
