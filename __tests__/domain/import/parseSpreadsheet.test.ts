@@ -114,6 +114,8 @@ test.each([
   ['Quantity,Name,List Type', '1,Opt,Deck', 'setAside'],
   ['Quantity,Name,Binder Type', '1,Opt,deck', undefined],
   ['Count,Name', '0,Opt', 'setAside'],
+  ['Count,Name', '120,Total', 'setAside'],
+  ['Count,Name,Condition', '1,Opt,N/A', undefined],
   ['Count,Name', 'some,Opt', 'problem'],
   ['Count,Name,Condition', '1,Opt,chewed', 'problem'],
   ['Count,Name', '1,Teferi, Master of Time', 'problem'],

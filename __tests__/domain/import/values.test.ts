@@ -54,6 +54,7 @@ test.each([
   ['-1.0', undefined],
   ['1.2.3', undefined],
   ['gift', undefined],
+  ['#DIV/0!', undefined],
 ])('parseCents(%p) is %p', (text, expected) => {
   expect(parseCents(text)).toBe(expected);
 });

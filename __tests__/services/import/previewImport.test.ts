@@ -43,6 +43,7 @@ const PRINTINGS: [string, string, string, Partial<PrintingFixture>?][] = [
   ['Fire // Ice', 'apc', '128'],
   ['Giver of Runes', 'h1r', '3'],
   ['Zilortha', 'iko', '275', { flavorName: 'Godzilla, King of the Monsters' }],
+  ['_____', 'unh', '23'],
   ['Island', 'bfz', '255'],
   ['Island', 'bfz', '256'],
 ];
@@ -83,6 +84,8 @@ test.each([
   ['a foil that has its own number', '1,Abundance,40k,210,foil', '40k 210★'],
   ['a name without its accent', "1,Lim-Dul's Vault,,,", 'all 107'],
   ['a typographic apostrophe', '1,Lim-Dûl’s Vault,,,', 'all 107'],
+  ['a name of underscores', '1,_____,,,', 'unh 23'],
+  ['no card for other punctuation', '1,???,,,', null],
   ['a ligature', '1,Æther Vial,,,', 'dst 91'],
   ['a spelled-out ligature', '1,AEther Vial,,,', 'dst 91'],
 ])('matches %s', async (_description, line, expected) => {

@@ -12,6 +12,10 @@ import type { ParseOptions, SourceRow } from './types';
 import { LIST_TYPES, toVocabularyKey, type Field } from './vocabulary';
 
 const NAME_FINISH_PATTERN = /\([^)]*\b(foil|etched)\b[^)]*\)/i;
+const MISSING_VALUE_PATTERN = /^(-|–|—|#?n\/a|nan|null)$/i;
+const FREE_TEXT_FIELDS: Field[] = ['location', 'note'];
+const TOTAL_PATTERN = /^\W*((grand |sub)?totals?|sum)\W*$/i;
+const TOTALS_ROW = createSetAside('A row of totals, not a card.');
 const PROXY = createSetAside('A proxy, not a real card.');
 const LIST_ROW = createSetAside('On a list, so you may not own it.');
 const EXTRA_CELLS = createProblem(
@@ -22,7 +26,11 @@ type CellGetter = (field: Field) => string;
 
 export function getCell({ cells }: CsvRecord, header: Header, field: Field): string {
   const index = header.columnIndexes[field];
-  return index === undefined ? '' : unescapeFormula((cells[index] ?? '').trim());
+  if (index === undefined) {
+    return '';
+  }
+  const text = unescapeFormula((cells[index] ?? '').trim());
+  return MISSING_VALUE_PATTERN.test(text) && !FREE_TEXT_FIELDS.includes(field) ? '' : text;
 }
 
 /** Converts the records of one file. Columns repeat few values, so each is parsed only once. */
@@ -33,7 +41,9 @@ export class RecordConverter {
   private readonly parseLanguage = memoizeByText(parseLanguage);
   private readonly parseQuantity = memoizeByText(parseQuantity);
   private readonly toVocabularyKey = memoizeByText(toVocabularyKey);
-  private readonly parseDate = memoizeByText((text: string) => parseDate(text, this.formats.dateOrder));
+  private readonly parseDate = memoizeByText((text: string) =>
+    parseDate(text, this.formats.dateOrder),
+  );
   private readonly parseCents = memoizeByText((text: string) =>
     parseCents(text, this.formats.decimalSeparator),
   );
@@ -54,6 +64,9 @@ export class RecordConverter {
     }
     const getText = (field: Field): string => getCell(record, this.header, field);
     const row = createSourceRow(record.lineNumber, record.sourceText);
+    if (this.isTotalsRow(record)) {
+      return [{ ...row, exclusion: TOTALS_ROW }];
+    }
     if (record.cells.slice(this.header.keys.length).some(cell => cell.trim() !== '')) {
       row.exclusion = EXTRA_CELLS;
     }
@@ -79,6 +92,14 @@ export class RecordConverter {
 
   private isRepeatedHeader({ cells }: CsvRecord): boolean {
     return this.header.labels.every((label, index) => label === cells[index]?.trim());
+  }
+
+  private isTotalsRow(record: CsvRecord): boolean {
+    const name = getCell(record, this.header, 'name');
+    return name === ''
+      ? record.cells.some(cell => TOTAL_PATTERN.test(cell)) &&
+          !getCell(record, this.header, 'cardId')
+      : TOTAL_PATTERN.test(name);
   }
 
   private readOwnership(row: SourceRow, getText: CellGetter): void {
@@ -144,7 +165,7 @@ export class RecordConverter {
   private readPurchase(row: SourceRow, getText: CellGetter): void {
     const priceText = getText('purchasePrice');
     const currencyText = getText('currency');
-    const cents = /^-?$/.test(priceText) ? null : this.parseCents(priceText);
+    const cents = priceText === '' ? null : this.parseCents(priceText);
     // Apps without a currency column write 0.00 where no price was entered.
     const isPlaceholder = cents === 0 && currencyText === '';
     if (cents === undefined || (cents ?? 0) > MAX_PRICE_CENTS) {

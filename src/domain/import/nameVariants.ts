@@ -26,12 +26,15 @@ export function listNameVariants(name: string): NameVariant[] {
       variants.set(text, isNonPlayable);
     }
   }
-  return [...variants]
-    .filter(([text]) => text !== '')
-    .map(([text, isNonPlayableVariant]) => ({
-      normalizedName: normalizeName(text),
-      isNonPlayable: isNonPlayableVariant,
-    }));
+  return (
+    [...variants]
+      // Punctuation alone would normalize to the same empty name as the card "_____".
+      .filter(([text]) => /[\p{L}\p{N}]|^_+$/u.test(text))
+      .map(([text, isNonPlayableVariant]) => ({
+        normalizedName: normalizeName(text),
+        isNonPlayable: isNonPlayableVariant,
+      }))
+  );
 }
 
 /** A quick test for the usual spellings of `cardName`: in full, or its front face. */

@@ -1,13 +1,13 @@
 import type { DecimalSeparator } from './types';
 import { CURRENCY_SYMBOLS } from './vocabulary';
 
-const AMOUNT_PATTERN = /^[^\d.,]{0,5}?([.,]?\d[\d.,]*)[^\d.,]{0,5}$/;
+const AMOUNT_PATTERN = /^[^\d.,#/]{0,5}?([.,]?\d[\d.,]*)[^\d.,%]{0,5}$/;
 const THREE_DECIMALS_OR_GROUP_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const GROUPED_INTEGER_PATTERN = /^(\d*|\d{1,3}([.,]\d{3})+)$/;
 
 /** Returns the digits and separators of an amount, without its currency and spacing. */
 function extractDigits(text: string): string | undefined {
-  return AMOUNT_PATTERN.exec(text.replace(/[\s'’]/g, ''))?.[1];
+  return AMOUNT_PATTERN.exec(text.normalize('NFKC').replace(/[\s'’]/g, ''))?.[1];
 }
 
 /** True for "1,234" and "1.234", where the separator may be decimal or may group thousands. */
@@ -54,7 +54,7 @@ export function parseCurrency(text: string): string | undefined {
 
 /** Parses "4", "4x", "4.0" and "1,250". "1,000" may be 1 or 1000, so it is not accepted. */
 export function parseQuantity(text: string): number | undefined {
-  const digits = text.replace(/^[x×+]|[x×]$|[\s'’]/gi, '');
+  const digits = text.normalize('NFKC').replace(/^[x×+]|[x×]$|[\s'’]/gi, '');
   if (/^\d{1,9}([.,]0{1,2})?$/.test(digits)) {
     return parseInt(digits, 10);
   }

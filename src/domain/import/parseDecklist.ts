@@ -33,7 +33,7 @@ type Token =
   | ({ type: 'card' } & ParsedDeckLine);
 
 function tokenizeLine(line: string, index: number, lines: string[]): Token {
-  if (/^[-=_*]*$/.test(line)) {
+  if (/^[-=_*`]*$/.test(line)) {
     return { type: 'blank' };
   }
   const isComment = COMMENT_PATTERN.test(line);

@@ -63,5 +63,5 @@ export function parseCondition(text: string, isSevenGrade: boolean): Condition |
 
 /** Returns null for a blank cell. */
 export function parseLanguage(text: string): Language | null | undefined {
-  return /^-?$/.test(text) ? null : LANGUAGE_SPELLINGS.get(toVocabularyKey(text));
+  return text === '' ? null : LANGUAGE_SPELLINGS.get(toVocabularyKey(text));
 }
