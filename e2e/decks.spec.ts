@@ -1,8 +1,8 @@
+import type { DeckFormat } from '../src/domain/types/deck';
 import { expectAccessible } from './support/accessibility';
 import { AccountSeeder, type SeededDeckCard } from './support/AccountSeeder';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
-import type { DeckFormat } from '../src/domain/types/deck';
 
 /** Signs in to an account with one Lightning Bolt and a deck named "Burn", and opens the deck. */
 async function openDeck(

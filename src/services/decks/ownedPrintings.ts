@@ -1,8 +1,9 @@
-import { and, eq, like, notLike, sql } from 'drizzle-orm';
+import { and, eq, like, notLike } from 'drizzle-orm';
 import { EMPTY_FILTER, type CollectionFilter } from '../../domain/collectionFilter';
 import { COLORS, type Color, type PrintingSummary } from '../../domain/types/catalogue';
 import { getPrintingSummaries } from '../catalogue/printingQueries';
 import { buildFilterSql } from '../collection/filterSql';
+import { getOwnedQuantitiesByPrinting } from '../collection/ownedQuantities';
 import type { Queryable } from '../database/database';
 import { cards } from '../database/schema/catalogue';
 import { ownedEntries } from '../database/schema/ownedEntries';
@@ -25,11 +26,9 @@ export async function listOwnedPrintings(
   { offset, limit }: { offset: number; limit: number },
 ): Promise<OwnedPrinting[]> {
   const forbiddenColors = COLORS.filter(color => allowedColors && !allowedColors.includes(color));
+  // GROUP BY would sort the whole collection; DISTINCT walks the name index and stops at the limit.
   const rows = await db
-    .select({
-      cardId: ownedEntries.cardId,
-      ownedQuantity: sql<number>`sum(${ownedEntries.quantity})`,
-    })
+    .selectDistinct({ cardId: ownedEntries.cardId })
     .from(ownedEntries)
     .innerJoin(cards, eq(cards.oracleId, ownedEntries.oracleId))
     .where(
@@ -40,16 +39,15 @@ export async function listOwnedPrintings(
         ...forbiddenColors.map(color => notLike(cards.colorIdentity, `%${color}%`)),
       ),
     )
-    .groupBy(ownedEntries.normalizedName, ownedEntries.cardId)
+
     .orderBy(ownedEntries.normalizedName, ownedEntries.cardId)
     .limit(limit)
     .offset(offset);
-  const summaries = await getPrintingSummaries(
-    db,
-    rows.map(row => row.cardId),
-  );
-  return rows.flatMap(({ cardId, ownedQuantity }) => {
+  const cardIds = rows.map(row => row.cardId);
+  const summaries = await getPrintingSummaries(db, cardIds);
+  const quantities = await getOwnedQuantitiesByPrinting(db, cardIds);
+  return cardIds.flatMap(cardId => {
     const summary = summaries.get(cardId);
-    return summary ? { ...summary, ownedQuantity } : [];
+    return summary ? { ...summary, ownedQuantity: quantities.get(cardId) ?? 0 } : [];
   });
 }

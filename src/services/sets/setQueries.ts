@@ -1,4 +1,4 @@
-import { desc, eq, gt, sql } from 'drizzle-orm';
+import { countDistinct, desc, eq, gt, sql } from 'drizzle-orm';
 import sortBy from 'lodash-es/sortBy';
 import sumBy from 'lodash-es/sumBy';
 import type { SetPrinting } from '../../domain/sets/setPrintings';
@@ -17,14 +17,11 @@ export interface SetOwnership {
 
 /** Returns the started sets, most owned printings first, and then the others, newest first. */
 export async function listSetProgress(db: Queryable): Promise<SetProgress[]> {
-  // The inner GROUP BY follows owned_entries_by_set, which avoids count(DISTINCT)'s temporary index.
-  const ownedCounts = new Map(
-    await db.values<[string, number]>(
-      sql`SELECT set_code, count(*) FROM (
-          SELECT set_code FROM ${ownedEntries} GROUP BY set_code, collector_sort_key, card_id
-        ) GROUP BY set_code`,
-    ),
-  );
+  const ownedRows = await db
+    .select({ setCode: ownedEntries.setCode, count: countDistinct(ownedEntries.cardId) })
+    .from(ownedEntries)
+    .groupBy(ownedEntries.setCode);
+  const ownedCounts = new Map(ownedRows.map(row => [row.setCode, row.count]));
   const allSets = await db
     .select()
     .from(sets)
