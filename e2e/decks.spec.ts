@@ -152,6 +152,17 @@ test('Undo restores a deleted deck', async ({ app }) => {
   await expect(app.getButton(/^Burn, Modern · 4 cards/)).toBeVisible();
 });
 
+test('a deck is exported as Arena text', async ({ app }) => {
+  await openDeck(app, [[4, 'Lightning Bolt']]);
+  await app.getButton('Export deck').click();
+
+  await app.getButton('Copy text').click();
+
+  await expect
+    .poll(async () => (await app.getDeviceLog()).copiedTexts.join(''))
+    .toContain('4 Lightning Bolt (2X2) 117');
+});
+
 test('the sample hand has seven cards and draws another', async ({ app, page }) => {
   await openDeck(app, [
     [4, 'Lightning Bolt'],

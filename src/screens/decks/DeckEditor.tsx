@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionSheet } from '../../components/ActionSheet';
@@ -73,6 +73,7 @@ export function DeckEditor({ detail }: { detail: DeckDetail }): ReactElement {
   const [isScrolled, setIsScrolled] = useState(false);
   const [sheet, setSheet] = useState<VisibleSheet | null>(null);
   const hideSheet = (): void => setSheet(null);
+  const showLineSheet = useCallback((lineId: string) => setSheet({ type: 'line', lineId }), []);
 
   const { deck, lines, overview, warnings, unresolvedCount } = detail;
   const { sectionCounts } = overview;
@@ -123,7 +124,7 @@ export function DeckEditor({ detail }: { detail: DeckDetail }): ReactElement {
           <DeckLineRow
             line={line}
             violation={warnings.find(warning => warning.cardNames.includes(line.card.name))?.title}
-            onPress={() => setSheet({ type: 'line', lineId: line.id })}
+            onPress={showLineSheet}
           />
         )}
         ListHeaderComponent={listHeader}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CardImage } from '../../components/CardImage';
@@ -15,14 +15,18 @@ interface DeckLineRowProps {
   line: DeckDetailLine;
   /** The title of a warning that names the card. */
   violation?: string;
-  onPress(): void;
+  onPress(lineId: string): void;
 }
 
-export function DeckLineRow({ line, violation, onPress }: DeckLineRowProps): ReactElement {
+export const DeckLineRow = memo(function DeckLineRow({
+  line,
+  violation,
+  onPress,
+}: DeckLineRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const { printing, quantity, unitPriceCents, missingQuantity, locations } = line;
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={() => onPress(line.id)} style={styles.row}>
       <AppText variant="name" isNumeric style={styles.quantity}>
         {quantity}
       </AppText>
@@ -62,7 +66,7 @@ export function DeckLineRow({ line, violation, onPress }: DeckLineRowProps): Rea
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

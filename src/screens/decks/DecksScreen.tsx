@@ -17,6 +17,7 @@ import { useDatabaseMutation } from '../../hooks/useDatabaseMutation';
 import type { TabScreenProps } from '../../navigation/routes';
 import { createDeck } from '../../services/decks/deckWrites';
 import { SPACING } from '../../theme/tokens';
+import { CatalogueBanner } from '../collection/CatalogueBanner';
 import { CollectionRefreshControl } from '../collection/CollectionRefreshControl';
 import { DeckFormSheet } from './DeckFormSheet';
 import { DeckListCard } from './DeckListCard';
@@ -46,6 +47,7 @@ export function DecksScreen({ navigation }: TabScreenProps<'Decks'>): ReactEleme
         <IconButton icon="plus" label="New deck" onPress={() => setIsFormVisible(true)} />
       </TabHeader>
       <StatusBanners />
+      <CatalogueBanner />
       <View style={styles.body}>
         <QueryView
           query={decksQuery}

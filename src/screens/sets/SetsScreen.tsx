@@ -22,6 +22,7 @@ import {
 import { useSetProgressList } from '../../hooks/sets';
 import type { TabScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
+import { CatalogueBanner } from '../collection/CatalogueBanner';
 import { CollectionRefreshControl } from '../collection/CollectionRefreshControl';
 import { SetRow } from './SetRow';
 
@@ -82,6 +83,7 @@ export function SetsScreen({ navigation }: TabScreenProps<'Sets'>): ReactElement
     <Screen>
       <TabHeader title="Sets" />
       <StatusBanners />
+      <CatalogueBanner />
       <SearchField
         placeholder="Search sets"
         value={query}

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -18,7 +20,8 @@ const DELETE_ACTIONS = [{ name: 'delete', label: 'Remove from wanted list' }];
 interface WantedRowProps {
   item: WantedListItem;
   onPress(): void;
-  onDelete(): void;
+  /** Resolves to whether the item was deleted. */
+  onDelete(): Promise<boolean>;
 }
 
 function DeleteBackground({ translation }: { translation: SharedValue<number> }): ReactElement {
@@ -38,15 +41,24 @@ function DeleteBackground({ translation }: { translation: SharedValue<number> })
 export function WantedRow({ item, onPress, onDelete }: WantedRowProps): ReactElement {
   const styles = useStyles();
   const { printing, status, maxPriceCents } = item;
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  async function deleteOrClose(): Promise<void> {
+    if (!(await onDelete())) {
+      swipeableRef.current?.close();
+    }
+  }
+
   return (
-    // The key keeps a recycled cell from inheriting the offset of the row that was swiped away.
+    // The key resets the swipe offset when the cell is recycled, also for an item that Undo restored.
     <ReanimatedSwipeable
-      key={item.id}
+      key={`${item.id} ${item.updatedAt}`}
+      ref={swipeableRef}
       rightThreshold={DELETE_THRESHOLD}
       renderRightActions={(_progress, translation) => (
         <DeleteBackground translation={translation} />
       )}
-      onSwipeableOpen={onDelete}
+      onSwipeableOpen={deleteOrClose}
       childrenContainerStyle={status === 'affordable' ? styles.affordableRow : styles.row}
     >
       <Pressable

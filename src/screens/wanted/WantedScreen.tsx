@@ -18,6 +18,7 @@ import type { TabScreenProps } from '../../navigation/routes';
 import type { WantedListItem } from '../../services/wanted/wantedQueries';
 import { deleteWantedItems } from '../../services/wanted/wantedWrites';
 import { SPACING } from '../../theme/tokens';
+import { CatalogueBanner } from '../collection/CatalogueBanner';
 import { CollectionRefreshControl } from '../collection/CollectionRefreshControl';
 import { WantedItemSheet } from './WantedItemSheet';
 import { WantedRow } from './WantedRow';
@@ -50,9 +51,9 @@ export function WantedScreen({ navigation }: TabScreenProps<'Wanted'>): ReactEle
   const hideForm = (): void => setEditedItem(null);
   const openSearch = (): void => navigation.navigate('Search', { target: 'wanted' });
 
-  function deleteItem(item: WantedListItem): void {
+  function deleteItem(item: WantedListItem): Promise<boolean> {
     hideForm();
-    void runEdit(tx => deleteWantedItems(tx, [item]), `Removed ${item.printing.name}`);
+    return runEdit(tx => deleteWantedItems(tx, [item]), `Removed ${item.printing.name}`);
   }
 
   function deleteAcquiredItems(): void {
@@ -75,6 +76,7 @@ export function WantedScreen({ navigation }: TabScreenProps<'Wanted'>): ReactEle
         <IconButton icon="plus" label="Add to wanted list" onPress={openSearch} />
       </TabHeader>
       <StatusBanners />
+      <CatalogueBanner />
       <QueryView
         query={itemsQuery}
         errorTitle="Couldn't load your wanted list"
