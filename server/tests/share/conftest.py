@@ -21,7 +21,7 @@ def add_printing(session):
             oracle_id=uuid4(),
             name=name,
             normalized_name=normalize_name(name),
-            search_text=build_search_text([name]),
+            search_text=build_search_text(normalize_name(name), []),
             printing_count=1,
             is_playable=True,
             layout="normal",
