@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState, ErrorState } from '../../components/EmptyState';
@@ -11,6 +11,9 @@ import type { CollectionTotals } from '../../services/collection/collectionQueri
 import { SPACING } from '../../theme/tokens';
 import { CollectionRefreshControl } from './CollectionRefreshControl';
 import { TotalPanel } from './TotalPanel';
+
+/** Below this height the large mark would push the scan button out of view. */
+const MIN_HEIGHT_FOR_LOGO = 480;
 
 export function CollectionSkeleton(): ReactElement {
   return (
@@ -29,12 +32,14 @@ export function EmptyCollection({ totals }: { totals: CollectionTotals }): React
   const { sync } = useServices();
   const { isFirstPullComplete, hasFailed } = useStore(sync.state);
   const isOnline = useIsOnline();
+  const [height, setHeight] = useState(Infinity);
 
   if (!isFirstPullComplete && isOnline && !hasFailed) {
     return <CollectionSkeleton />;
   }
   return (
     <ScrollView
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
       refreshControl={<CollectionRefreshControl />}
       contentContainerStyle={styles.content}
     >
@@ -42,6 +47,7 @@ export function EmptyCollection({ totals }: { totals: CollectionTotals }): React
         <>
           <TotalPanel totals={totals} />
           <EmptyState
+            icon={height < MIN_HEIGHT_FOR_LOGO ? 'line-scan' : undefined}
             title="Your binder is empty"
             message="Point your camera at a card to see what it's worth."
           >

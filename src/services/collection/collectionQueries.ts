@@ -45,10 +45,11 @@ function buildSumSql(expression: SQLWrapper): SQL<number> {
 /**
  * An unfiltered list walks the sort column's index. A filtered one would look up most rows in index
  * order before it fills a page, so the unary plus makes it scan the table once instead.
+ * The date index is exempt: the table is in nearly the same order, so its lookups are sequential.
  */
 function buildOrderSql({ key, isDescending }: CollectionSort, isFiltered: boolean): SQL[] {
   const direction = sql.raw(isDescending ? 'DESC' : 'ASC');
-  const prefix = sql.raw(isFiltered ? '+' : '');
+  const prefix = sql.raw(isFiltered && key !== 'addedAt' ? '+' : '');
   return [...SORT_COLUMNS[key], sql`rowid`].map(column => sql`${prefix}${column} ${direction}`);
 }
 
