@@ -23,8 +23,9 @@ export function useIsScreenVisible(): boolean {
  * Asks for camera access once, and rereads the status whenever the screen becomes visible, such as
  * on return from the system settings. Returns null until the status is known.
  */
-export function useCameraPermission(isVisible: boolean): CameraPermissionStatus | null {
-  const { cameraPermission, crashReporter } = usePlatform();
+export function useCameraPermission(): CameraPermissionStatus | null {
+  const { cameraPermission, crashReporter, lifecycle } = usePlatform();
+  const isFocused = useContext(ScreenFocusContext);
   const [status, setStatus] = useState<CameraPermissionStatus | null>(null);
   // Android's prompt sends the app to the background, so asking on each return would loop.
   const hasRequested = useRef(false);
@@ -38,13 +39,17 @@ export function useCameraPermission(isVisible: boolean): CameraPermissionStatus 
       hasRequested.current = true;
       return cameraPermission.requestAccess();
     }
-    if (isVisible) {
-      readStatus().then(setStatus, (error: unknown) => {
-        crashReporter.recordError(error);
-        setStatus('denied');
-      });
+    function updateStatus(isForeground: boolean): void {
+      if (isFocused && isForeground) {
+        readStatus().then(setStatus, (error: unknown) => {
+          crashReporter.recordError(error);
+          setStatus('denied');
+        });
+      }
     }
-  }, [cameraPermission, crashReporter, isVisible]);
+    updateStatus(true);
+    return lifecycle.subscribe(updateStatus);
+  }, [cameraPermission, crashReporter, lifecycle, isFocused]);
 
   return status;
 }

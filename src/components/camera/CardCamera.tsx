@@ -49,7 +49,7 @@ export function CardCamera({
   const { TextReader, crashReporter } = usePlatform();
   const { top } = useSafeAreaInsets();
   const isVisible = useIsScreenVisible();
-  const permissionStatus = useCameraPermission(isVisible);
+  const permissionStatus = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [zoomIndex, setZoomIndex] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);

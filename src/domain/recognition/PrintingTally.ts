@@ -1,11 +1,12 @@
 import { compareDefaultPrintings } from '../selectDefaultPrinting';
 import type { Language } from '../types/collection';
 import type { CandidatePrinting } from './candidate';
+import { isInEra, type Era } from './era';
 import type { FrameReading } from './frameReading';
 import type { PrintingEvidence } from './printingEvidence';
 
 export interface PrintingChoice {
-  printing: CandidatePrinting;
+  cardId: string;
   isPrintingCertain: boolean;
   language: Language;
   /** The most likely printings, for the picker: the choice, its variants, then the rest by evidence. */
@@ -25,7 +26,7 @@ const WEIGHTS: PrintingEvidence = {
   artist: 3,
   year: 2,
   title: 5,
-  style: 2,
+  token: 2,
 };
 const SIGNALS = Object.keys(WEIGHTS) as (keyof PrintingEvidence)[];
 
@@ -35,6 +36,10 @@ const TIE_MARGIN = 0.3;
 const CERTAINTY_MARGIN = 1.9;
 /** Applies to a printing that exists only in another language or under another title. */
 const UNREAD_TITLE_PENALTY = 1;
+/** Applies to a token, so that a card of the same name wins unless the type line says otherwise. */
+const TOKEN_PENALTY = 0.5;
+/** Applies for each wording or style that the printing is too old or too new to have. */
+const ERA_CONFLICT_PENALTY = 1.2;
 /** The agreement from which a part counts as read. */
 const MIN_READ_AGREEMENT = 0.75;
 const MAX_RANKED_COUNT = 30;
@@ -52,7 +57,8 @@ function compareTiedPrintings(
   { printing: second }: ScoredPrinting,
 ): number {
   return (
-    Number(first.isVariant) - Number(second.isVariant) || compareDefaultPrintings(first, second)
+    Number(first.isVariant) - Number(second.isVariant) ||
+    compareDefaultPrintings(first.row, second.row)
   );
 }
 
@@ -73,6 +79,8 @@ export class PrintingTally {
   private readonly sums: Float32Array[];
   private readonly peaks: Float32Array[];
   private readonly languageBySetKey = new Map<string, Language>();
+  private readonly eraCounts = new Map<Era, number>();
+  private frameCount = 0;
   private typeLanguage: Language | null = null;
 
   constructor(private readonly printings: readonly CandidatePrinting[]) {
@@ -92,7 +100,13 @@ export class PrintingTally {
         }
       }
     });
-    reading.footer.setLines.forEach(line => this.languageBySetKey.set(line.setKey, line.language));
+    for (const { setKey, language } of reading.footer.setLines) {
+      if (language) {
+        this.languageBySetKey.set(setKey, language);
+      }
+    }
+    reading.eras.forEach(era => this.eraCounts.set(era, (this.eraCounts.get(era) ?? 0) + 1));
+    this.frameCount++;
     this.typeLanguage = reading.types.length > 0 ? reading.typeLanguage : this.typeLanguage;
   }
 
@@ -101,7 +115,7 @@ export class PrintingTally {
     const scored = this.scorePrintings().sort((first, second) => second.score - first.score);
     const filtered = scored.filter(
       ({ printing }) =>
-        printing.setCode === setCodeFilter ||
+        printing.row.setCode === setCodeFilter ||
         (printing.isToken && printing.printedSetCode === setCodeFilter),
     );
     const pool = filtered.length === 0 || scored.some(hasCollectorLine) ? scored : filtered;
@@ -113,22 +127,36 @@ export class PrintingTally {
     );
     const ranking = new Set([choice, ...variants, ...ties, ...scored.slice(0, MAX_RANKED_COUNT)]);
     return {
-      printing: choice.printing,
+      cardId: choice.printing.row.cardId,
       isPrintingCertain: isCertain(choice, pool),
       language:
         this.languageBySetKey.get(choice.printing.setKey) ??
         this.typeLanguage ??
-        (choice.printing.language as Language),
-      rankedCardIds: [...ranking].slice(0, MAX_RANKED_COUNT).map(({ printing }) => printing.cardId),
+        (choice.printing.row.language as Language),
+      rankedCardIds: [...ranking]
+        .slice(0, MAX_RANKED_COUNT)
+        .map(({ printing }) => printing.row.cardId),
     };
+  }
+
+  private getPenalty({ row, isToken }: CandidatePrinting): number {
+    let penalty =
+      (row.language !== 'en' || row.flavorName ? UNREAD_TITLE_PENALTY : 0) +
+      (isToken ? TOKEN_PENALTY : 0);
+    this.eraCounts.forEach((count, era) => {
+      if (!isInEra(row.releasedAt, era)) {
+        penalty += (ERA_CONFLICT_PENALTY * count) / this.frameCount;
+      }
+    });
+    return penalty;
   }
 
   /** A signal counts with its best reading, reduced by the share of votes that it lacks to the leader. */
   private scorePrintings(): ScoredPrinting[] {
     const scored = this.printings.map(printing => ({
       printing,
-      evidence: { setCode: 0, number: 0, setSize: 0, artist: 0, year: 0, title: 0, style: 0 },
-      score: printing.language !== 'en' || printing.flavorName ? -UNREAD_TITLE_PENALTY : 0,
+      evidence: { setCode: 0, number: 0, setSize: 0, artist: 0, year: 0, title: 0, token: 0 },
+      score: -this.getPenalty(printing),
     }));
     SIGNALS.forEach((signal, signalIndex) => {
       const sums = this.sums[signalIndex] as Float32Array;

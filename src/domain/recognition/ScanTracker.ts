@@ -1,16 +1,10 @@
-import type { Language } from '../types/collection';
 import type { Candidate } from './candidate';
 import type { Observation } from './Observation';
-import { PrintingTally } from './PrintingTally';
+import { PrintingTally, type PrintingChoice } from './PrintingTally';
 import { findWinner, MIN_MARGIN, rankCandidates, scoreFrames } from './ranking';
 
-export interface RecognizedCard {
+export interface RecognizedCard extends PrintingChoice {
   name: string;
-  cardId: string;
-  language: Language;
-  isPrintingCertain: boolean;
-  /** The most likely printings, best first. */
-  rankedCardIds: string[];
 }
 
 /** `corrected` revises the printing or the language of the card that was confirmed last. */
@@ -53,8 +47,7 @@ function describeCard(
   tally: PrintingTally,
   setCodeFilter: string | null,
 ): RecognizedCard {
-  const { printing, ...choice } = tally.choosePrinting(setCodeFilter);
-  return { name: candidate.name, cardId: printing.cardId, ...choice };
+  return { name: candidate.name, ...tally.choosePrinting(setCodeFilter) };
 }
 
 /** Turns a sequence of frames into one event for each card that enters the view. */

@@ -19,9 +19,13 @@ export interface TitleMatch extends IndexedTitle {
 export const FACE_SEPARATOR = ' // ';
 
 const MIN_SIMILARITY = 0.6;
+/** Nearly every shorter text is an edit or two from some title. */
+const MIN_FUZZY_LENGTH = 4;
 /** Number of titles, taken by shared trigrams, whose edit distance is computed. */
-const SHORTLIST_LENGTH = 24;
-const MIN_SHARED_TRIGRAM_RATIO = 0.25;
+const SHORTLIST_LENGTH = 16;
+const MIN_SHARED_TRIGRAM_COUNT = 2;
+/** The commonest trigrams of a query cost the most and say the least, so they are left out. */
+const MAX_VISITED_POSTING_COUNT = 3000;
 /** Longer text is no title. The limit also keeps the shared trigram counts within a byte. */
 const MAX_QUERY_LENGTH = 160;
 /** Text of at least this length may be the beginning of a title that glare cuts off. */
@@ -76,21 +80,24 @@ export class TitleIndex {
   /** Returns the titles that resemble `text`, most similar first. */
   findMatches(text: string): TitleMatch[] {
     const key = toMatchKey(text);
-    if (key.length === 0 || key.length > MAX_QUERY_LENGTH) {
+    if (key.length > MAX_QUERY_LENGTH) {
       return [];
     }
+    if (key.length < MIN_FUZZY_LENGTH) {
+      return this.findExactMatches(text);
+    }
     return this.listBySharedTrigrams(key)
-      .map(title => ({ ...title, similarity: getTitleSimilarity(key, title.key) }))
-      .filter(match => match.similarity >= MIN_SIMILARITY)
+      .flatMap(title => {
+        const similarity = getTitleSimilarity(key, title.key);
+        return similarity >= MIN_SIMILARITY ? { ...title, similarity } : [];
+      })
       .sort((first, second) => second.similarity - first.similarity);
   }
 
   /** Returns the titles whose key equals that of `text`, at a fraction of the cost of `findMatches`. */
   findExactMatches(text: string): TitleMatch[] {
     const key = toMatchKey(text);
-    const [rarestPosting = []] = hashTrigrams(key)
-      .map(hash => this.postings[hash] ?? [])
-      .sort((first, second) => first.length - second.length);
+    const [rarestPosting = []] = this.listPostingsByLength(key);
     const matches: TitleMatch[] = [];
     for (const titleId of rarestPosting) {
       const title = this.titles[titleId];
@@ -105,26 +112,35 @@ export class TitleIndex {
     const key = toMatchKey(title);
     const titleId = this.titles.push({ key, normalizedName, kind }) - 1;
     const { postings } = this;
-    for (const hash of hashTrigrams(key)) {
-      const posting = (postings[hash] ??= []);
+    const hashes = hashTrigrams(key);
+    for (let index = 0; index < hashes.length; index++) {
+      const posting = (postings[hashes[index] as number] ??= []);
       if (posting[posting.length - 1] !== titleId) {
         posting.push(titleId);
       }
     }
   }
 
+  private listPostingsByLength(key: string): number[][] {
+    return [...new Set(hashTrigrams(key))]
+      .map(hash => this.postings[hash] ?? [])
+      .sort((first, second) => first.length - second.length);
+  }
+
   private listBySharedTrigrams(key: string): IndexedTitle[] {
     const sharedCounts = new Uint8Array(this.titles.length);
-    const minSharedCount = Math.ceil(key.length * MIN_SHARED_TRIGRAM_RATIO);
     const titleIds: number[] = [];
-    for (const hash of new Set(hashTrigrams(key))) {
-      const posting = this.postings[hash] ?? [];
+    let visitedCount = 0;
+    for (const posting of this.listPostingsByLength(key)) {
+      if (visitedCount > MAX_VISITED_POSTING_COUNT) {
+        break;
+      }
+      const { length } = posting;
+      visitedCount += length;
       // An indexed loop is several times faster than an iterator in an interpreter.
-      for (let index = 0; index < posting.length; index++) {
+      for (let index = 0; index < length; index++) {
         const titleId = posting[index] as number;
-        const sharedCount = (sharedCounts[titleId] as number) + 1;
-        sharedCounts[titleId] = sharedCount;
-        if (sharedCount === minSharedCount) {
+        if (++(sharedCounts[titleId] as number) === MIN_SHARED_TRIGRAM_COUNT) {
           titleIds.push(titleId);
         }
       }

@@ -32,7 +32,8 @@ export interface CandidateRows {
 }
 
 /** A printing with the text that it carries, in comparable form. */
-export interface CandidatePrinting extends PrintingRow {
+export interface CandidatePrinting {
+  row: PrintingRow;
   /** The set code on the card, which for tokens, promos and The List is that of another set. */
   printedSetCode: string;
   setKey: string;
@@ -82,7 +83,7 @@ function preparePrinting(
   const printedSetCode = originalSetCode?.toLowerCase() ?? getPrintedSetCode(row);
   const alternativeName = row.flavorName ?? row.printedName;
   return {
-    ...row,
+    row,
     printedSetCode,
     setKey: toKey(printedSetCode),
     printedNumber: /[1-9]\d*/.exec(originalNumber ?? row.collectorNumber)?.[0] ?? '',
@@ -91,7 +92,7 @@ function preparePrinting(
       alternativeName && alternativeName !== name
         ? alternativeName.split(FACE_SEPARATOR).map(toMatchKey)
         : [],
-    year: Number(row.releasedAt.slice(0, 4)),
+    year: parseInt(row.releasedAt, 10),
     isToken: row.setType === 'token',
     isVariant: originalSetCode !== undefined || VARIANT_SUFFIX_PATTERN.test(row.collectorNumber),
   };

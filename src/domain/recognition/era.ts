@@ -1,13 +1,13 @@
 import { isArtistCredit } from './footer';
 import type { CardLayout } from './layout';
 
-/** The release dates between which a wording or a footer style was printed. */
+/** The release dates between which a wording or a footer style was printed. An absent bound is open. */
 export interface Era {
-  from: string;
-  until: string;
+  from?: string;
+  until?: string;
 }
 
-interface EraMarker extends Partial<Era> {
+interface EraMarker extends Era {
   part: 'typeTexts' | 'bodyTexts' | 'footerTexts';
   pattern: Pick<RegExp, 'test'>;
 }
@@ -45,19 +45,23 @@ const ERA_MARKERS: readonly EraMarker[] = [
   { part: 'footerTexts', pattern: { test: isArtistCredit }, until: EIGHTH_EDITION },
 ];
 
-/** Returns the era of each dated wording or style that the card shows. */
+/** Later cards have a copyright line below the artist's credit. */
+const NO_COPYRIGHT_ERA: Era = { until: FOURTH_EDITION };
+
+/** Returns the era of each dated wording or style that the card shows. Equal markers give the same object. */
 export function findEras(layout: CardLayout): Era[] {
-  const markers: Partial<Era>[] = ERA_MARKERS.filter(({ part, pattern }) =>
+  const eras: Era[] = ERA_MARKERS.filter(({ part, pattern }) =>
     layout[part].some(text => pattern.test(text)),
   );
-  // Later cards have a copyright line below the credit.
-  if (isArtistCredit(layout.footerTexts.at(-1) ?? '')) {
-    markers.push({ until: FOURTH_EDITION });
-  }
-  return markers.map(({ from = '0000', until = '9999' }) => ({ from, until }));
+  const lastText = layout.footerTexts.filter(text => /[a-z]{2}|\d{4}/i.test(text)).at(-1) ?? '';
+  return isArtistCredit(lastText) ? [...eras, NO_COPYRIGHT_ERA] : eras;
+}
+
+export function isInEra(releasedAt: string, { from, until }: Era): boolean {
+  return (from === undefined || releasedAt >= from) && (until === undefined || releasedAt < until);
 }
 
 /** True for an era whose rules text has since been rewritten beyond recognition. */
-export function hasOutdatedWording(era: Era): boolean {
-  return era.until <= MAGIC_2010;
+export function hasOutdatedWording({ until }: Era): boolean {
+  return until !== undefined && until <= MAGIC_2010;
 }

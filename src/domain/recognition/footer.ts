@@ -4,7 +4,7 @@ import { getCoverage, toMatchKey } from './similarity';
 export interface SetLine {
   /** `toMatchKey` of the printed set code. */
   setKey: string;
-  language: Language;
+  language: Language | null;
 }
 
 export interface NumberReading {
@@ -49,17 +49,30 @@ const SET_LINE_PATTERNS = [
   new RegExp(`^\\W*(${CODE}) ?(${LANGUAGE_CODES})(?![a-z]{2})`),
 ];
 
+/** The set symbol of a core set, "M13", is itself text. */
+const SET_SYMBOL_PATTERN = /^M[12Il][\dOIl]$/;
+
 const DIGIT = '[\\dOoIl]';
-/** "011/264", "131/143". A power and toughness has no side of three digits. */
-const FRACTION_PATTERN = new RegExp(`(${DIGIT}{1,3})[a-e]? ?/ ?(${DIGIT}{2,3})(?!\\d)`);
-/** "C 0162", "CO024": a rarity letter and four digits. */
-const PADDED_NUMBER_PATTERN = new RegExp(`^\\W*(?:[A-Za-z] ?)?([0Oo]${DIGIT}{3})(?![\\d/a-z])`);
-/** "M 1512". Without the rarity letter, or before "Wizards", it would be a year. */
-const LONG_NUMBER_PATTERN = new RegExp(`^[URMLSTP] ?([12]${DIGIT}{3})(?!\\d| ?W)`);
-/** "297", "297 U", "R 031". */
-const BARE_NUMBER_PATTERN = new RegExp(`^(?:[CURMLSTP] ?)?(${DIGIT}{3})(?: ?[CURMLSTP])?$`);
-/** "…of the Coast 131" on frames without a set size. */
-const TRAILING_NUMBER_PATTERN = /(?:Coast|Inc|LLC)\W*(\d{1,3})$/;
+/** The forms of a collector number, most specific first. The second group is the set size. */
+const NUMBER_PATTERNS = [
+  // "011/264", "7/143"
+  `(${DIGIT}{1,3})[a-e]? ?/ ?(${DIGIT}{3})(?!\\d)`,
+  // "12/81". A power and toughness has no second number from 30.
+  `(\\d{1,3}) ?/ ?([3-9]\\d)(?!\\d)`,
+  // "011264 C", "0111264": the slash is lost or read as a digit.
+  `^(${DIGIT}{3})[1l7 ]?([0-4]\\d{2})(?: ?[A-Z])?$`,
+  // "011/2": the set size is cut off.
+  `^(${DIGIT}{3}) ?/`,
+  // "C 0162", "CO024": a rarity letter, which OCR may read as anything, and four digits.
+  `^\\W*(?:\\w ?)?([0Oo]${DIGIT}{3})(?![\\d/a-z])`,
+  `\\b[CURMLST] ?(0\\d{3})\\b`,
+  // "M 1512". Without the rarity letter, or before "Wizards", it would be a year.
+  `^[URMLSTP] ?([12]${DIGIT}{3})(?!\\d| ?W)`,
+  // "297", "297 U", "R 031"
+  `^(?:[CURMLSTP] ?)?(${DIGIT}{3})(?: ?[CURMLSTP])?$`,
+  // "…of the Coast 131"
+  `(?:Coast|Inc|LLC)\\W*(\\d{1,3})/?\\d{0,2}$`,
+].map(source => new RegExp(source));
 const YEAR_PATTERN = /(?:199|2[0Oo][0-4Oo])[\dOo]/g;
 /** Copyright ranges such as "1993-2009" all begin with this year, which dates no printing. */
 const FIRST_COPYRIGHT_YEAR = 1993;
@@ -83,27 +96,17 @@ function parseSetLine(text: string): SetLine | null {
       return { setKey: toMatchKey(code), language };
     }
   }
-  return null;
-}
-
-function parseFraction(text: string): NumberReading | null {
-  const [, number = '', total = ''] = FRACTION_PATTERN.exec(text) ?? [];
-  const isCollectorNumber =
-    /\d/.test(number + total) && (total.length === 3 || number.length === 3 || text.length > 20);
-  return isCollectorNumber
-    ? { number: String(parseDigits(number)), total: parseDigits(total) }
-    : null;
+  return isSetSymbol(text) ? { setKey: toMatchKey(text), language: null } : null;
 }
 
 function parseNumber(text: string): NumberReading | null {
-  const digits = (PADDED_NUMBER_PATTERN.exec(text) ??
-    LONG_NUMBER_PATTERN.exec(text) ??
-    BARE_NUMBER_PATTERN.exec(text) ??
-    TRAILING_NUMBER_PATTERN.exec(text))?.[1];
-  const isNumber = digits !== undefined && /\d/.test(digits);
-  return (
-    parseFraction(text) ?? (isNumber ? { number: String(parseDigits(digits)), total: null } : null)
-  );
+  for (const pattern of /\d/.test(text) ? NUMBER_PATTERNS : []) {
+    const [, number, total] = pattern.exec(text) ?? [];
+    if (number !== undefined) {
+      return { number: String(parseDigits(number)), total: total ? parseDigits(total) : null };
+    }
+  }
+  return null;
 }
 
 function parseYears(text: string): number[] {
@@ -116,6 +119,10 @@ export function isCopyrightLine(text: string): boolean {
   return (
     /Wi|Co/.test(text) && getCoverage(COPYRIGHT_KEY, toMatchKey(text), 3) >= MIN_COPYRIGHT_COVERAGE
   );
+}
+
+export function isSetSymbol(text: string): boolean {
+  return SET_SYMBOL_PATTERN.test(text);
 }
 
 export function isArtistCredit(text: string): boolean {

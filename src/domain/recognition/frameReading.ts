@@ -43,10 +43,14 @@ const MIN_TRUSTED_SIMILARITY = 0.85;
 const MIN_TRUSTED_KEY_LENGTH = 8;
 /** The mana cost shares the title's row, and OCR reads it as digits and symbols. */
 const MANA_COST_PATTERN = /(?:\s+[^a-z\s]{1,2}|\s*[\d@*#&()]+[^a-z]{0,5})+$/;
+/** Four lower-case words in a row are rules text, not a misread title. */
+const PROSE_PATTERN = /(?:\s[a-z]{2,}){4}/;
 const CAPITALIZED_PHRASE_PATTERN =
   /[A-Z][\w'’-]+(?:,? (?:(?:of|the|to|and|in|from) )*[A-Z][\w'’-]+)*/g;
 const SENTENCE_OPENER_PATTERN = /^(?:When|Whenever|If|As|Sacrifice|Return|Exile|Untap|Tap) /;
-const MAX_MENTION_COUNT = 4;
+const MAX_MENTION_COUNT = 3;
+/** Shorter capitalized words in rules text are mostly keywords, creature types and basic lands. */
+const MIN_MENTION_LENGTH = 9;
 /** An exact title of this length is no fragment of another, so the rules text need not be searched. */
 const MIN_COMPLETE_KEY_LENGTH = 12;
 const MIN_LEGIBLE_PAIR_COUNT = 12;
@@ -65,9 +69,8 @@ function matchTitles(texts: readonly string[], index: TitleIndex): TitleMatch[] 
   const matches: TitleMatch[] = [];
   for (const text of texts) {
     for (const variant of new Set([text.replace(MANA_COST_PATTERN, ''), text])) {
-      matches.push(
-        ...(matches.some(isTrusted) ? index.findExactMatches(variant) : index.findMatches(variant)),
-      );
+      const isExactOnly = PROSE_PATTERN.test(text) || matches.some(isTrusted);
+      matches.push(...(isExactOnly ? index.findExactMatches(variant) : index.findMatches(variant)));
     }
   }
   const getRank = (match: TitleMatch): number =>
@@ -86,7 +89,9 @@ function listCapitalizedPhrases(text: string): string[] {
 /** Finds the names that rules text repeats, and those of basic lands and tokens after the type. */
 function findMentionedNames(phrases: string[], typeTexts: string[], index: TitleIndex): string[] {
   const subtypes = typeTexts.flatMap(text => /^(?:Basic|Token).*[-—] ?(.+)/.exec(text)?.[1] ?? []);
-  const matches = [...new Set([...subtypes, ...phrases])]
+  const matches = [
+    ...new Set([...subtypes, ...phrases.filter(phrase => phrase.length >= MIN_MENTION_LENGTH)]),
+  ]
     .flatMap(phrase => index.findExactMatches(phrase))
     .filter(match => match.kind === 'front')
     .sort((first, second) => second.key.length - first.key.length);

@@ -1,4 +1,5 @@
 import type { Language } from '../types/collection';
+import { isSetSymbol } from './footer';
 import {
   FULL_ART_HEIGHT,
   hasLetters,
@@ -69,9 +70,14 @@ function selectTitleLines(
 }
 
 function selectFooterLines(lines: readonly CardLine[]): CardLine[] {
-  const anchors = lines.filter(line => line.isFooterAnchor);
-  const lowestY = (anchors.length > 0 ? anchors : lines).at(-1)?.centerY ?? 0;
-  return lines.filter(line => line.isFooterAnchor || line.centerY >= lowestY - FOOTER_HEIGHT);
+  const anchorYs = lines.filter(line => line.isFooterAnchor).map(line => line.centerY);
+  const lowestY = anchorYs.at(-1) ?? lines.at(-1)?.centerY ?? 0;
+  // On a tilted card, one end of the footer is higher than the other.
+  const highestY = anchorYs.find(centerY => centerY >= lowestY - 2 * FOOTER_HEIGHT) ?? lowestY;
+  const minY = Math.min(lowestY - FOOTER_HEIGHT, highestY - FOOTER_HEIGHT / 2);
+  return lines.filter(
+    line => line.isFooterAnchor || line.centerY >= minY || isSetSymbol(line.text),
+  );
 }
 
 /** Divides the lines into the parts of a card. */

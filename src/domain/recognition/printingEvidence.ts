@@ -13,15 +13,15 @@ export interface PrintingEvidence {
   year: number;
   /** The printing's own title, such as a flavor name, was read. */
   title: number;
-  /** The fraction of the wordings and styles in view that fit the printing. */
-  style: number;
+  /** The printing is a token, and the type line says so. */
+  token: number;
 }
 
 /** The agreement of a code or number with one misread character. */
 const NEAR_MATCH_AGREEMENT = 0.4;
 /** A set that is released early in a year can carry the copyright of the year before. */
 const LAST_MONTH_OF_PREVIOUS_COPYRIGHT = '03';
-const PREVIOUS_YEAR_AGREEMENT = 0.9;
+
 const ARTIST_COVERAGE_RANGE = [0.15, 0.75] as const;
 const MIN_ARTIST_KEY_LENGTH = 4;
 
@@ -29,19 +29,19 @@ function compareCodes(readCodes: readonly string[], code: string): number {
   if (readCodes.includes(code)) {
     return 1;
   }
-  const isNear = code.length > 1 && readCodes.some(readCode => distance(readCode, code) === 1);
+  const isNear =
+    readCodes.length > 0 &&
+    code.length > 1 &&
+    readCodes.some(readCode => distance(readCode, code) === 1);
   return isNear ? NEAR_MATCH_AGREEMENT : 0;
 }
 
-function compareYears(
-  readYears: readonly number[],
-  { year, releasedAt }: CandidatePrinting,
-): number {
-  if (readYears.includes(year)) {
-    return 1;
-  }
-  const isEarlyRelease = releasedAt.slice(5, 7) <= LAST_MONTH_OF_PREVIOUS_COPYRIGHT;
-  return isEarlyRelease && readYears.includes(year - 1) ? PREVIOUS_YEAR_AGREEMENT : 0;
+function compareYears(readYears: readonly number[], { year, row }: CandidatePrinting): number {
+  return Number(
+    readYears.includes(year) ||
+      (readYears.includes(year - 1) &&
+        row.releasedAt.slice(5, 7) <= LAST_MONTH_OF_PREVIOUS_COPYRIGHT),
+  );
 }
 
 function compareArtist(textKey: string, artistKey: string): number {
@@ -52,15 +52,6 @@ function compareArtist(textKey: string, artistKey: string): number {
   return scaleToUnit(coverage, ARTIST_COVERAGE_RANGE);
 }
 
-function compareStyle(reading: FrameReading, printing: CandidatePrinting): number {
-  const { releasedAt } = printing;
-  let fitCount = Number(printing.isToken === reading.types.includes('Token'));
-  for (const { from, until } of reading.eras) {
-    fitCount += Number(releasedAt >= from && releasedAt < until);
-  }
-  return fitCount / (reading.eras.length + 1);
-}
-
 /** Returns the evidence of one frame for each of `printings`. */
 export function comparePrintings(
   reading: FrameReading,
@@ -69,6 +60,7 @@ export function comparePrintings(
   const { setLines, numbers, years } = reading.footer;
   const setKeys = setLines.map(line => line.setKey);
   const readNumbers = numbers.map(({ number }) => number);
+  const isToken = reading.types.includes('Token');
   const totals = numbers.map(({ total }) => total);
   const [bestMatch] = reading.titleMatches;
   const titleKeys = reading.titleMatches
@@ -81,10 +73,10 @@ export function comparePrintings(
   return printings.map(printing => ({
     setCode: compareCodes(setKeys, printing.setKey),
     number: compareCodes(readNumbers, printing.printedNumber),
-    setSize: Number(totals.includes(printing.cardCount)),
+    setSize: Number(totals.includes(printing.row.cardCount)),
     artist: getArtistAgreement(printing.artistKey),
     year: compareYears(years, printing),
     title: Number(printing.alternativeTitleKeys.some(key => titleKeys.includes(key))),
-    style: compareStyle(reading, printing),
+    token: Number(printing.isToken && isToken),
   }));
 }

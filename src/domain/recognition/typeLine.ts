@@ -69,14 +69,15 @@ const LOWER_CASE_WORD_PATTERN = /\s[a-z]{3,}\b.*\s[a-z]{2,}|\s(?:and|creature|or
 
 function findTypeWord(text: string): TypeWord | undefined {
   const key = toMatchKey(text);
-  return (
-    WORDS_BY_KEY.get(key) ??
-    VOCABULARY.find(
-      word =>
-        word.key.length >= MIN_FUZZY_WORD_LENGTH &&
-        Math.abs(word.key.length - key.length) <= MAX_LENGTH_DIFFERENCE &&
-        getSimilarity(word.key, key) >= MIN_WORD_SIMILARITY,
-    )
+  const exactWord = WORDS_BY_KEY.get(key);
+  if (exactWord || key.length < MIN_FUZZY_WORD_LENGTH) {
+    return exactWord;
+  }
+  return VOCABULARY.find(
+    word =>
+      word.key.length >= MIN_FUZZY_WORD_LENGTH &&
+      Math.abs(word.key.length - key.length) <= MAX_LENGTH_DIFFERENCE &&
+      getSimilarity(word.key, key) >= MIN_WORD_SIMILARITY,
   );
 }
 

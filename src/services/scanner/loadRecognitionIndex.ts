@@ -6,10 +6,10 @@ import type { Queryable } from '../database/database';
 import { cards, printings, sets } from '../database/schema/catalogue';
 import { isScannableCard } from './candidateSource';
 
-export type TitleRow = [rowId: number, name: string, normalizedName: string];
+type TitleRow = [rowId: number, name: string, normalizedName: string];
 
 /** Small enough that an interpreter indexes a slice within one display frame. */
-export const TITLE_SLICE_SIZE = 750;
+const TITLE_SLICE_SIZE = 750;
 
 /** Reads the rows of `buildQuery` in slices and lets the event loop run between them. */
 async function readSlices(
