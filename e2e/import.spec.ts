@@ -129,7 +129,7 @@ test.describe('deck import', () => {
     await page.getByRole('textbox', { name: 'Decklist' }).fill(MIXED_DECKLIST);
     await app.getButton('Preview').click();
     await expect(app.getText('5 cards')).toBeVisible();
-    await app.getButton('Set aside, 1 row').click();
+    await page.getByRole('radio', { name: 'Set aside, 1 row' }).click();
     await expect(app.getText('In the maybeboard.')).toBeVisible();
 
     await app.getButton('Continue').click();

@@ -33,9 +33,9 @@ test('collection import', async ({ app, page }) => {
   await captureScreen(page, 'import-row-editor');
   await app.getButton('Include this row').click();
 
-  await app.getButton(/^Ready/).click();
+  await page.getByRole('radio', { name: /^Ready/ }).click();
   await captureScreen(page, 'import-ready');
-  await app.getButton(/^Set aside/).click();
+  await page.getByRole('radio', { name: /^Set aside/ }).click();
   await captureState(page, 'import-set-aside');
 
   await app.setSqlFault({ pattern: 'into "?entries', mode: 'hang' });
@@ -78,6 +78,10 @@ test('deck import', async ({ app, page }) => {
 
   await app.getButton('Continue').click();
   await captureState(page, 'import-deck-form');
+
+  await app.getButton('Create deck').click();
+  await app.getButton('Export deck').click();
+  await captureState(page, 'export-deck');
 });
 
 test('import before the catalogue is complete', async ({ app, page }) => {

@@ -153,6 +153,10 @@ test.each([
   await expect(parseLines(lines)).rejects.toThrow(expectedMessage);
 });
 
+test('a file with more than a million lines is refused', async () => {
+  await expect(parseLines(['Name', 'Opt\n'.repeat(1_000_000)])).rejects.toThrow('1,000,000 lines');
+});
+
 test('the size limit is 64 MB', () => {
   expect(() => validateFileSize(64 * 1024 * 1024)).not.toThrow();
   expect(() => validateFileSize(64 * 1024 * 1024 + 1)).toThrow('64 MB');

@@ -93,10 +93,15 @@ test('an import that fails writes nothing', async () => {
     '1,Lightning Bolt,Trades',
     '1,Lightning Bolt,',
   ]);
-  await expect(failingImport).rejects.toThrow('9,999');
+  await expect(failingImport).rejects.toThrow(/Line 3 .* 9,999 copies of Lightning Bolt/);
   expect(await listEntries()).toMatchObject([{ quantity: 9999 }]);
   expect(await listLocations(database.reader)).toEqual([]);
   expect(await listImports(database.reader)).toHaveLength(1);
+});
+
+test('more locations than an account can hold are refused', async () => {
+  const lines = Array.from({ length: 10_001 }, (_, index) => `Lightning Bolt,Slot ${index}`);
+  await expect(importLines(database, ['Name,Location', ...lines])).rejects.toThrow('10,000');
 });
 
 test('undoing an import removes its copies and locations, and keeps a later import', async () => {

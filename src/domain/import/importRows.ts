@@ -1,3 +1,4 @@
+import clamp from 'lodash-es/clamp';
 import { formatInteger } from '../formatting';
 import { FINISH_LABELS } from '../labels';
 import { sumPrices, type PricedTotal } from '../pricedTotal';
@@ -135,7 +136,8 @@ export function changePrinting(row: ImportRow, printing: RowPrinting): ImportRow
 
 /** Returns a row that has a printing as the user accepted it. */
 export function includeRow(row: ImportRow): ImportRow {
-  return { ...row, quantity: Math.max(1, row.quantity), exclusion: null, warning: null };
+  const quantity = clamp(row.quantity, 1, getMaxQuantity(row));
+  return { ...row, quantity, exclusion: null, warning: null };
 }
 
 /** True when accepting `row` as it stands needs no choice of a card or quantity. */

@@ -18,7 +18,7 @@ export function listNameVariants(name: string): NameVariant[] {
     baseName.replace(/^emblem\s*[-:]\s*(.*)/i, '$1 Emblem'),
     baseName.replace(/\s*\/.*/, ''),
     // "Alternative title - Card name" and "Card name - Full Art".
-    ...baseName.split(' - ').reverse(),
+    ...baseName.split(/ [-–—] /).reverse(),
   ];
   const variants = new Map([name, bareName].map(text => [text, false]));
   for (const text of derivedNames) {

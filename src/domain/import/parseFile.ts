@@ -6,8 +6,9 @@ import { parseMtgoDeck } from './parseMtgoDeck';
 import { parseSpreadsheet } from './parseSpreadsheet';
 import type { ParsedFile, ParseOptions, ProgressCallback } from './types';
 
-export const MAX_FILE_MEGABYTES = 64;
-export const MAX_LIST_LINE_COUNT = 50_000;
+const MAX_FILE_MEGABYTES = 64;
+const MAX_LINE_COUNT = 1_000_000;
+const MAX_LIST_LINE_COUNT = 50_000;
 const MAX_LIST_LINE_LENGTH = 2000;
 
 /** Throws a `UserError` for a file that is too large to be read. */
@@ -31,17 +32,21 @@ function validateText(text: string): void {
   }
 }
 
-function parseList(text: string): ParsedFile {
-  const lines = text.split('\n', MAX_LIST_LINE_COUNT + 1);
-  if (lines.length > MAX_LIST_LINE_COUNT) {
-    throw new UserError(
-      `This file has no header row, and a plain list can have at most ${formatInteger(MAX_LIST_LINE_COUNT)} lines.`,
-    );
+function validateLineCount(text: string, maxLineCount: number, subject: string): void {
+  let lineCount = 0;
+  for (let index = text.indexOf('\n'); index >= 0; index = text.indexOf('\n', index + 1)) {
+    if (++lineCount > maxLineCount) {
+      throw new UserError(`${subject} can have at most ${formatInteger(maxLineCount)} lines.`);
+    }
   }
+}
+
+function parseList(text: string): ParsedFile {
+  validateLineCount(text, MAX_LIST_LINE_COUNT, 'A list without a header row');
   if (text.trimStart().startsWith('<')) {
     return parseMtgoDeck(text.trimStart());
   }
-  const longLineIndex = lines.findIndex(line => line.length > MAX_LIST_LINE_LENGTH);
+  const longLineIndex = text.split('\n').findIndex(line => line.length > MAX_LIST_LINE_LENGTH);
   if (longLineIndex >= 0) {
     throw new UserError(
       `This file has no header row, and line ${longLineIndex + 1} is too long to name a card.`,
@@ -58,6 +63,7 @@ export async function parseFile(
 ): Promise<ParsedFile> {
   validateText(fileText);
   const text = fileText.replace(/\uFEFF/g, '').replace(/\r*\n|\r/g, '\n');
+  validateLineCount(text, MAX_LINE_COUNT, 'A file');
   const header = findHeader(text);
   const file = header ? await parseSpreadsheet(text, header, options, onProgress) : parseList(text);
   if (file.rows.length === 0) {

@@ -18,7 +18,7 @@ import {
   updateEntryDetails,
 } from '../../services/collection/entryWrites';
 import { SPACING } from '../../theme/tokens';
-import { CopyAttributeControls } from './CopyAttributeControls';
+import { CopyAttributeControls } from '../../components/CopyAttributeControls';
 import { CopyCountSheet } from './CopyCountSheet';
 import { EntryAttributeRows } from './EntryAttributeRows';
 

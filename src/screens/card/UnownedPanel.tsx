@@ -8,7 +8,7 @@ import { useEdit } from '../../hooks/useDatabaseMutation';
 import { buildDefaultEntryKey } from '../../services/card/entryEdits';
 import { addCopies } from '../../services/collection/entryWrites';
 import { SPACING } from '../../theme/tokens';
-import { CopyAttributeControls } from './CopyAttributeControls';
+import { CopyAttributeControls } from '../../components/CopyAttributeControls';
 
 interface UnownedPanelProps {
   printing: PrintingSummary;

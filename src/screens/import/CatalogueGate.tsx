@@ -22,7 +22,7 @@ export function CatalogueGate({ children }: { children: ReactNode }): ReactNode 
         title="The card catalogue is still downloading"
         message={
           isOnline
-            ? 'Importing needs every card to match your file. It continues here when the download is done.'
+            ? 'Your file is matched against it, so you can import as soon as it is complete.'
             : 'Connect to finish this one download. After that, importing works offline.'
         }
       >

@@ -3,8 +3,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
 import { Panel, PanelItem } from '../../components/Panel';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { formatCents, formatCount, formatInteger } from '../../domain/formatting';
 import {
   canIncludeUnchanged,
@@ -85,17 +85,18 @@ export function PreviewList({
     <View style={styles.header}>
       <SummaryPanel draft={draft} summary={summary} />
       {children}
-      <View style={styles.chips}>
-        {groups.map(({ key, label }) => (
-          <Chip
-            key={key}
-            label={`${label} ${formatInteger(summary[key].length)}`}
-            accessibilityLabel={`${label}, ${formatCount(summary[key].length, 'row')}`}
-            isSelected={key === group?.key}
-            onPress={() => setSelectedKey(key)}
-          />
-        ))}
-      </View>
+      {group && groups.length > 1 && (
+        <SegmentedControl
+          label="Rows"
+          segments={groups.map(({ key, label }) => ({
+            value: key,
+            label: `${label} ${formatInteger(summary[key].length)}`,
+            accessibilityLabel: `${label}, ${formatCount(summary[key].length, 'row')}`,
+          }))}
+          value={group.key}
+          onChange={setSelectedKey}
+        />
+      )}
       {group?.hint && <AppText variant="meta">{group.hint}</AppText>}
       {includableRows.length > 1 && (
         <Button
@@ -138,7 +139,6 @@ export function PreviewList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
   notice: { marginTop: SPACING.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -18,10 +18,10 @@ interface RowProps<Row = ImportRow> {
   onPress?(): void;
 }
 
-function describeCopies({ printing, section, condition, language, location }: IncludedRow): string {
+function describeCopies({ printing, section, condition, language }: IncludedRow): string {
   const details = section
     ? [DECK_SECTION_LABELS[section]]
-    : [condition, language !== 'en' && language.toUpperCase(), location?.name];
+    : [condition, language !== 'en' && language.toUpperCase()];
   return [formatPrintingCode(printing), ...details].filter(Boolean).join(' · ');
 }
 
@@ -42,6 +42,11 @@ export function CardRow({ row, onPress }: RowProps<IncludedRow>): ReactElement {
         {row.section === null && <FinishBadge finish={row.finish} />}
         {isPrintingGuessed(row) && <Badge tone="warning" label="Check printing" />}
       </PrintingLine>
+      {row.location && (
+        <AppText variant="meta" numberOfLines={1}>
+          {row.location.name}
+        </AppText>
+      )}
       {row.warning !== null && (
         <AppText variant="meta" color="warning" numberOfLines={3}>
           {row.warning}

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { CopyAttributeControls } from '../../components/CopyAttributeControls';
 import { buildOptions, OptionSheet } from '../../components/OptionSheet';
 import { PrintingPickerSheet } from '../../components/PrintingPickerSheet';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -16,13 +17,8 @@ import {
   skipRow,
 } from '../../domain/import/importRows';
 import type { ImportRow, IncludedRow } from '../../domain/import/types';
-import {
-  CONDITION_LABELS,
-  DECK_SECTION_LABELS,
-  FINISH_LABELS,
-  LANGUAGE_LABELS,
-} from '../../domain/labels';
-import { CONDITIONS, LANGUAGES } from '../../domain/types/collection';
+import { DECK_SECTION_LABELS, LANGUAGE_LABELS } from '../../domain/labels';
+import { LANGUAGES } from '../../domain/types/collection';
 import { DECK_SECTIONS } from '../../domain/types/deck';
 import { SPACING } from '../../theme/tokens';
 import { CardSearchSheet } from './CardSearchSheet';
@@ -31,11 +27,6 @@ import { CardRow } from './PreviewRow';
 type Step = { name: 'details' | 'search' | 'language' } | { name: 'printing'; oracleId: string };
 
 const DETAILS_STEP: Step = { name: 'details' };
-const CONDITION_SEGMENTS = CONDITIONS.map(value => ({
-  value,
-  label: value,
-  accessibilityLabel: CONDITION_LABELS[value],
-}));
 
 interface RowFieldsProps {
   row: IncludedRow;
@@ -88,19 +79,10 @@ function RowFields({ row, onChange, onOpenStep }: RowFieldsProps): ReactElement 
           onChange={section => onChange({ ...row, section })}
         />
       ) : (
-        <SegmentedControl
-          label="Condition"
-          segments={CONDITION_SEGMENTS}
-          value={row.condition}
-          onChange={condition => onChange({ ...row, condition })}
-        />
-      )}
-      {row.section === null && row.printing.finishes.length > 1 && (
-        <SegmentedControl
-          label="Finish"
-          segments={buildOptions(row.printing.finishes, FINISH_LABELS)}
-          value={row.finish}
-          onChange={finish => onChange({ ...row, finish })}
+        <CopyAttributeControls
+          entryKey={row}
+          finishes={row.printing.finishes}
+          onChange={change => onChange({ ...row, ...change })}
         />
       )}
     </View>
@@ -118,7 +100,7 @@ export function RowEditor({ row, onSave, onDismiss }: RowEditorProps): ReactElem
   const [step, setStep] = useState(DETAILS_STEP);
   const [editedRow, setEditedRow] = useState(() => includeRow(row));
   const { printing } = editedRow;
-  const message = row.exclusion?.message ?? row.warning;
+  const message = printing === row.printing ? (row.exclusion?.message ?? row.warning) : null;
   const showDetails = (): void => setStep(DETAILS_STEP);
 
   switch (step.name) {

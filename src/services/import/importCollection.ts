@@ -1,12 +1,19 @@
+import { gt } from 'drizzle-orm';
+import maxBy from 'lodash-es/maxBy';
 import { v4 as uuidV4 } from 'uuid';
 import { sumQuantities } from '../../domain/decks/deckLine';
+import { formatInteger } from '../../domain/formatting';
 import { forEachBatch } from '../../domain/import/batches';
 import { mergeRows } from '../../domain/import/mergeRows';
 import type { IncludedRow, ProgressCallback } from '../../domain/import/types';
 import type { MutationDraft } from '../../domain/sync/mutations';
+import { getEntryId } from '../../domain/sync/rowIds';
+import { MAX_ENTRY_QUANTITY } from '../../domain/types/collection';
+import { UserError } from '../../domain/UserError';
 import { addCopies, type CopyAddition } from '../collection/entryWrites';
 import type { Transaction } from '../database/database';
 import { imports, importUndoBatches } from '../database/schema/imports';
+import { entries } from '../database/schema/userData';
 import { listLocations } from '../locations/locationQueries';
 import { commitMutations } from '../sync/commitMutations';
 import type { ImportRecord } from './importHistory';
@@ -16,6 +23,9 @@ export interface CollectionImport {
   fingerprint: string;
   rows: readonly IncludedRow[];
 }
+
+/** The server rejects an account's locations past this number. */
+const MAX_LOCATION_COUNT = 10_000;
 
 /** Location ids by lower-case name. */
 type LocationIds = Map<string, string>;
@@ -36,6 +46,11 @@ async function ensureLocations(
       drafts.push({ type: 'upsert', table: 'locations', key: { id }, fields: location });
     }
   }
+  if (locationIds.size > MAX_LOCATION_COUNT) {
+    throw new UserError(
+      `You can have at most ${formatInteger(MAX_LOCATION_COUNT)} boxes and binders, and this file’s location column names more.`,
+    );
+  }
   return { locationIds, undoDrafts: await commitMutations(tx, drafts) };
 }
 
@@ -53,6 +68,29 @@ function buildAddition(row: IncludedRow, locationIds: LocationIds): CopyAddition
       addedAt: row.addedAt ?? undefined,
     },
   };
+}
+
+/** Names the row that would take an existing entry past the limit, so that the user can skip it. */
+async function assertQuantityLimits(
+  tx: Transaction,
+  rows: readonly IncludedRow[],
+  locationIds: LocationIds,
+): Promise<void> {
+  const maxQuantity = maxBy(rows, row => row.quantity)?.quantity ?? 0;
+  const largeEntries = await tx
+    .select()
+    .from(entries)
+    .where(gt(entries.quantity, MAX_ENTRY_QUANTITY - maxQuantity));
+  const quantities = new Map(largeEntries.map(entry => [entry.id, entry.quantity]));
+  const cardIds = new Set(largeEntries.map(entry => entry.cardId));
+  for (const row of rows.filter(({ printing }) => cardIds.has(printing.cardId))) {
+    const ownedQuantity = quantities.get(getEntryId(buildAddition(row, locationIds).key)) ?? 0;
+    if (ownedQuantity + row.quantity > MAX_ENTRY_QUANTITY) {
+      throw new UserError(
+        `Line ${row.lineNumber} would give you more than ${formatInteger(MAX_ENTRY_QUANTITY)} copies of ${row.printing.name} in one entry.`,
+      );
+    }
+  }
 }
 
 /** Adds the rows to the collection and records the import, so that `undoImport` can reverse it. */
@@ -78,6 +116,7 @@ export async function importCollection(
   const mergedRows = mergeRows(rows).sort((left, right) =>
     left.printing.cardId < right.printing.cardId ? -1 : 1,
   );
+  await assertQuantityLimits(tx, mergedRows, locationIds);
   await forEachBatch(mergedRows, onProgress, async batch => {
     const additions = batch.map(row => buildAddition(row, locationIds));
     await storeUndoBatch(await addCopies(tx, additions));

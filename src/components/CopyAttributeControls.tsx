@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { CONDITION_LABELS, FINISH_LABELS } from '../../domain/labels';
-import type { Finish } from '../../domain/types/catalogue';
-import { CONDITIONS, type EntryKey } from '../../domain/types/collection';
+import { SegmentedControl } from './SegmentedControl';
+import { CONDITION_LABELS, FINISH_LABELS } from '../domain/labels';
+import type { Finish } from '../domain/types/catalogue';
+import { CONDITIONS, type EntryKey } from '../domain/types/collection';
 
 const CONDITION_SEGMENTS = CONDITIONS.map(value => ({
   value,
@@ -11,7 +11,7 @@ const CONDITION_SEGMENTS = CONDITIONS.map(value => ({
 }));
 
 interface CopyAttributeControlsProps {
-  entryKey: EntryKey;
+  entryKey: Pick<EntryKey, 'condition' | 'finish'>;
   finishes: readonly Finish[];
   onChange(change: Partial<EntryKey>): void;
 }
