@@ -59,6 +59,17 @@ test('Undo removes a printing that a tap added to the wanted list', async ({ app
   await expect(app.getButton(/on your wanted list$/)).toHaveCount(0);
 });
 
+test('a long press opens Card Detail', async ({ app }) => {
+  await openSet(app);
+
+  await app
+    .getButton(/, missing$/)
+    .first()
+    .click({ delay: 1000 });
+
+  await expect(app.getButton('Add to deck')).toBeVisible();
+});
+
 test('the Owned filter shows only owned printings', async ({ app }) => {
   await openSet(app);
 

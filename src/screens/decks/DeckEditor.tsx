@@ -36,7 +36,10 @@ type VisibleSheet =
   { type: 'source' | 'collection'; section: DeckSection } | { type: 'line'; lineId: string };
 
 const EMPTY_TAB_TEXTS: Record<EditorTab, { title: string; message: string }> = {
-  main: { title: 'No cards yet', message: 'Add cards from your collection, or search all cards.' },
+  main: {
+    title: 'No cards yet',
+    message: 'Add cards from your collection, or find any card with search.',
+  },
   side: {
     title: 'No sideboard yet',
     message: 'Add cards, or tap one in the main deck to move it here.',
