@@ -15,3 +15,8 @@ export function getDefaultPriceCents(
 ): number | null {
   return getUnitPriceCents(printing, getDefaultFinish(printing.finishes));
 }
+
+/** Returns `preferredFinish` if the printing has it, else the printing's default finish. */
+export function resolveFinish(finishes: readonly Finish[], preferredFinish: Finish): Finish {
+  return finishes.includes(preferredFinish) ? preferredFinish : getDefaultFinish(finishes);
+}

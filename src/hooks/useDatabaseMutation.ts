@@ -53,3 +53,9 @@ export function useEdit(): (edit: Edit, message?: string) => Promise<boolean> {
     [database, showSnackbar, handleError],
   );
 }
+
+/** Returns a stable function that runs any write in a transaction. A failure is shown in the snackbar. */
+export function useWrite(): (write: (tx: Transaction) => Promise<unknown>) => void {
+  return useDatabaseMutation((tx, write: (tx: Transaction) => Promise<unknown>) => write(tx))
+    .mutate;
+}

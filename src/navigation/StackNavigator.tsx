@@ -19,6 +19,7 @@ import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ShareScreen } from '../screens/share/ShareScreen';
+import { TradeScannerScreen } from '../screens/trade/TradeScannerScreen';
 import { TradeScreen } from '../screens/trade/TradeScreen';
 import type { StackRoutes } from './routes';
 import { renderScreenLayout } from './ScreenLayout';
@@ -45,6 +46,7 @@ export function StackNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEl
           <Stack.Screen name="ImportDeck" component={ImportDeckScreen} />
           <Stack.Screen name="Insights" component={InsightsScreen} />
           <Stack.Screen name="Trade" component={TradeScreen} />
+          <Stack.Screen name="TradeScanner" component={TradeScannerScreen} />
           <Stack.Screen name="Share" component={ShareScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Reauthenticate" component={ReauthenticateScreen} />

@@ -4,6 +4,7 @@ import type {
   createNativeStackNavigator,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { TradeSide } from '../domain/trade';
 import type { DeckSection } from '../domain/types/deck';
 
 export type TabRoutes = {
@@ -30,6 +31,7 @@ export type StackRoutes = {
   ImportDeck: undefined;
   Insights: undefined;
   Trade: undefined;
+  TradeScanner: { side: TradeSide };
   Share: undefined;
   Settings: undefined;
   Reauthenticate: undefined;

@@ -10,7 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { formatCents, formatPrintingCode } from '../../domain/formatting';
 import { LANGUAGE_LABELS } from '../../domain/labels';
 import { formatPriceInput } from '../../domain/priceInput';
-import { getDefaultFinish } from '../../domain/pricing';
+import { resolveFinish } from '../../domain/pricing';
 import type { PrintingSummary } from '../../domain/types/catalogue';
 import { LANGUAGES, type Entry, type EntryKey } from '../../domain/types/collection';
 import { DEFAULT_PURCHASE_CURRENCY } from '../../services/card/entryEdits';
@@ -57,7 +57,7 @@ export function EntryAttributeRows({
     } else {
       onChangeKey({
         cardId,
-        finish: finishes.includes(entry.finish) ? entry.finish : getDefaultFinish(finishes),
+        finish: resolveFinish(finishes, entry.finish),
       });
     }
   }

@@ -1,0 +1,29 @@
+import { test } from '../support/fixtures';
+import { captureScreen, captureState } from '../support/screenshots';
+import { scanIntoTrade, searchIntoTrade } from '../support/trade';
+
+test('trade', async ({ app, page }) => {
+  await app.start('lived-in');
+  await app.getButton('Trade').click();
+  await captureState(page, 'trade-empty');
+  await searchIntoTrade(app, 'give', 'Rhystic Study');
+  await searchIntoTrade(app, 'give', 'Our Market');
+  await searchIntoTrade(app, 'get', 'Ragavan');
+  await scanIntoTrade(app, 'get', 'Lightning Bolt', 'm11');
+  await captureState(page, 'trade-scanner');
+  await app.getButton('Done').click();
+  await captureScreen(page, 'trade');
+  await page
+    .getByTestId('trade-give')
+    .getByRole('button', { name: /^Rhystic/ })
+    .click();
+  await captureState(page, 'trade-line');
+  await app.getButton('Close').click();
+  await page
+    .getByTestId('trade-give')
+    .getByRole('button', { name: /^Our Market/ })
+    .click();
+  await app.getButton('Remove from trade').click();
+  await app.getButton('Apply to collection').click();
+  await captureState(page, 'trade-applied');
+});

@@ -1,0 +1,42 @@
+import uniq from 'lodash-es/uniq';
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Badge, FinishBadge } from '../../components/Badge';
+import { PrintingLine, PrintingRow } from '../../components/PrintingRow';
+import { formatCents, formatPrintingCode } from '../../domain/formatting';
+import type { TradeLine } from '../../services/trade/tradeQueries';
+
+export function TradeLineRow({
+  line,
+  onPress,
+}: {
+  line: TradeLine;
+  onPress(): void;
+}): ReactElement {
+  const { printing, key, quantity, unitPriceCents, unownedQuantity } = line;
+  const locationNames = uniq(line.removals.flatMap(removal => removal.entry.locationName ?? []));
+  return (
+    <PrintingRow
+      printing={printing}
+      value={formatCents(unitPriceCents === null ? null : unitPriceCents * quantity)}
+      valueCaption={quantity === 1 ? '1 copy' : `${quantity} × ${formatCents(unitPriceCents)}`}
+      onPress={onPress}
+    >
+      <PrintingLine printing={printing} text={`${formatPrintingCode(printing)} · ${key.condition}`}>
+        <FinishBadge finish={key.finish} />
+        {line.isWanted && <Badge tone="info" label="Wanted" />}
+        {!line.isPrintingCertain && <Badge tone="warning" label="Check printing" />}
+      </PrintingLine>
+      {locationNames.length > 0 && (
+        <AppText variant="meta">From {locationNames.join(', ')}</AppText>
+      )}
+      {unownedQuantity > 0 && (
+        <AppText variant="label" color="warning">
+          {unownedQuantity === quantity
+            ? 'Not in your collection'
+            : `You own only ${quantity - unownedQuantity}`}
+        </AppText>
+      )}
+    </PrintingRow>
+  );
+}
