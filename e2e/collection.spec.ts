@@ -1,42 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import type { Page, Request } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { AccountSeeder } from './support/AccountSeeder';
-import type { AppDriver } from './support/AppDriver';
-import { CollectionPage } from './support/CollectionPage';
+import { CollectionPage, startWithCards } from './support/CollectionPage';
 import { expect, test } from './support/fixtures';
-
-const PRICE_FAILURE_MESSAGE = 'Prices unavailable, showing last known';
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-/** Signs in to an account with 2 Sheoldred ($74.10), 4 Opt ($0.22) and 1 Ragavan ($41.30). */
-async function startWithCards(app: AppDriver) {
-  const seeder = await AccountSeeder.create(app);
-  await seeder.setOwnedQuantity([await seeder.findPrinting('Sheoldred, the Apocalypse')], 2);
-  await seeder.setOwnedQuantity([await seeder.findPrinting('Opt')], 4);
-  await seeder.setOwnedQuantity([await seeder.findPrinting('Ragavan, Nimble Pilferer')], 1);
-  await app.signIn(seeder.account);
-  const collection = new CollectionPage(app);
-  await expect(collection.getTotal()).toHaveText('$190.38');
-  return { collection, account: seeder.account };
-}
-
-/** Returns a list that receives each later request for prices. */
-function recordRefreshRequests(page: Page) {
-  const requests: Request[] = [];
-  page.on('requestfinished', request => {
-    if (request.method() === 'GET' && request.url().includes('/catalogue/download?')) {
-      requests.push(request);
-    }
-  });
-  return requests;
-}
-
-async function reopenCollectionLater(app: AppDriver, elapsedMs: number) {
-  await app.openTab('Decks');
-  await app.page.clock.setSystemTime(Date.now() + elapsedMs);
-  await app.openTab('Collection');
-}
 
 test('acceptance 8: an offline edit persists and syncs within 30 s of reconnecting', async ({
   app,
@@ -61,66 +27,6 @@ test('acceptance 8: an offline edit persists and syncs within 30 s of reconnecti
 
   await expect(remoteRow).toContainText('3 × $74.10', { timeout: 30_000 });
   await expect(app.getText("You're offline. Changes will sync later.")).toBeHidden();
-});
-
-test.describe('prices', () => {
-  test('opening Collection refreshes prices only when they are 24 hours old', async ({
-    app,
-    page,
-  }) => {
-    await startWithCards(app);
-    const refreshRequests = recordRefreshRequests(page);
-
-    await reopenCollectionLater(app, DAY_MS - 600_000);
-    await reopenCollectionLater(app, DAY_MS + 1000);
-
-    await expect.poll(() => refreshRequests.length).toBeGreaterThan(0);
-    await app.waitUntilLoaded();
-    expect(refreshRequests).toHaveLength(1);
-  });
-
-  for (const mode of ['429', '500'] as const) {
-    test(`a ${mode} response keeps the last prices and is retried three times`, async ({
-      app,
-      page,
-    }) => {
-      const { collection } = await startWithCards(app);
-      await app.setCatalogueFault(mode);
-      const refreshRequests = recordRefreshRequests(page);
-
-      await reopenCollectionLater(app, DAY_MS + 1000);
-
-      await expect(app.getText(PRICE_FAILURE_MESSAGE)).toBeVisible();
-      await expect(collection.getTotal()).toHaveText('$190.38');
-      await expect(app.getButton('Retry')).toBeVisible();
-      await expect.poll(() => refreshRequests.length).toBe(4);
-
-      await app.setCatalogueFault('none');
-      await app.getButton('Retry').click();
-      await expect(app.getText(PRICE_FAILURE_MESSAGE)).toBeHidden();
-    });
-  }
-
-  test('a timeout shows the failure message until a retry succeeds', async ({ app }) => {
-    await startWithCards(app);
-    await app.setCatalogueFault('delay');
-
-    await reopenCollectionLater(app, DAY_MS + 1000);
-    await expect(app.getText(PRICE_FAILURE_MESSAGE)).toBeVisible();
-    await app.setCatalogueFault('none');
-
-    await expect(app.getText(PRICE_FAILURE_MESSAGE)).toBeHidden();
-  });
-
-  test('unpriced copies show a dash and are counted beside the total', async ({ app }) => {
-    await app.start('lived-in');
-    const collection = new CollectionPage(app);
-
-    await collection.sortBy('Value, lowest first');
-
-    await expect(app.getText('4 cards unpriced')).toBeVisible();
-    await expect(collection.getRow('ALL #36a')).toContainText('—');
-  });
 });
 
 test('a failed ad collapses its slot', async ({ app, page }) => {

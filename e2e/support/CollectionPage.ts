@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+import { AccountSeeder } from './AccountSeeder';
 import type { AppDriver } from './AppDriver';
 
 /** Locators and actions of the Collection tab. */
@@ -55,4 +57,16 @@ export class CollectionPage {
   longPressRow(text: string) {
     return this.getRow(text).click({ delay: 900 });
   }
+}
+
+/** Signs in to an account with 2 Sheoldred ($74.10), 4 Opt ($0.22) and 1 Ragavan ($41.30). */
+export async function startWithCards(app: AppDriver) {
+  const seeder = await AccountSeeder.create(app);
+  await seeder.setOwnedQuantity([await seeder.findPrinting('Sheoldred, the Apocalypse')], 2);
+  await seeder.setOwnedQuantity([await seeder.findPrinting('Opt')], 4);
+  await seeder.setOwnedQuantity([await seeder.findPrinting('Ragavan, Nimble Pilferer')], 1);
+  await app.signIn(seeder.account);
+  const collection = new CollectionPage(app);
+  await expect(collection.getTotal()).toHaveText('$190.38');
+  return { collection, account: seeder.account };
 }
