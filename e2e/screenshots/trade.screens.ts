@@ -25,5 +25,6 @@ test('trade', async ({ app, page }) => {
     .click();
   await app.getButton('Remove from trade').click();
   await app.getButton('Apply to collection').click();
+  await app.getText('Trade applied to your collection.').waitFor();
   await captureState(page, 'trade-applied');
 });

@@ -14,13 +14,11 @@ export type SearchRow = { key: string } & (
   | { type: 'expander'; card: Card; printingCount: number }
 );
 
-/**
- * Flattens results into list rows, with each card's default printing first. The order does not
- * depend on ownership, so that adding a copy moves no row.
- */
+/** Flattens results into list rows. A card starts with its `pinnedCardIds`, then its default printing. */
 export function buildSearchRows(
   results: readonly { card: Card; printings: SearchPrinting[] }[],
   ownedQuantities: ReadonlyMap<string, number>,
+  pinnedCardIds: ReadonlySet<string>,
   expandedOracleIds: readonly string[],
 ): SearchRow[] {
   const getOwnedQuantity = (printing: SearchPrinting): number =>
@@ -29,10 +27,10 @@ export function buildSearchRows(
     const defaultPrinting = selectDefaultPrinting(printings);
     const isCollapsed =
       printings.length > COLLAPSED_PRINTING_COUNT && !expandedOracleIds.includes(card.oracleId);
-    const shownPrintings = sortBy(printings, printing => printing !== defaultPrinting).slice(
-      0,
-      isCollapsed ? COLLAPSED_PRINTING_COUNT : undefined,
-    );
+    const shownPrintings = sortBy(printings, [
+      printing => !pinnedCardIds.has(printing.cardId),
+      printing => printing !== defaultPrinting,
+    ]).slice(0, isCollapsed ? COLLAPSED_PRINTING_COUNT : undefined);
     const rows: SearchRow[] = [
       { type: 'card', key: card.oracleId, card, ownedQuantity: sumBy(printings, getOwnedQuantity) },
       ...shownPrintings.map((printing, index) => ({

@@ -56,10 +56,17 @@ function ResultList({
   ...actions
 }: PrintingActions & { search: OwnedSearchResults }): ReactElement {
   const [expandedOracleIds, setExpandedOracleIds] = useState<string[]>([]);
+  // Fixed when the results first appear, so that adding a copy moves no row.
+  const [pinnedCardIds] = useState(() => new Set(search.ownedQuantities.keys()));
   const paddingBottom = useBottomPadding();
   return (
     <FlashList
-      data={buildSearchRows(search.results, search.ownedQuantities, expandedOracleIds)}
+      data={buildSearchRows(
+        search.results,
+        search.ownedQuantities,
+        pinnedCardIds,
+        expandedOracleIds,
+      )}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       keyboardShouldPersistTaps="handled"
