@@ -70,6 +70,7 @@ test.each([
   ['a set and name', '1,lightning bolt,Magic 2011,,', 'm11 149'],
   ['another spelling of the set', '1,Lightning Bolt,2011 Core Set,,', 'm11 149'],
   ['a retired set code', '1,Lightning Bolt,PLIST,848,', 'plst M11-149'],
+  ['a retired set name', '1,Lightning Bolt,Mystery Booster,848,', 'plst M11-149'],
   ['the name when the number is another card’s', '1,Lightning Bolt,m11,150,', 'm11 149'],
   ['the number when the name is mistyped', '1,Lightnig Bolt,m11,149,', 'm11 149 guessed'],
   ['a name alone, ahead of a back face', '1,Lightning Bolt,,,', 'clb 187 guessed'],

@@ -116,9 +116,12 @@ export const CURRENCY_SYMBOLS = {
   zł: 'PLN',
 };
 
-/** Retired codes, and the codes of Arena, Magic Online and shops, by the catalogue's code. */
+/**
+ * Retired codes, and the codes of Arena, Magic Online and shops, by the catalogue's code.
+ * A retired set's name is written as its significant words in alphabetical order.
+ */
 export const SET_CODE_ALIASES = indexSpellings<string>({
-  plst: 'plist list listreprints mb1 fmb1 phed pagl pctb uplist',
+  plst: 'plist list listreprints boostermystery boosterfoilsmysteryretail mb1 fmb1 phed pagl pctb uplist',
   dom: 'dar',
   con: 'conf cfx',
   lea: '1e',
