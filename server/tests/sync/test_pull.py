@@ -12,6 +12,10 @@ def test_pull_requires_a_token(client):
     assert client.get("/sync").status_code == 401
 
 
+def test_pull_is_not_cacheable(client, user):
+    assert client.get("/sync", headers=user.headers).headers["Cache-Control"] == "no-store"
+
+
 def test_a_new_account_has_its_display_name(client, user):
     assert [row["displayName"] for row in pull(client, user)["rows"]["settings"]] == ["Alex"]
 

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, WebSocket
+from fastapi import APIRouter, Query, Response, WebSocket
 
 from ninepocket.auth.dependencies import CurrentUser
 from ninepocket.database import DatabaseSession
@@ -18,9 +18,12 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 def pull_changes(
     user: CurrentUser,
     session: DatabaseSession,
+    response: Response,
     since: Annotated[int, Query(ge=0, le=MAX_TIMESTAMP)] = 0,
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = 1000,
 ) -> PullResponse:
+    # A phone's HTTP cache would keep the rows after a sign-out.
+    response.headers["Cache-Control"] = "no-store"
     return pull_rows(session, user, since, limit)
 
 
