@@ -88,8 +88,8 @@ const styles = StyleSheet.create({
   litView: { backgroundColor: '#4D3C2B' },
   card: {
     position: 'absolute',
-    top: '15%',
-    height: '46%',
+    top: '23.5%',
+    height: '54%',
     aspectRatio: CARD_ASPECT_RATIO,
     borderRadius: 12,
   },

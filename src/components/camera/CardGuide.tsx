@@ -7,7 +7,7 @@ const CORNER_SIZE = 36;
 const CORNER_THICKNESS = 4;
 const CORNER_RADIUS = 16;
 /** The space below the guide that keeps a toast from covering the card. */
-const TOAST_HEIGHT = 118;
+const TOAST_HEIGHT = 130;
 /** On a small phone the guide keeps this height, and the toast overlaps it. */
 const MIN_GUIDE_HEIGHT = 260;
 const CORNER_NAMES = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const;

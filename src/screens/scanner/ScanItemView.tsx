@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 6,
+    columnGap: SPACING.xs,
     marginTop: -SPACING.xs,
     paddingLeft: SPACING.md,
     paddingBottom: SPACING.xs,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CardImage } from '../../components/CardImage';
@@ -7,12 +7,14 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { formatCents, formatCount, formatInteger } from '../../domain/formatting';
 import type { ScanMode } from '../../services/database/schema/scanner';
-import type { ScanSessionSummary } from '../../services/scanner/scanSessionQueries';
+import {
+  LATEST_ITEM_COUNT,
+  type ScanSessionSummary,
+} from '../../services/scanner/scanSessionQueries';
 import { makeStyles } from '../../theme/makeStyles';
 import { CARD_ASPECT_RATIO, SPACING } from '../../theme/tokens';
 
 const THUMBNAIL_WIDTH = 38;
-const MIN_WIDTH_FOR_THREE_THUMBNAILS = 375;
 
 interface ScanTrayProps {
   mode: ScanMode;
@@ -24,9 +26,9 @@ interface ScanTrayProps {
 /** The session's latest cards and running total. */
 export function ScanTray({ mode, summary, onReview, onFinish }: ScanTrayProps): ReactElement {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+
   const { copyCount = 0, valueCents = 0, uncertainCount = 0, latestItems = [] } = summary ?? {};
-  const thumbnailCount = width / fontScale >= MIN_WIDTH_FOR_THREE_THUMBNAILS ? 3 : 1;
+
   const countText = formatCount(copyCount, 'card');
   const isPriceCheck = mode === 'priceCheck';
   return (
@@ -38,7 +40,7 @@ export function ScanTray({ mode, summary, onReview, onFinish }: ScanTrayProps): 
         style={styles.summary}
       >
         <View style={styles.thumbnails}>
-          {Array.from({ length: thumbnailCount }, (_, index) => {
+          {Array.from({ length: LATEST_ITEM_COUNT }, (_, index) => {
             const item = latestItems[index];
             return item ? (
               <CardImage key={item.id} card={item.printing} width={THUMBNAIL_WIDTH} />
@@ -49,13 +51,7 @@ export function ScanTray({ mode, summary, onReview, onFinish }: ScanTrayProps): 
         </View>
         <View style={styles.totals}>
           <View style={styles.valueRow}>
-            <AppText
-              variant="header"
-              isNumeric
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={styles.value}
-            >
+            <AppText variant="header" isNumeric>
               {formatCents(valueCents)}
             </AppText>
             <Icon name="chevron-up" size={18} color="onSurfaceVariant" />
@@ -97,17 +93,25 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.background,
   },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  thumbnails: { flexDirection: 'row', gap: 5 },
+  // Thumbnails that a long total leaves no room for wrap out of view.
+  thumbnails: {
+    height: THUMBNAIL_WIDTH / CARD_ASPECT_RATIO,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 5,
+    overflow: 'hidden',
+  },
   placeholder: {
     width: THUMBNAIL_WIDTH,
-    aspectRatio: CARD_ASPECT_RATIO,
+    height: THUMBNAIL_WIDTH / CARD_ASPECT_RATIO,
     borderRadius: 3,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.outline,
   },
-  totals: { flex: 1 },
+  totals: { flexGrow: 1, flexShrink: 0 },
   valueRow: { flexDirection: 'row', alignItems: 'center' },
-  value: { flexShrink: 1 },
+
   finish: { minWidth: 84 },
 }));

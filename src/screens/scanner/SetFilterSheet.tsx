@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
@@ -90,7 +90,11 @@ function SetList({ selectedSetCode, onSelect }: SetListProps): ReactElement {
               renderOption(item.setCode, {
                 title: item.name,
                 subtitle: `${item.setCode.toUpperCase()} · ${item.releasedAt.slice(0, 4)}`,
-                leading: <SetSymbol setCode={item.setCode} iconUrl={item.iconUrl} size={22} />,
+                leading: (
+                  <View style={styles.symbol}>
+                    <SetSymbol setCode={item.setCode} iconUrl={item.iconUrl} size={20} />
+                  </View>
+                ),
               })
             }
           />
@@ -101,5 +105,6 @@ function SetList({ selectedSetCode, onSelect }: SetListProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  symbol: { width: 22, alignItems: 'center' },
   search: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
 });

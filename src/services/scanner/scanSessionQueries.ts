@@ -29,7 +29,7 @@ export interface ScanSessionSummary {
   latestItems: ScanItem[];
 }
 
-const LATEST_ITEM_COUNT = 3;
+export const LATEST_ITEM_COUNT = 3;
 
 async function attachDetails(db: Queryable, rows: ScanItemRow[]): Promise<ScanItem[]> {
   const summaries = await getPrintingSummaries(
