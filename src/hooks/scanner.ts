@@ -87,12 +87,15 @@ export function useScanRecorder(isToastHeld: boolean): ScanRecorder {
   });
 
   useEffect(() => {
-    const timer =
-      isCardInView || isToastHeld
-        ? undefined
-        : setTimeout(() => setToastItemId(null), TOAST_DURATION_MS);
+    if (toastItemId === null || isCardInView || isToastHeld) {
+      return undefined;
+    }
+    // The timer can fire between the next scan and this effect's cleanup, and must not hide that toast.
+    const hideToast = (): void =>
+      setToastItemId(itemId => (itemId === toastItemId ? null : itemId));
+    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [isCardInView, isToastHeld]);
+  }, [toastItemId, isCardInView, isToastHeld]);
 
   // The mutations show their own failures, so a rejection only means that nothing was written.
   return {

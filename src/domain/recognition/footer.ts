@@ -43,12 +43,12 @@ const LANGUAGE_BY_CODE: Record<string, Language> = {
 const LANGUAGE_CODES = Object.keys(LANGUAGE_BY_CODE).join('|');
 
 const CODE = '(?:[A-Z\\dlo] ?){2,3}?[A-Z\\dlo]';
-/** "WAR • EN", "RI X·EN", "KHM EN". Without a bullet only the start of a line counts. */
-const SET_LINE_PATTERNS = [
-  new RegExp(`(?:^\\W*|\\s)(${CODE}|[A-Z\\d]{2}) ?[•·*★+.:-] ?(${LANGUAGE_CODES})`),
-  new RegExp(`^\\W*(${CODE}) ?(${LANGUAGE_CODES})(?![a-z]{2})`),
-];
-
+/** "WAR • EN", "RI X·EN". */
+const BULLETED_SET_LINE_PATTERN = new RegExp(
+  `(?:^\\W*|\\s)(${CODE}|[A-Z\\d]{2}) ?[•·*★+.:-] ?(${LANGUAGE_CODES})`,
+);
+/** "KHM EN". Without a bullet only the start of a line counts. */
+const PLAIN_SET_LINE_PATTERN = new RegExp(`^\\W*(${CODE}) ?(${LANGUAGE_CODES})(?![a-z]{2})`);
 /** The set symbol of a core set, "M13", is itself text. */
 const SET_SYMBOL_PATTERN = /^M[12Il][\dOIl]$/;
 
@@ -84,12 +84,20 @@ const ARTIST_CREDIT_PATTERN = /^\W*[Il1TLHUm]{1,4}[lu][aes]\b/;
 /** Rules text and the copyright line have adjacent lower-case words, and a name has none. */
 const SENTENCE_PATTERN = /^[^A-Z]*$|\b[a-z]{2,} [a-z]{2,} [A-Za-z]/;
 
+const ANCHOR_PATTERNS = [
+  BULLETED_SET_LINE_PATTERN,
+  new RegExp(`^[A-Z\\d]{3} (?:${LANGUAGE_CODES})\\b`),
+  /^(?:[CURMLST] ?[0O][\dOo]{3}|\d{3}\/\d{3})/,
+  /\d{4} Wiz/,
+  ARTIST_CREDIT_PATTERN,
+];
+
 function parseDigits(text: string): number {
   return Number(text.replace(/[Oo]/g, '0').replace(/[Il]/g, '1'));
 }
 
 function parseSetLine(text: string): SetLine | null {
-  for (const pattern of SET_LINE_PATTERNS) {
+  for (const pattern of [BULLETED_SET_LINE_PATTERN, PLAIN_SET_LINE_PATTERN]) {
     const [, code = '', languageCode = ''] = pattern.exec(text) ?? [];
     const language = LANGUAGE_BY_CODE[languageCode];
     if (language) {
@@ -115,7 +123,7 @@ function parseYears(text: string): number[] {
     .filter(year => year !== FIRST_COPYRIGHT_YEAR);
 }
 
-export function isCopyrightLine(text: string): boolean {
+function isCopyrightLine(text: string): boolean {
   return (
     /Wi|Co/.test(text) && getCoverage(COPYRIGHT_KEY, toMatchKey(text), 3) >= MIN_COPYRIGHT_COVERAGE
   );
@@ -131,12 +139,7 @@ export function isArtistCredit(text: string): boolean {
 
 /** True for text that occurs only in a footer, and so locates the bottom of the card. */
 export function isFooterAnchor(text: string): boolean {
-  return (
-    SET_LINE_PATTERNS[0]?.test(text) ||
-    /^(?:[CURMLST] ?[0O]\d{3}|\d{3}\/\d{3})/.test(text) ||
-    isArtistCredit(text) ||
-    isCopyrightLine(text)
-  );
+  return ANCHOR_PATTERNS.some(pattern => pattern.test(text)) || isCopyrightLine(text);
 }
 
 export function parseFooter(texts: readonly string[]): Footer {
