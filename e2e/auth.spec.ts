@@ -61,6 +61,7 @@ test('a forgotten password is replaced through the mailed link', async ({ app, p
   await resetPage.getByLabel('New password', { exact: true }).fill(NEW_PASSWORD);
   await resetPage.getByLabel('Repeat new password').fill(NEW_PASSWORD);
   await resetPage.getByRole('button', { name: 'Change password' }).click();
+  await expect(resetPage.getByLabel('Repeat new password')).toBeHidden();
   await resetPage.close();
   await app.getButton('Done').click();
   await app.signIn({ email, password: NEW_PASSWORD });
