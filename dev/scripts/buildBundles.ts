@@ -25,6 +25,7 @@ function createBundle(platform: string, bundlePath: string): void {
     minify: 'false',
     'entry-file': 'index.js',
     'bundle-output': bundlePath,
+    'assets-dest': path.join(OUTPUT_DIRECTORY, platform),
     'sourcemap-output': `${bundlePath}.map`,
   };
   const optionArguments = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
