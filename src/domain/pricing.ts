@@ -1,7 +1,9 @@
 import { FINISHES, type Finish, type Prices } from './types/catalogue';
 
+const PRICE_FIELDS = { nonfoil: 'nonfoilCents', foil: 'foilCents', etched: 'etchedCents' } as const;
+
 export function getUnitPriceCents(prices: Prices, finish: Finish): number | null {
-  return prices[`${finish}Cents`];
+  return prices[PRICE_FIELDS[finish]];
 }
 
 /** Returns nonfoil, or the first available finish of a printing that has no nonfoil version. */

@@ -146,7 +146,8 @@ export function matchByName(
   candidateGroups: NamedCandidate[][],
   setResolver: SetResolver,
 ): PrintingMatch | null {
-  for (const candidates of candidateGroups) {
+  const hasSetEvidence = query.setCodes.length > 0 || query.reference.tcgplayerId !== '';
+  for (const candidates of hasSetEvidence ? candidateGroups : []) {
     const match = matchInSets(candidates, query, setResolver);
     if (match) {
       return match;

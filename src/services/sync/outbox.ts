@@ -14,9 +14,9 @@ export interface OutboxBatch {
 export async function appendToOutbox(tx: Transaction, mutations: Mutation[]): Promise<void> {
   for (const batch of chunk(mutations, ROWS_PER_STATEMENT)) {
     await tx.run(sql`
+      WITH batch AS MATERIALIZED (SELECT value FROM json_each(${JSON.stringify(batch)}))
       INSERT INTO ${outbox} (row_id, target_row_id, mutation)
-      SELECT value ->> 'rowId', value ->> 'targetRowId', value
-      FROM json_each(${JSON.stringify(batch)})`);
+      SELECT value ->> 'rowId', value ->> 'targetRowId', value FROM batch`);
   }
 }
 

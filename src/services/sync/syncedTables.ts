@@ -34,17 +34,18 @@ export async function writeRows(
   rows: readonly SyncedRow[],
 ): Promise<void> {
   const table = TABLES[tableName];
-  const fieldNames = Object.keys(getTableColumns(table));
+  const fieldNames = Object.keys(getTableColumns(table)) as (keyof SyncedRow)[];
   const updatedNames = fieldNames.filter(name => name !== 'id').map(snakeCase);
   const columns = sql.raw(fieldNames.map(snakeCase).join(', '));
-  const values = sql.raw(fieldNames.map(name => `value ->> '${name}'`).join(', '));
+  const values = sql.raw(fieldNames.map((_name, index) => `value ->> ${index}`).join(', '));
   const oldValues = sql.raw(updatedNames.join(', '));
   const newValues = sql.raw(updatedNames.map(name => `excluded.${name}`).join(', '));
   for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
+    const tuples = batch.map(row => fieldNames.map(name => row[name]));
     // `json_each` would serialize `value` again for each field, so it is materialized once.
     // SQLite's grammar needs a WHERE clause between SELECT and ON CONFLICT.
     await tx.run(sql`
-      WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(batch)}))
+      WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(tuples)}))
       INSERT INTO ${table} (${columns})
       SELECT ${values} FROM batch WHERE true
       ON CONFLICT (id) DO UPDATE SET (${oldValues}) = (${newValues})
