@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -17,15 +17,11 @@ export function TabHeader({ title, children }: HeaderProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, styles.tabHeader, { paddingTop: top + SPACING.sm }]}>
-      <AppText
-        role="heading"
-        variant="title"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.title}
-      >
-        {title}
-      </AppText>
+      <View style={styles.title}>
+        <AppText role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </AppText>
+      </View>
       {children}
     </View>
   );
@@ -59,5 +55,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   tabHeader: { paddingLeft: SPACING.lg },
-  title: { flex: 1, pointerEvents: 'none' },
+  title: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', pointerEvents: 'none' },
 });

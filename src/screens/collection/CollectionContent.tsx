@@ -12,7 +12,7 @@ import type { CollectionTotals } from '../../services/collection/collectionQueri
 import { COLLECTION_VIEW, type CollectionView } from '../../services/collection/collectionView';
 import type { CollectionEntry } from '../../services/collection/entryQueries';
 import { SPACING } from '../../theme/tokens';
-import { CollectionRefreshControl } from './CollectionRefreshControl';
+import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { CollectionShortcuts } from './CollectionShortcuts';
 import { EntryList } from './EntryList';
 import { FilterControls } from './FilterControls';
@@ -64,7 +64,7 @@ export function CollectionContent({
       onPress={selection.selectedIds ? selection.toggleEntry : openEntry}
       onLongPress={selection.toggleEntry}
       onEndReached={loadNextPage}
-      refreshControl={<CollectionRefreshControl />}
+      refreshControl={<SyncRefreshControl />}
       ListHeaderComponent={
         <View style={styles.header}>
           {/* With the keyboard open, the panel would leave no space for the results. */}

@@ -11,7 +11,7 @@ import { useStoredValue } from '../../hooks/useStoredValue';
 import type { TabScreenProps } from '../../navigation/routes';
 import type { CollectionTotals } from '../../services/collection/collectionQueries';
 import { COLLECTION_VIEW } from '../../services/collection/collectionView';
-import { CatalogueBanner } from './CatalogueBanner';
+import { CatalogueBanner } from '../../components/CatalogueBanner';
 import { CollectionContent } from './CollectionContent';
 import { CollectionHeader } from './CollectionHeader';
 import { CollectionSkeleton, EmptyCollection } from './EmptyCollection';

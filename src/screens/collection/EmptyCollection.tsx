@@ -9,7 +9,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStore } from '../../hooks/useStore';
 import type { CollectionTotals } from '../../services/collection/collectionQueries';
 import { SPACING } from '../../theme/tokens';
-import { CollectionRefreshControl } from './CollectionRefreshControl';
+import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { TotalPanel } from './TotalPanel';
 
 /** Below this height the large mark would push the scan button out of view. */
@@ -40,7 +40,7 @@ export function EmptyCollection({ totals }: { totals: CollectionTotals }): React
   return (
     <ScrollView
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
-      refreshControl={<CollectionRefreshControl />}
+      refreshControl={<SyncRefreshControl />}
       contentContainerStyle={styles.content}
     >
       {isFirstPullComplete ? (

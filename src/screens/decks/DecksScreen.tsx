@@ -17,8 +17,8 @@ import { useDatabaseMutation } from '../../hooks/useDatabaseMutation';
 import type { TabScreenProps } from '../../navigation/routes';
 import { createDeck } from '../../services/decks/deckWrites';
 import { SPACING } from '../../theme/tokens';
-import { CatalogueBanner } from '../collection/CatalogueBanner';
-import { CollectionRefreshControl } from '../collection/CollectionRefreshControl';
+import { CatalogueBanner } from '../../components/CatalogueBanner';
+import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { DeckFormSheet } from './DeckFormSheet';
 import { DeckListCard } from './DeckListCard';
 
@@ -76,7 +76,7 @@ export function DecksScreen({ navigation }: TabScreenProps<'Decks'>): ReactEleme
             ) : (
               <FlashList
                 data={decks}
-                refreshControl={<CollectionRefreshControl />}
+                refreshControl={<SyncRefreshControl />}
                 keyExtractor={deck => deck.id}
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.list}

@@ -22,8 +22,8 @@ import {
 import { useSetProgressList } from '../../hooks/sets';
 import type { TabScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
-import { CatalogueBanner } from '../collection/CatalogueBanner';
-import { CollectionRefreshControl } from '../collection/CollectionRefreshControl';
+import { CatalogueBanner } from '../../components/CatalogueBanner';
+import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { SetRow } from './SetRow';
 
 const CATEGORY_LABELS: Record<SetCategory, string> = {
@@ -115,7 +115,7 @@ export function SetsScreen({ navigation }: TabScreenProps<'Sets'>): ReactElement
               // A new filter starts at the top of the list.
               key={`${category} ${query}`}
               groups={buildGroups(filterSets(sets, category, query))}
-              refreshControl={<CollectionRefreshControl />}
+              refreshControl={<SyncRefreshControl />}
               getItemKey={set => set.setCode}
               renderRow={set => (
                 <SetRow

@@ -18,8 +18,8 @@ import type { TabScreenProps } from '../../navigation/routes';
 import type { WantedListItem } from '../../services/wanted/wantedQueries';
 import { deleteWantedItems } from '../../services/wanted/wantedWrites';
 import { SPACING } from '../../theme/tokens';
-import { CatalogueBanner } from '../collection/CatalogueBanner';
-import { CollectionRefreshControl } from '../collection/CollectionRefreshControl';
+import { CatalogueBanner } from '../../components/CatalogueBanner';
+import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { WantedItemSheet } from './WantedItemSheet';
 import { WantedRow } from './WantedRow';
 import { WantedSummaryPanel } from './WantedSummaryPanel';
@@ -95,7 +95,7 @@ export function WantedScreen({ navigation }: TabScreenProps<'Wanted'>): ReactEle
           ) : (
             <GroupedList
               groups={buildGroups(items)}
-              refreshControl={<CollectionRefreshControl />}
+              refreshControl={<SyncRefreshControl />}
               getItemKey={item => item.id}
               renderRow={item => (
                 <WantedRow

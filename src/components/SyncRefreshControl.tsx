@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { useServices } from '../../context/ServicesContext';
-import { useAppTheme } from '../../theme/theme';
+import { useServices } from '../context/ServicesContext';
+import { useAppTheme } from '../theme/theme';
 
 /** Pull to refresh: syncs, and fetches prices whatever their age. The scroll view supplies the props. */
-export function CollectionRefreshControl(
+export function SyncRefreshControl(
   props: Pick<RefreshControlProps, 'style' | 'children'>,
 ): ReactElement {
   const { sync, catalogue } = useServices();

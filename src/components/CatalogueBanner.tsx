@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../components/Banner';
-import { ProgressBar } from '../../components/ProgressBar';
-import { useServices } from '../../context/ServicesContext';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useStore } from '../../hooks/useStore';
-import { SPACING } from '../../theme/tokens';
+import { Banner } from './Banner';
+import { ProgressBar } from './ProgressBar';
+import { useServices } from '../context/ServicesContext';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useStore } from '../hooks/useStore';
+import { SPACING } from '../theme/tokens';
 
 /** The progress of the first catalogue download, or the failure of a download or price refresh. */
 export function CatalogueBanner(): ReactElement | null {
