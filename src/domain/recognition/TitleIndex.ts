@@ -26,7 +26,7 @@ const SHORTLIST_LENGTH = 16;
 const MIN_SHARED_TRIGRAM_COUNT = 2;
 /** The commonest trigrams of a query cost the most and say the least, so they are left out. */
 const MAX_VISITED_POSTING_COUNT = 3000;
-/** Longer text is no title. The limit also keeps the shared trigram counts within a byte. */
+/** Longer text is no title. The limit also bounds the time of a query. */
 const MAX_QUERY_LENGTH = 160;
 /** Text of at least this length may be the beginning of a title that glare cuts off. */
 const MIN_PREFIX_LENGTH = 8;
@@ -36,11 +36,12 @@ const TRIGRAM_HASH_MASK = 0x7fff;
 
 /** Hashes each trigram of `key`, padded at both ends, to 5 bits a character. */
 function hashTrigrams(key: string): number[] {
-  const hashes: number[] = [];
+  const { length } = key;
+  const hashes = new Array<number>(length);
   let hash = key.charCodeAt(0) & 31;
-  for (let index = 1; index <= key.length; index++) {
-    hash = ((hash << 5) | (key.charCodeAt(index) & 31)) & TRIGRAM_HASH_MASK;
-    hashes.push(hash);
+  for (let index = 0; index < length; index++) {
+    hash = ((hash << 5) | (key.charCodeAt(index + 1) & 31)) & TRIGRAM_HASH_MASK;
+    hashes[index] = hash;
   }
   return hashes;
 }
@@ -99,7 +100,7 @@ export class TitleIndex {
     const key = toMatchKey(text);
     const [rarestPosting = []] = this.listPostingsByLength(key);
     const matches: TitleMatch[] = [];
-    for (const titleId of rarestPosting) {
+    for (const titleId of new Set(rarestPosting)) {
       const title = this.titles[titleId];
       if (title?.key === key) {
         matches.push({ ...title, similarity: 1 });
@@ -113,11 +114,9 @@ export class TitleIndex {
     const titleId = this.titles.push({ key, normalizedName, kind }) - 1;
     const { postings } = this;
     const hashes = hashTrigrams(key);
-    for (let index = 0; index < hashes.length; index++) {
-      const posting = (postings[hashes[index] as number] ??= []);
-      if (posting[posting.length - 1] !== titleId) {
-        posting.push(titleId);
-      }
+    // A trigram that a title repeats is listed twice, which costs less than checking for it.
+    for (let index = hashes.length - 1; index >= 0; index--) {
+      (postings[hashes[index] as number] ??= []).push(titleId);
     }
   }
 
@@ -128,7 +127,7 @@ export class TitleIndex {
   }
 
   private listBySharedTrigrams(key: string): IndexedTitle[] {
-    const sharedCounts = new Uint8Array(this.titles.length);
+    const sharedCounts = new Uint16Array(this.titles.length);
     const titleIds: number[] = [];
     let visitedCount = 0;
     for (const posting of this.listPostingsByLength(key)) {

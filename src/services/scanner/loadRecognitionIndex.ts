@@ -9,7 +9,7 @@ import { isScannableCard } from './candidateSource';
 type TitleRow = [rowId: number, name: string, normalizedName: string];
 
 /** Small enough that an interpreter indexes a slice within one display frame. */
-const TITLE_SLICE_SIZE = 750;
+const TITLE_SLICE_SIZE = 1000;
 
 /** Reads the rows of `buildQuery` in slices and lets the event loop run between them. */
 async function readSlices(
