@@ -22,6 +22,7 @@ const serverEnvironment = {
   DATABASE_URL,
   REDIS_URL,
   PUBLIC_BASE_URL: apiUrl,
+  LOG_LEVEL: process.env.LOG_LEVEL ?? 'WARNING',
   CATALOGUE_FEED:
     CATALOGUE_FEED === '' || URL.canParse(CATALOGUE_FEED)
       ? CATALOGUE_FEED
