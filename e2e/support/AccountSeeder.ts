@@ -73,11 +73,11 @@ export class AccountSeeder {
     await this.pushDrafts(drafts);
   }
 
-  async addWantedItem(cardName: string, desiredQty: number) {
+  async addWantedItem(cardName: string, desiredQty: number, maxPriceCents?: number) {
     const { cardId, oracleId } = await this.findPrinting(cardName);
     const key = { oracleId, requiredCardId: null };
     await this.pushDrafts([
-      { type: 'upsert', table: 'wantedItems', key, fields: { cardId, desiredQty } },
+      { type: 'upsert', table: 'wantedItems', key, fields: { cardId, desiredQty, maxPriceCents } },
     ]);
   }
 

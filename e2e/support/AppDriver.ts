@@ -12,9 +12,10 @@ export type Profile = 'empty' | 'lived-in';
 
 /** Drives one simulated phone: the app in `page`, and the fakes behind it. */
 export class AppDriver {
-  readonly apiUrl = process.env.E2E_API_URL!;
-
-  constructor(readonly page: Page) {}
+  constructor(
+    readonly page: Page,
+    readonly apiUrl = process.env.E2E_API_URL!,
+  ) {}
 
   async open() {
     await this.page.goto(process.env.E2E_PREVIEW_URL!);

@@ -7,6 +7,7 @@ from fastapi import APIRouter
 from sqlmodel import Session
 
 from dev.lived_in import fill_lived_in_account
+from dev.sample_history import simulate_value_history
 from ninepocket.auth.models import User
 from ninepocket.auth.passwords import hash_password
 from ninepocket.auth.users import create_user, find_user_by_email
@@ -37,12 +38,16 @@ def create_account(session: Session, settings: ApiSettings, email: str, profile:
     create_user(session, user, DISPLAY_NAMES[profile])
     if profile == "lived-in":
         fill_lived_in_account(session, user.id)
+        simulate_value_history(session, user.id)
 
 
 def create_test_logins(session: Session, settings: ApiSettings) -> None:
     for profile, email in TEST_EMAILS.items():
-        if find_user_by_email(session, email) is None:
+        user = find_user_by_email(session, email)
+        if user is None:
             create_account(session, settings, email, profile)
+        elif profile == "lived-in":
+            simulate_value_history(session, user.id)
 
 
 @router.post("/accounts", status_code=201)

@@ -14,6 +14,7 @@ from ninepocket.catalogue.models import Card, CardSet, CatalogueImport, Printing
 from ninepocket.catalogue.queries import get_latest_import
 from ninepocket.database import open_session
 from ninepocket.settings import ApiSettings
+from ninepocket.valuation.models import PriceBlock
 
 
 def load_catalogue(settings: ApiSettings) -> None:
@@ -33,7 +34,7 @@ def remove_other_catalogue(*, is_sample_expected: bool) -> None:
             return
         # The lived-in login refers to the removed printings, so it is created again.
         session.exec(delete(User).where(col(User.email) == TEST_EMAILS["lived-in"]))
-        for model in (Printing, Card, CardSet, CatalogueImport):
+        for model in (PriceBlock, Printing, Card, CardSet, CatalogueImport):
             session.exec(delete(model))
 
 

@@ -23,7 +23,7 @@ from ninepocket.sync.rows import (
 from ninepocket.sync.schemas import PushRequest
 
 DAY_MILLISECONDS = 24 * 60 * 60 * 1000
-HISTORY_DAY_COUNT = 200
+HISTORY_DAY_COUNT = 800
 OWNED_SET_PRINTING_COUNT = 102
 COMMANDER_MAIN_SIZE = 99
 

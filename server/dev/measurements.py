@@ -7,13 +7,33 @@ import sys
 from time import perf_counter
 from uuid import uuid4
 
+from sqlalchemy import text
 from sqlmodel import col, func, select
 
 from dev.catalogue_loader import remove_other_catalogue
+from dev.sample_history import YEAR_DAY_COUNT, simulate_price_history
 from ninepocket.auth.models import User
 from ninepocket.catalogue.models import Card, Printing
 from ninepocket.database import open_session
 from ninepocket.sync.models import Entry
+from ninepocket.valuation.collection_values import record_collection_values
+
+REPEAT_PRICE_DAYS_SQL = """
+INSERT INTO price_blocks
+SELECT newest_day - age, block_index, nonfoil_cents, foil_cents, etched_cents
+FROM (SELECT max(day) AS newest_day FROM price_blocks) AS newest
+CROSS JOIN generate_series(CAST(:year_day_count AS int), :distinct_day_count + 1, -1) AS age
+CROSS JOIN LATERAL (
+    SELECT * FROM price_blocks WHERE day = newest_day - 1 - age % :distinct_day_count OFFSET 0
+) AS source
+"""
+
+PRICE_STORAGE_SQL = """
+SELECT pg_total_relation_size('price_blocks') AS "byteCount",
+    (SELECT count(DISTINCT day) FROM price_blocks) AS "dayCount",
+    (SELECT sum(num_nonnulls(nonfoil_cents, foil_cents, etched_cents)) FROM printings)
+        AS "dailyPriceCount"
+"""
 
 
 def measure_import(feed_path: str) -> object:
@@ -72,10 +92,35 @@ def sample_printings(row_count: str) -> object:
         return [{"cardId": str(card_id), "name": name} for card_id, name in session.exec(statement)]
 
 
+def simulate_price_year(distinct_day_count: str) -> object:
+    """Fill a year by repeating simulated days, one day after another as imports write them.
+
+    Blocks are not compressed, so repeated prices take as much space as distinct ones.
+    """
+    day_count = int(distinct_day_count)
+    with open_session() as session:
+        simulate_price_history(session, day_count)
+        connection = session.connection()
+        parameters = {"year_day_count": YEAR_DAY_COUNT, "distinct_day_count": day_count}
+        connection.execute(text(REPEAT_PRICE_DAYS_SQL), parameters)
+        connection.execute(text("ANALYZE price_blocks (day, block_index)"))
+        return dict(connection.execute(text(PRICE_STORAGE_SQL)).mappings().one())
+
+
+def measure_value_job(expected_row_count: str) -> object:
+    start_time = perf_counter()
+    row_count = record_collection_values()
+    if row_count != int(expected_row_count):
+        raise ValueError(f"The job wrote {row_count} rows; expected {expected_row_count}")
+    return {"seconds": perf_counter() - start_time}
+
+
 COMMANDS = {
     "measure-import": measure_import,
     "measure-orm-writes": measure_orm_writes,
+    "measure-value-job": measure_value_job,
     "sample-printings": sample_printings,
+    "simulate-price-year": simulate_price_year,
 }
 
 if __name__ == "__main__":

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '../theme/makeStyles';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+const COMPACT_INSET = 7;
 
 export interface Segment<Value> {
   value: Value;
@@ -17,6 +19,8 @@ interface SegmentedControlProps<Value> {
   segments: readonly Segment<Value>[];
   value: Value;
   onChange(value: NoInfer<Value>): void;
+  /** Draws a lower track inside the same touch targets. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,11 +29,13 @@ export function SegmentedControl<Value extends string>({
   segments,
   value,
   onChange,
+  isCompact,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+      <View style={[styles.track, isCompact && styles.compactTrack]} />
       {segments.map(segment => {
         const isSelected = segment.value === value;
         return (
@@ -39,9 +45,15 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             aria-label={segment.accessibilityLabel ?? segment.label}
             onPress={() => !isSelected && onChange(segment.value)}
-            style={styles.segment}
+            style={[styles.segment, isCompact && styles.compactSegment]}
           >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            <View
+              style={[
+                styles.thumb,
+                isCompact && styles.compactThumb,
+                isSelected && styles.selectedThumb,
+              ]}
+            >
               <AppText
                 variant="label"
                 color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
@@ -58,14 +70,17 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = makeStyles(colors => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap' },
   track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+    ...StyleSheet.absoluteFill,
     borderRadius: RADIUS.medium,
     backgroundColor: colors.surfaceVariant,
   },
   segment: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: 3 },
   thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs, borderRadius: 9 },
+  compactTrack: { marginVertical: COMPACT_INSET, borderRadius: 10 },
+  compactSegment: { paddingVertical: COMPACT_INSET + 3 },
+  compactThumb: { paddingHorizontal: SPACING.sm, borderRadius: 7 },
   selectedThumb: {
     backgroundColor: colors.selectedSegment,
     boxShadow: '0 1px 3px rgba(0, 0, 0, 0.14)',

@@ -25,6 +25,7 @@ from ninepocket.share.pages import router as share_pages_router
 from ninepocket.share.router import router as share_router
 from ninepocket.sync.notifications import ChangeListener
 from ninepocket.sync.router import router as sync_router
+from ninepocket.valuation.router import router as valuation_router
 from ninepocket.web.pages import STATIC_DIRECTORY
 
 ROUTERS = [
@@ -38,6 +39,7 @@ ROUTERS = [
     share_pages_router,
     ads_router,
     catalogue_router,
+    valuation_router,
 ]
 
 

@@ -10,6 +10,7 @@ from ninepocket.settings import get_settings
 TASK_MODULES: list[str] = [
     "ninepocket.auth.tasks",
     "ninepocket.catalogue.tasks",
+    "ninepocket.valuation.tasks",
 ]
 
 app = Celery("ninepocket", broker=get_settings().redis_url, include=TASK_MODULES)

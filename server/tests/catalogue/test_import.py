@@ -5,6 +5,7 @@ from datetime import UTC, datetime
 from functools import partial
 from http.server import SimpleHTTPRequestHandler, ThreadingHTTPServer
 from threading import Thread
+from unittest.mock import Mock
 
 import pytest
 from sqlmodel import select
@@ -125,7 +126,10 @@ def test_reports_a_failed_download(feed_url):
 def test_command_takes_the_feed_and_its_time(tmp_path, capsys):
     source = write_feed(tmp_path, REPRICED_LINES)
     main(["--cards", source.cards_location, "--feed-time", "2026-07-21"])
-    assert capsys.readouterr().out == "Imported 2 printings as of 2026-07-21T00:00:00+00:00.\n"
+    assert capsys.readouterr().out.splitlines() == [
+        "Imported 2 printings as of 2026-07-21T00:00:00+00:00.",
+        "Recorded the values of 0 collections.",
+    ]
 
 
 def test_command_has_no_default_feed():
@@ -136,8 +140,10 @@ def test_command_has_no_default_feed():
 def test_scheduled_task_imports_the_configured_feed(tmp_path, session, monkeypatch):
     source = write_feed(tmp_path, REPRICED_LINES)
     monkeypatch.setattr(get_settings(), "catalogue_feed", source.cards_location)
+    monkeypatch.setattr("ninepocket.catalogue.tasks.record_daily_values", value_task := Mock())
 
     import_configured_feed()
 
+    value_task.delay.assert_called_once_with()
     assert worker_app.conf.beat_schedule["import-catalogue"]["task"] == import_configured_feed.name
     assert session.exec(select(CatalogueImport.printing_count)).all() == [2]

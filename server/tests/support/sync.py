@@ -16,11 +16,11 @@ def build_mutation(mutation_type, table, key, row_id, **properties):
     }
 
 
-def build_increment(card_id=None, delta=1, **fields):
+def build_increment(card_id=None, delta=1, finish="nonfoil", condition="NM", **fields):
     key = {
         "cardId": str(card_id or uuid4()),
-        "finish": "nonfoil",
-        "condition": "NM",
+        "finish": finish,
+        "condition": condition,
         "language": "en",
         "locationId": None,
     }

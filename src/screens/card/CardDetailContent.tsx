@@ -64,7 +64,7 @@ export function CardDetailContent({
         <CardHero card={card} printing={printing} isFlipped={isFlipped} />
         <View style={styles.panels}>
           <CardTitle detail={detail} onShowPrintings={() => setIsPickerVisible(true)} />
-          <PricePanel printing={printing} />
+          <PricePanel printing={printing} entryFinish={selectedEntry?.finish} />
           <QueryView
             query={entriesQuery}
             errorTitle="Couldn't load your copies"

@@ -1,14 +1,27 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { ChangeSlot } from '../../components/chart/ChangeSlot';
+import { ChangeText } from '../../components/chart/ChangeText';
+import { ChartSkeleton, HistoryChart } from '../../components/chart/HistoryChart';
+import { PeriodControl } from '../../components/chart/PeriodControl';
+import { useChartSelection } from '../../components/chart/useChartSelection';
 import { Panel } from '../../components/Panel';
 import { Skeleton } from '../../components/Skeleton';
 import { usePlatform } from '../../context/PlatformContext';
 import { useServices } from '../../context/ServicesContext';
 import { formatCents, formatCount, formatTimestamp } from '../../domain/formatting';
+import { formatSignedCents } from '../../domain/valuation/changeText';
+import {
+  DEFAULT_PERIOD,
+  formatDay,
+  splitValueChange,
+  type ValueChange,
+} from '../../domain/valuation/history';
 import { useStore } from '../../hooks/useStore';
+import { useValueHistory } from '../../hooks/valuation';
 import type { CollectionTotals } from '../../services/collection/collectionQueries';
-import { SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 
 interface TotalPanelProps {
   /** Undefined while loading. */
@@ -20,30 +33,94 @@ interface TotalPanelProps {
 export function TotalPanel({ totals, children }: TotalPanelProps): ReactElement {
   return (
     <Panel isPadded={false} testID="total-panel">
-      <View style={styles.figures}>
-        <AppText variant="meta">Total value</AppText>
-        {totals ? (
-          <>
-            <AppText
-              testID="total-value"
-              variant="total"
-              isNumeric
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {formatCents(totals.valueCents)}
-            </AppText>
-            <TotalCaption totals={totals} />
-          </>
-        ) : (
-          <View style={styles.skeleton}>
-            <Skeleton width={170} height={33} />
-            <Skeleton width={120} height={14} />
-          </View>
-        )}
-      </View>
+      {totals === undefined && <TotalSkeleton />}
+      {totals?.entryCount === 0 && (
+        <View style={styles.emptyTotal}>
+          <AppText variant="meta">Total value</AppText>
+          <TotalFigure valueCents={totals.valueCents} />
+          <TotalCaption totals={totals} />
+        </View>
+      )}
+      {totals && totals.entryCount > 0 && <TotalWithHistory totals={totals} />}
       {children}
     </Panel>
+  );
+}
+
+function TotalSkeleton(): ReactElement {
+  return (
+    <>
+      <View style={styles.figures}>
+        <View style={styles.heading}>
+          <AppText variant="meta">Total value</AppText>
+        </View>
+        <View style={styles.skeleton}>
+          <Skeleton width={170} height={33} />
+          <Skeleton width={120} height={14} />
+        </View>
+      </View>
+      <ChartSkeleton />
+      <ChangeBreakdown change={null} />
+    </>
+  );
+}
+
+/** While the chart is scrubbed, the figures are those of the day under the finger. */
+function TotalWithHistory({ totals }: { totals: CollectionTotals }): ReactElement {
+  const [period, setPeriod] = useState(DEFAULT_PERIOD);
+  const historyQuery = useValueHistory(period, totals.valueCents);
+  const { selectionProps, selectedPoint, measuredPoints } = useChartSelection(historyQuery.data);
+  const change = measuredPoints && splitValueChange(measuredPoints);
+  return (
+    <>
+      <View style={styles.figures}>
+        <View style={styles.heading}>
+          <AppText variant="meta" numberOfLines={1} style={styles.shrinkable}>
+            {selectedPoint ? formatDay(selectedPoint.day) : 'Total value'}
+          </AppText>
+          <PeriodControl value={period} onChange={setPeriod} />
+        </View>
+        <View style={styles.totalRow}>
+          <TotalFigure valueCents={(selectedPoint ?? totals).valueCents} />
+          <ChangeSlot>
+            {change && <ChangeText testID="total-change" change={change.priceChange} />}
+          </ChangeSlot>
+        </View>
+        <TotalCaption totals={totals} />
+      </View>
+      <HistoryChart label="Total value" query={historyQuery} {...selectionProps} />
+      <ChangeBreakdown change={change} />
+    </>
+  );
+}
+
+function TotalFigure({ valueCents }: { valueCents: number }): ReactElement {
+  return (
+    <AppText testID="total-value" variant="total" isNumeric numberOfLines={1} adjustsFontSizeToFit>
+      {formatCents(valueCents)}
+    </AppText>
+  );
+}
+
+function formatBreakdown({ priceChange, holdingsChangeCents }: ValueChange): string {
+  const holdingsLabel = holdingsChangeCents < 0 ? 'Cards removed' : 'Cards added';
+  return `Prices ${formatSignedCents(priceChange.cents)} · ${holdingsLabel} ${formatSignedCents(holdingsChangeCents)}`;
+}
+
+/** Always one line high, so that the list below does not move when the history arrives. */
+function ChangeBreakdown({ change }: { change: ValueChange | null }): ReactElement {
+  return (
+    <AppText
+      testID="change-breakdown"
+      aria-hidden={change === null}
+      variant="caption"
+      isNumeric
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={styles.breakdown}
+    >
+      {change ? formatBreakdown(change) : '\u00A0'}
+    </AppText>
   );
 }
 
@@ -74,7 +151,20 @@ function TotalCaption({ totals }: { totals: CollectionTotals }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figures: { padding: SPACING.lg },
+  emptyTotal: { padding: SPACING.lg },
+  figures: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg },
+  heading: {
+    zIndex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    marginBottom: -SPACING.sm,
+  },
+  shrinkable: { flexShrink: 1 },
+  totalRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   skeleton: { gap: SPACING.sm, paddingTop: SPACING.xs },
   caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  breakdown: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -1,11 +1,69 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryView } from '../../components/QueryView';
+import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
+import { SectionTitle } from '../../components/SectionTitle';
+import { SkeletonRows } from '../../components/Skeleton';
+import { useInsights } from '../../hooks/valuation';
+import type { StackScreenProps } from '../../navigation/routes';
+import type { Insights } from '../../services/valuation/insights';
+import { BreakdownSection } from './BreakdownSection';
+import { ExpandableList } from './ExpandableList';
+import { HoldingPriceRow } from './HoldingRows';
+import { PriceChangesSection } from './PriceChangesSection';
+import { PurchaseSection } from './PurchaseSection';
 
-export function InsightsScreen(): ReactElement {
+export function InsightsScreen({ navigation }: StackScreenProps<'Insights'>): ReactElement {
+  const insightsQuery = useInsights();
   return (
     <Screen>
       <StackHeader title="Insights" />
+      <ScreenScrollView>
+        <QueryView
+          query={insightsQuery}
+          errorTitle="Couldn't load your insights"
+          skeleton={<SkeletonRows rowCount={8} />}
+        >
+          {insights =>
+            insights.totals.entryCount > 0 ? (
+              <InsightSections insights={insights} />
+            ) : (
+              <EmptyState
+                title="Nothing to show yet"
+                message="Add some cards to see where your value is and how it moves."
+              >
+                <Button
+                  label="Scan a card"
+                  icon="line-scan"
+                  onPress={() => navigation.popTo('Tabs', { screen: 'Scanner' })}
+                />
+              </EmptyState>
+            )
+          }
+        </QueryView>
+      </ScreenScrollView>
     </Screen>
+  );
+}
+
+function InsightSections({ insights }: { insights: Insights }): ReactElement {
+  return (
+    <>
+      <PriceChangesSection />
+      {insights.mostValuableHoldings.length > 0 && (
+        <>
+          <SectionTitle title="Most valuable cards" />
+          <ExpandableList
+            testID="most-valuable"
+            items={insights.mostValuableHoldings}
+            renderItem={holding => <HoldingPriceRow holding={holding} />}
+          />
+        </>
+      )}
+      <BreakdownSection insights={insights} />
+      <PurchaseSection insights={insights} />
+    </>
   );
 }

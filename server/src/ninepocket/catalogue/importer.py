@@ -11,6 +11,7 @@ from ninepocket.catalogue.queries import get_latest_import
 from ninepocket.catalogue.staging import stage_feed
 from ninepocket.clock import get_current_time, to_epoch_milliseconds
 from ninepocket.database import open_session
+from ninepocket.valuation.price_history import record_staged_prices
 
 IMPORT_LOCK_ID = 9_000_001
 # An uncompressed feed that was cut at a line break is well-formed; only its size reveals it.
@@ -40,7 +41,7 @@ def import_catalogue(source: FeedSource, *, allow_shrink: bool = False) -> Catal
             version=version, feed_time=feed.feed_time, printing_count=printing_count
         )
         session.add(catalogue_import)
-        # The merged prices are visible here, and writes from here commit together with them.
+        record_staged_prices(session, feed.feed_time)
         return catalogue_import
 
 

@@ -5,6 +5,7 @@ import { createOutbox } from './createOutbox';
 import { createScanner } from './createScanner';
 import { createStoredValues } from './createStoredValues';
 import { createUserData } from './createUserData';
+import { createValuation } from './createValuation';
 
 /**
  * Each migration is a list of single statements. `PRAGMA user_version` holds the number applied,
@@ -18,4 +19,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   createOwnedEntries,
   createImports,
   createScanner,
+  createValuation,
 ];

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps, ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { FinishBadge } from '../../components/Badge';
+import { ChangeText } from '../../components/chart/ChangeText';
+import { PrintingLine, PrintingRow } from '../../components/PrintingRow';
+import { formatCents, formatCount, formatPrintingCode } from '../../domain/formatting';
+import { FINISH_LABELS } from '../../domain/labels';
+import { getUnitPriceCents } from '../../domain/pricing';
+import { describeChange } from '../../domain/valuation/changeText';
+import { buildChange } from '../../domain/valuation/history';
+import type { Holding, HoldingChange } from '../../services/valuation/printingHoldings';
+
+type HoldingRowProps = Pick<ComponentProps<typeof PrintingRow>, 'value' | 'children'> & {
+  holding: Holding;
+  /** The figures, for screen readers. */
+  description: string;
+};
+
+function HoldingRow({ holding, value, description, children }: HoldingRowProps): ReactElement {
+  const navigation = useNavigation();
+  const { printing, finish, quantity } = holding;
+  const copies = formatCount(quantity, 'copy', 'copies');
+  const labelParts = [printing.name, formatPrintingCode(printing), FINISH_LABELS[finish], copies];
+  return (
+    <PrintingRow
+      printing={printing}
+      value={value}
+      valueCaption={copies}
+      aria-label={[...labelParts, description].join(', ')}
+      onPress={() => navigation.navigate('CardDetail', { cardId: printing.cardId })}
+    >
+      <PrintingLine printing={printing}>
+        <FinishBadge finish={finish} />
+      </PrintingLine>
+      {children}
+    </PrintingRow>
+  );
+}
+
+export function HoldingPriceRow({ holding }: { holding: Holding }): ReactElement {
+  const price = formatCents(getUnitPriceCents(holding.printing, holding.finish));
+  return <HoldingRow holding={holding} value={price} description={`${price} each`} />;
+}
+
+interface HoldingChangeRowProps {
+  holding: HoldingChange;
+  /** Introduces the earlier price: "was" or "paid". */
+  startLabel: string;
+}
+
+/** The price of one copy, and the change in the value of all copies. */
+export function HoldingChangeRow({ holding, startLabel }: HoldingChangeRowProps): ReactElement {
+  const { quantity, startCents, endCents } = holding;
+  const change = buildChange(quantity * (endCents - startCents), quantity * startCents);
+  const price = formatCents(endCents);
+  const startText = `${startLabel}\u00A0${formatCents(startCents)}`;
+  return (
+    <HoldingRow
+      holding={holding}
+      value={price}
+      description={`${price} each, ${startText}, ${describeChange(change)}`}
+    >
+      <AppText variant="meta" isNumeric>
+        <ChangeText change={change} /> {startText}
+      </AppText>
+    </HoldingRow>
+  );
+}
