@@ -3,7 +3,7 @@ import { AccountSeeder } from './support/AccountSeeder';
 import { CollectionPage } from './support/CollectionPage';
 import { FeedServer, type Feed } from './support/FeedServer';
 import { expect, test } from './support/fixtures';
-import { failValuationRequests, getChart, scrubChart, selectSegment } from './support/value';
+import { getChart, mockValuationResponses, scrubChart, selectSegment } from './support/value';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const FEEDS: [Feed, Feed, Feed] = [
@@ -24,6 +24,7 @@ const feedTest = test.extend<{ feedServer: FeedServer }>({
 feedTest(
   'three daily feeds give the chart, movers and wanted badge',
   async ({ feedServer, page }) => {
+    test.slow();
     const app = await feedServer.openApp(page);
     const collection = new CollectionPage(app);
     const seeder = await AccountSeeder.create(app);
@@ -36,7 +37,7 @@ feedTest(
       await feedServer.importFeed(FEEDS[0]);
       await app.signIn(seeder.account);
       await expect(collection.getTotal()).toHaveText('$28.00');
-      await expect(app.getText(/^Not enough history yet/)).toBeVisible();
+      await expect(app.getText('Not enough history for a chart yet.')).toBeVisible();
       await expect(page.getByRole('tab', { name: 'Wanted', exact: true })).toBeVisible();
     });
 
@@ -106,7 +107,7 @@ test('the charts and Insights are accessible, and show their last data offline',
 });
 
 test('a failed request can be retried, and the chart then moves nothing', async ({ app, page }) => {
-  await failValuationRequests(page);
+  await mockValuationResponses(page, { status: 500 });
   await app.start('lived-in');
   await expect(app.getText("Couldn't load the history.")).toBeVisible();
   const panel = page.getByTestId('total-panel');

@@ -2,7 +2,7 @@ import { CollectionPage, startWithCards } from '../support/CollectionPage';
 import { AccountSeeder } from '../support/AccountSeeder';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, captureState } from '../support/screenshots';
-import { failValuationRequests, getChart, scrubChart, selectSegment } from '../support/value';
+import { getChart, mockValuationResponses, scrubChart, selectSegment } from '../support/value';
 import { captureQueryStates } from './queryStates';
 
 test('charts and Insights', async ({ app, page }) => {
@@ -35,7 +35,7 @@ test('too little history, failed requests and offline', async ({ app, page }) =>
   await expect(app.getText(/^Not enough history/)).toBeVisible();
   await captureState(page, 'value-too-little-history');
 
-  await failValuationRequests(page);
+  await mockValuationResponses(page, { status: 500 });
   await collection.getRow('Sheoldred').click();
   await expect(app.getButton('Try again')).toBeVisible();
   await captureState(page, 'value-card-error');
@@ -48,15 +48,28 @@ test('too little history, failed requests and offline', async ({ app, page }) =>
   await app.setOnline(true);
   await expect(app.getButton('Retry')).toBeVisible();
   await captureState(page, 'insights-movers-error');
+
+  const json = { startDay: null, endDay: null, gainers: [], losers: [] };
+  await mockValuationResponses(page, { json });
+  await app.getButton('Retry').click();
+  await expect(app.getText('Not enough history yet')).toBeVisible();
+  await captureState(page, 'insights-too-little-history');
 });
 
-test('long figures', async ({ app, page }) => {
+test('long figures, no losers and no cards', async ({ app, page }) => {
   const seeder = await AccountSeeder.create(app);
-  await seeder.setOwnedQuantity([await seeder.findPrinting('Black Lotus')], 10);
+  const printing = await seeder.findPrinting('Black Lotus');
+  await seeder.setOwnedQuantity([printing], 10);
   await app.signIn(seeder.account);
   await app.getButton('Insights').click();
   await expect(page.getByTestId('most-valuable')).toBeVisible();
   await captureScreen(page, 'insights-long');
+  await selectSegment(page, 'Losers');
+  await captureState(page, 'insights-no-losers');
+
+  await seeder.setOwnedQuantity([printing], 0);
+  await expect(app.getText('Nothing to show yet')).toBeVisible();
+  await captureState(page, 'insights-empty');
 });
 
 test('error and loading', async ({ app }) => {

@@ -17,8 +17,7 @@ export async function scrubChart(chart: Locator, xRatio: number) {
   await mouse.move(x + width * xRatio, y + height / 2, { steps: 5 });
 }
 
-/** Replaces the response to each valuation request with a server error. */
-export function failValuationRequests(page: Page) {
+export function mockValuationResponses(page: Page, response: { status?: number; json?: object }) {
   const headers = { 'Access-Control-Allow-Origin': '*' };
-  return page.route('**/valuation/**', route => route.fulfill({ status: 500, headers, json: {} }));
+  return page.route('**/valuation/**', route => route.fulfill({ ...response, headers }));
 }

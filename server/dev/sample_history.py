@@ -16,7 +16,7 @@ YEAR_DAY_COUNT = PERIOD_DAY_COUNTS["year"]
 # printing a trend, two cycles and noise. Each term is 0 at age 0.
 LOG_RATIO_SQL = """
     0.012 * sin(age / -9.0::float8) - age * (0.0004 + 0.0008 * sin(seed * 7.3))
-    + 0.09 * (sin(seed + age / 19.0::float8) - sin(seed))
+    - 0.09 * (sin(seed + age / 19.0::float8) - sin(seed))
     + 0.025 * (sin(seed * 3.1 + age / 3.7::float8) - sin(seed * 3.1))
     + 0.008 * sin(seed * age * age)
 """

@@ -20,7 +20,7 @@ interface HistoryChartProps {
 export function HistoryChart({ query, ...chartProps }: HistoryChartProps): ReactElement {
   if (query.data) {
     return query.data.length < 2 ? (
-      <ChartNotice icon="chart-line" message="Not enough history yet. A point is added each day." />
+      <ChartNotice icon="chart-line" message="Not enough history for a chart yet." />
     ) : (
       <LineChart points={query.data} {...chartProps} />
     );

@@ -68,6 +68,8 @@ function TotalSkeleton(): ReactElement {
 /** While the chart is scrubbed, the figures are those of the day under the finger. */
 function TotalWithHistory({ totals }: { totals: CollectionTotals }): ReactElement {
   const [period, setPeriod] = useState(DEFAULT_PERIOD);
+  // Scrubbed totals differ in width, and rewrapping the row would move the chart under the finger.
+  const [rowHeight, setRowHeight] = useState<number>();
   const historyQuery = useValueHistory(period, totals.valueCents);
   const { selectionProps, selectedPoint, measuredPoints } = useChartSelection(historyQuery.data);
   const change = measuredPoints && splitValueChange(measuredPoints);
@@ -80,7 +82,10 @@ function TotalWithHistory({ totals }: { totals: CollectionTotals }): ReactElemen
           </AppText>
           <PeriodControl value={period} onChange={setPeriod} />
         </View>
-        <View style={styles.totalRow}>
+        <View
+          onLayout={event => !selectedPoint && setRowHeight(event.nativeEvent.layout.height)}
+          style={[styles.totalRow, selectedPoint && { height: rowHeight }]}
+        >
           <TotalFigure valueCents={(selectedPoint ?? totals).valueCents} />
           <ChangeSlot>
             {change && <ChangeText testID="total-change" change={change.priceChange} />}

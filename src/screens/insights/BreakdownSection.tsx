@@ -114,8 +114,8 @@ function BarRow({ bar, totalCents }: { bar: Bar; totalCents: number }): ReactEle
 const useStyles = makeStyles(colors => ({
   control: { marginBottom: SPACING.sm },
   row: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  name: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
   track: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.surfaceVariant },
   fill: { height: '100%', borderRadius: RADIUS.pill },
 }));

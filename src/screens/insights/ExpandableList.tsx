@@ -4,6 +4,8 @@ import { Button } from '../../components/Button';
 import { PanelItem } from '../../components/Panel';
 
 export const COLLAPSED_ROW_COUNT = 5;
+/** Hiding fewer rows saves little more space than the button takes. */
+const MIN_HIDDEN_ROW_COUNT = 3;
 
 interface ExpandableListProps<Item> {
   items: readonly Item[];
@@ -19,8 +21,7 @@ export function ExpandableList<Item>({
 }: ExpandableListProps<Item>): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const hiddenCount = items.length - COLLAPSED_ROW_COUNT;
-  // The button is as high as one row, so it replaces no fewer than two.
-  const isExpandable = hiddenCount > 1;
+  const isExpandable = hiddenCount >= MIN_HIDDEN_ROW_COUNT;
   const visibleItems = isExpandable && !isExpanded ? items.slice(0, COLLAPSED_ROW_COUNT) : items;
   return (
     <View testID={testID}>

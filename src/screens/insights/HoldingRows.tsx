@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { FinishBadge } from '../../components/Badge';
 import { ChangeText } from '../../components/chart/ChangeText';
@@ -10,6 +11,7 @@ import { getUnitPriceCents } from '../../domain/pricing';
 import { describeChange } from '../../domain/valuation/changeText';
 import { buildChange } from '../../domain/valuation/history';
 import type { Holding, HoldingChange } from '../../services/valuation/printingHoldings';
+import { SPACING } from '../../theme/tokens';
 
 type HoldingRowProps = Pick<ComponentProps<typeof PrintingRow>, 'value' | 'children'> & {
   holding: Holding;
@@ -54,16 +56,24 @@ export function HoldingChangeRow({ holding, startLabel }: HoldingChangeRowProps)
   const { quantity, startCents, endCents } = holding;
   const change = buildChange(quantity * (endCents - startCents), quantity * startCents);
   const price = formatCents(endCents);
-  const startText = `${startLabel}\u00A0${formatCents(startCents)}`;
+  const startText = `${startLabel} ${formatCents(startCents)}`;
   return (
     <HoldingRow
       holding={holding}
       value={price}
       description={`${price} each, ${startText}, ${describeChange(change)}`}
     >
-      <AppText variant="meta" isNumeric>
-        <ChangeText change={change} /> {startText}
-      </AppText>
+      <View style={styles.change}>
+        <ChangeText change={change} style={styles.changeText} />
+        <AppText variant="meta" isNumeric>
+          {startText}
+        </AppText>
+      </View>
     </HoldingRow>
   );
 }
+
+const styles = StyleSheet.create({
+  change: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  changeText: { flexShrink: 1 },
+});
