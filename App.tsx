@@ -9,7 +9,7 @@ import { ServicesProvider } from './src/components/ServicesProvider';
 import { PlatformContext, usePlatform } from './src/context/PlatformContext';
 import { getUserMessage } from './src/domain/UserError';
 import { useServiceStartup } from './src/hooks/useServiceStartup';
-import { useStoredValue } from './src/hooks/useStoredValue';
+import { useStoredValueQuery } from './src/hooks/useStoredValue';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Platform } from './src/platform/platform';
 import { THEME_PREFERENCE } from './src/services/themePreference';
@@ -43,14 +43,21 @@ export function App({ platform }: { platform: Platform }): ReactElement {
 }
 
 function ThemedNavigator(): ReactElement | null {
-  const { crashReporter } = usePlatform();
-  const themePreference = useStoredValue(THEME_PREFERENCE);
-  if (themePreference === undefined) {
+  const { crashReporter, hideSplashScreen } = usePlatform();
+  const themeQuery = useStoredValueQuery(THEME_PREFERENCE);
+  if (!themeQuery.isFetched) {
     return null;
   }
+
+  function handleRenderError(error: unknown): void {
+    crashReporter.recordError(error);
+    // The navigator hides the splash screen only after a successful first render.
+    hideSplashScreen();
+  }
+
   return (
-    <AppThemeProvider preference={themePreference}>
-      <ErrorBoundary onError={crashReporter.recordError}>
+    <AppThemeProvider preference={themeQuery.data ?? THEME_PREFERENCE.defaultValue}>
+      <ErrorBoundary onError={handleRenderError}>
         <RootNavigator />
       </ErrorBoundary>
     </AppThemeProvider>

@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import {
   readStoredValue,
   writeStoredValue,
@@ -6,13 +7,17 @@ import {
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-/** Returns the stored value, or undefined while it loads. */
-export function useStoredValue<Value>(storedValue: StoredValue<Value>): Value | undefined {
+export function useStoredValueQuery<Value>(storedValue: StoredValue<Value>): UseQueryResult<Value> {
   return useDatabaseQuery({
     queryKey: ['storedValue', storedValue.key],
     tables: [storedValue.table],
     queryFn: db => readStoredValue(db, storedValue),
-  }).data;
+  });
+}
+
+/** Returns the stored value, or undefined while it loads. */
+export function useStoredValue<Value>(storedValue: StoredValue<Value>): Value | undefined {
+  return useStoredValueQuery(storedValue).data;
 }
 
 export function useSetStoredValue<Value>(storedValue: StoredValue<Value>): (value: Value) => void {

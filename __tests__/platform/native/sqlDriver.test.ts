@@ -1,7 +1,8 @@
 import { openSqlDriver } from '../../../src/platform/native/sqlDriver';
 
 const mockExecute = jest.fn();
-jest.mock('react-native-nitro-sqlite', () => ({ open: () => ({ executeAsync: mockExecute }) }));
+const mockOpen = jest.fn(() => ({ executeAsync: mockExecute }));
+jest.mock('react-native-nitro-sqlite', () => ({ open: () => mockOpen() }));
 
 test('orders values by column index, not by key order', async () => {
   const driver = await openSqlDriver();
@@ -22,4 +23,19 @@ test('returns no rows for a statement without columns', async () => {
   mockExecute.mockResolvedValueOnce({ rows: { _array: [] }, metadata: undefined });
 
   expect(await driver.execute('COMMIT', [])).toEqual([]);
+});
+
+test('a retry after a failed startup does not open the file again', async () => {
+  mockExecute.mockRejectedValueOnce(new Error('database or disk is full'));
+  await expect(openSqlDriver()).rejects.toThrow('disk is full');
+
+  await openSqlDriver();
+
+  expect(mockOpen).toHaveBeenCalledTimes(1);
+});
+
+test('keeps temporary tables in memory', async () => {
+  await openSqlDriver();
+
+  expect(mockExecute).toHaveBeenCalledWith('PRAGMA temp_store = MEMORY');
 });
