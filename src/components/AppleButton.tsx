@@ -1,27 +1,38 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
+import { usePlatform } from '../context/PlatformContext';
+import type { AppleButtonTitle } from '../platform/views';
 import { useAppTheme } from '../theme/theme';
 import { FONT_FAMILIES, RADIUS, SPACING } from '../theme/tokens';
 import { renderPaperIcon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** Apple's guidelines allow only these titles, black and white, and a title near 43% of the height. */
-type Title = 'Sign in with Apple' | 'Sign up with Apple' | 'Continue with Apple';
-const BLACK = '#000000';
-const WHITE = '#FFFFFF';
-
-/** The iOS system font has Apple's own logo artwork at this code point. */
-const SYSTEM_LOGO = '\uF8FF';
+const BUTTON_HEIGHT = 48;
 
 interface AppleButtonProps {
-  title: Title;
+  title: AppleButtonTitle;
   isDisabled: boolean;
   onPress(): void;
 }
 
+/** The system's button where there is one. Apple allows only black and white for a custom one. */
 export function AppleButton({ title, isDisabled, onPress }: AppleButtonProps): ReactElement {
-  const [backgroundColor, color] = useAppTheme().dark ? [WHITE, BLACK] : [BLACK, WHITE];
-  const hasSystemLogo = Platform.OS === 'ios';
+  const { SystemAppleButton } = usePlatform();
+  const { dark: isDark } = useAppTheme();
+  const backgroundColor = isDark ? 'white' : 'black';
+  const color = isDark ? 'black' : 'white';
+  if (SystemAppleButton) {
+    return (
+      <View style={[styles.systemButton, isDisabled && styles.disabled]}>
+        <SystemAppleButton
+          title={title}
+          color={backgroundColor}
+          cornerRadius={RADIUS.medium}
+          onPress={onPress}
+        />
+      </View>
+    );
+  }
   return (
     <Touchable
       aria-label={title}
@@ -29,20 +40,19 @@ export function AppleButton({ title, isDisabled, onPress }: AppleButtonProps): R
       onPress={onPress}
       style={[styles.button, { backgroundColor }]}
     >
-      {!hasSystemLogo && renderPaperIcon({ name: 'apple', size: 22, color })}
-      <Text
-        maxFontSizeMultiplier={1.3}
-        style={[styles.title, hasSystemLogo ? styles.systemFont : styles.appFont, { color }]}
-      >
-        {hasSystemLogo ? `${SYSTEM_LOGO} ${title}` : title}
+      {renderPaperIcon({ name: 'apple', size: 22, color })}
+      <Text maxFontSizeMultiplier={1.3} style={[styles.title, { color }]}>
+        {title}
       </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  systemButton: { height: BUTTON_HEIGHT },
+  disabled: { opacity: 0.45, pointerEvents: 'none' },
   button: {
-    minHeight: 48,
+    minHeight: BUTTON_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -50,7 +60,5 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     borderRadius: RADIUS.medium,
   },
-  title: { flexShrink: 1, fontSize: 19, textAlign: 'center' },
-  systemFont: { fontWeight: '600' },
-  appFont: { fontFamily: FONT_FAMILIES.medium },
+  title: { flexShrink: 1, fontFamily: FONT_FAMILIES.medium, fontSize: 19, textAlign: 'center' },
 });

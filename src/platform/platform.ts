@@ -10,7 +10,7 @@ import type {
 } from './device';
 import type { NetworkStatus, Transport } from './network';
 import type { SqlDriver } from './sqlDriver';
-import type { AdBanner, RemoteImage } from './views';
+import type { AdBanner, RemoteImage, SystemAppleButton } from './views';
 
 /** The capabilities that the services need. None of them involves React. */
 export interface ServicePlatform {
@@ -33,6 +33,8 @@ export interface Platform extends ServicePlatform {
   TextReader: TextReader;
   RemoteImage: RemoteImage;
   AdBanner: AdBanner;
+  /** Only iOS has one. */
+  SystemAppleButton?: SystemAppleButton;
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
   copyText(text: string): void;

@@ -1,5 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { Platform as NativePlatform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { install as installCryptoGlobals, randomBytes } from 'react-native-quick-crypto';
 import type { Platform } from '../platform';
@@ -15,6 +16,7 @@ import { RemoteImage } from './RemoteImage';
 import { secureStore } from './secureStore';
 import { shareSheet } from './shareSheet';
 import { openSqlDriver } from './sqlDriver';
+import { SystemAppleButton } from './SystemAppleButton';
 import { TextReader } from './textReader/TextReader';
 import { transport } from './transport';
 import { triggerHaptic } from './triggerHaptic';
@@ -40,6 +42,7 @@ export function createNativePlatform(): Platform {
     TextReader,
     RemoteImage,
     AdBanner,
+    SystemAppleButton: NativePlatform.OS === 'ios' ? SystemAppleButton : undefined,
     pickFile,
     copyText: text => Clipboard.setString(text),
     getRandomBytes: byteCount => new Uint8Array(randomBytes(byteCount)),
