@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import {
   ConfirmContext,
@@ -9,17 +9,20 @@ import {
 import { RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { ModalBackground } from './ModalBackground';
 
 interface PendingConfirmation extends ConfirmOptions {
   resolve(isConfirmed: boolean): void;
 }
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
+  const { height: windowHeight } = useWindowDimensions();
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
-  const requestConfirmation = useCallback<RequestConfirmation>(
-    options => new Promise(resolve => setPending({ ...options, resolve })),
-    [],
-  );
+  const requestConfirmation = useCallback<RequestConfirmation>(options => {
+    // An open keyboard would cover the dialog's buttons.
+    Keyboard.dismiss();
+    return new Promise(resolve => setPending({ ...options, resolve }));
+  }, []);
 
   function closeDialog(isConfirmed: boolean): void {
     pending?.resolve(isConfirmed);
@@ -28,17 +31,21 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 
   return (
     <ConfirmContext value={requestConfirmation}>
-      {children}
+      <ModalBackground isCovered={pending !== null}>{children}</ModalBackground>
       {pending && (
         <Portal>
           <Dialog visible onDismiss={() => closeDialog(false)} style={styles.dialog}>
             <Dialog.Content role="alertdialog" aria-label={pending.title} style={styles.content}>
-              <AppText role="heading" variant="header">
-                {pending.title}
-              </AppText>
-              <AppText color="onSurfaceVariant" style={styles.message}>
-                {pending.message}
-              </AppText>
+              <ScrollView
+                style={[styles.scrollView, { maxHeight: windowHeight / 2 }]}
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.text}
+              >
+                <AppText role="heading" variant="header">
+                  {pending.title}
+                </AppText>
+                <AppText color="onSurfaceVariant">{pending.message}</AppText>
+              </ScrollView>
               <Button
                 label={pending.confirmLabel}
                 variant={pending.isDestructive ? 'destructive' : 'filled'}
@@ -60,5 +67,6 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 const styles = StyleSheet.create({
   dialog: { borderRadius: RADIUS.sheet },
   content: { gap: SPACING.sm, paddingBottom: SPACING.md },
-  message: { marginBottom: SPACING.md },
+  scrollView: { flexGrow: 0 },
+  text: { gap: SPACING.sm, paddingBottom: SPACING.md },
 });

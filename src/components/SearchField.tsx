@@ -19,7 +19,7 @@ interface SearchFieldProps {
 
 export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useAppTheme();
+  const { colors, dark: isDark } = useAppTheme();
   return (
     <View style={[styles.field, style]}>
       <Icon name="magnify" size={20} color="onSurfaceVariant" />
@@ -31,6 +31,7 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactEl
         returnKeyType="search"
         maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={2}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.onSurfaceVariant}
         style={styles.input}
         {...inputProps}

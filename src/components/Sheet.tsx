@@ -4,11 +4,13 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConfirm } from '../context/ConfirmContext';
+import { useRegisterOpenSheet } from '../hooks/openSheets';
 import { DISCARD_CONFIRMATION } from '../hooks/useDiscardGuard';
 import { makeStyles } from '../theme/makeStyles';
 import { RADIUS, SPACING } from '../theme/tokens';
@@ -18,6 +20,8 @@ import { useBottomPadding } from './Screen';
 
 const TALL_SNAP_POINTS = ['92%'];
 const ANIMATION_CONFIG = { duration: 220 };
+/** For a sheet that its owner closes, which unmounts at once. */
+const EXIT_ANIMATION = FadeOut.duration(150);
 
 export interface SheetProps {
   isVisible: boolean;
@@ -35,9 +39,18 @@ export interface SheetProps {
 }
 
 export function Sheet({ isVisible, ...sheetProps }: SheetProps): ReactElement | null {
+  // `KeyboardAvoidingView` ignores a keyboard that is already open, which would cover the sheet.
+  useLayoutEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
   return isVisible ? (
     <Portal>
-      <VisibleSheet {...sheetProps} />
+      <Animated.View exiting={EXIT_ANIMATION} style={StyleSheet.absoluteFill}>
+        <VisibleSheet {...sheetProps} />
+      </Animated.View>
     </Portal>
   ) : null;
 }
@@ -55,6 +68,7 @@ function VisibleSheet({
   const paddingBottom = useBottomPadding();
   const sheetRef = useRef<BottomSheet>(null);
   const requestConfirmation = useConfirm();
+  useRegisterOpenSheet();
 
   async function handleClose(): Promise<void> {
     if (!hasUnsavedInput || (await requestConfirmation(DISCARD_CONFIRMATION))) {
@@ -94,6 +108,7 @@ function VisibleSheet({
       role="dialog"
       aria-modal
       aria-label={title}
+      onAccessibilityEscape={() => sheetRef.current?.close()}
       behavior="padding"
       style={StyleSheet.absoluteFill}
     >
@@ -135,6 +150,8 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
     <BottomSheetBackdrop
       {...props}
+      // A screen reader would activate it with a tap at its centre, which may hit the sheet.
+      accessible={false}
       accessibilityLabel="Dismiss"
       appearsOnIndex={0}
       disappearsOnIndex={-1}

@@ -25,7 +25,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useAppTheme();
+  const { colors, dark: isDark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   return (
@@ -43,6 +43,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={2}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.onSurfaceVariant}
           secureTextEntry={secureTextEntry && !isRevealed}
           onFocus={() => setIsFocused(true)}

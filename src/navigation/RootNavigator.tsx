@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Portal } from 'react-native-paper';
 import { ConfirmProvider } from '../components/ConfirmProvider';
+import { SheetHost } from '../components/SheetHost';
 import { SnackbarProvider } from '../components/SnackbarProvider';
 import { usePlatform } from '../context/PlatformContext';
 import { useServices } from '../context/ServicesContext';
@@ -36,10 +36,9 @@ export function RootNavigator(): ReactElement {
           documentTitle={{ enabled: false }}
           onReady={hideSplashScreen}
         >
-          {/* Sheets render in this host: above the screens, below dialogs and the snackbar. */}
-          <Portal.Host>
+          <SheetHost>
             <StackNavigator isSignedIn={session.status !== 'signedOut'} />
-          </Portal.Host>
+          </SheetHost>
         </NavigationContainer>
       </ConfirmProvider>
     </SnackbarProvider>
