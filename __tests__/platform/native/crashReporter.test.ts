@@ -10,12 +10,14 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
 
 const libraryHandler = jest.fn();
 const setGlobalHandler = jest.fn();
+const enablePromiseRejectionTracker = jest.fn();
 
 beforeEach(() => {
   jest.clearAllMocks();
   mockGetApps.mockReturnValue([{ name: '[DEFAULT]' }]);
   const ErrorUtils = { getGlobalHandler: () => libraryHandler, setGlobalHandler };
-  Object.assign(globalThis, { __DEV__: false, ErrorUtils });
+  const HermesInternal = { enablePromiseRejectionTracker };
+  Object.assign(globalThis, { __DEV__: false, ErrorUtils, HermesInternal });
 });
 
 test('records a redacted error', () => {
@@ -31,6 +33,15 @@ test("redacts an uncaught error before the library's handler receives it", () =>
   handleUncaughtError(new Error('token=secret'), true);
 
   expect(libraryHandler).toHaveBeenCalledWith(new Error('Error'), true);
+});
+
+test('records an unhandled promise rejection, redacted', () => {
+  createCrashReporter();
+  const [{ onUnhandled }] = enablePromiseRejectionTracker.mock.calls[0];
+
+  onUnhandled(1, new Error('token=secret'));
+
+  expect(mockRecordError).toHaveBeenCalledWith('Error');
 });
 
 test('records nothing in a build without Firebase configuration', () => {

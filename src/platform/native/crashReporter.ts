@@ -3,6 +3,15 @@ import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics'
 import type { CrashReporter } from '../device';
 import { redactError } from './redactError';
 
+interface HermesRuntime {
+  enablePromiseRejectionTracker(options: {
+    allRejections: boolean;
+    onUnhandled(id: number, reason: unknown): void;
+  }): void;
+}
+
+declare const HermesInternal: HermesRuntime;
+
 /** Reports to Crashlytics in a release build that contains the Firebase configuration file. */
 export function createCrashReporter(): CrashReporter {
   if (__DEV__) {
@@ -15,5 +24,11 @@ export function createCrashReporter(): CrashReporter {
   const crashlytics = getCrashlytics();
   const reportUncaughtError = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => reportUncaughtError(redactError(error), isFatal));
-  return { recordError: error => recordError(crashlytics, redactError(error)) };
+  const reportError = (error: unknown): void => recordError(crashlytics, redactError(error));
+  // The library's own tracker observes the Promise polyfill, which Hermes does not use.
+  HermesInternal.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, reason) => reportError(reason),
+  });
+  return { recordError: reportError };
 }
