@@ -6,6 +6,8 @@ import { createSqlJsDriver } from './sqlJsDriver';
 const FILE_NAME = 'ninepocket.sqlite';
 /** Saving a full catalogue is slow, so each save is followed by a pause this many times as long. */
 const SAVE_PAUSE_FACTOR = 4;
+/** sql.js blocks the page, so a longer transaction is followed by a pause for input and painting. */
+const LONG_TRANSACTION_MS = 50;
 
 export interface PersistentDatabase {
   connection: Database;
@@ -28,6 +30,7 @@ export async function openPersistentDatabase(): Promise<PersistentDatabase> {
   );
   const driver = createSqlJsDriver(connection);
   let isInTransaction = false;
+  let transactionStartTime = 0;
   let hasUnsavedCommit = false;
   let saveLoop: Promise<void> | null = null;
 
@@ -52,12 +55,18 @@ export async function openPersistentDatabase(): Promise<PersistentDatabase> {
     connection,
     driver: {
       async execute(sql, parameters) {
-        isInTransaction ||= sql.startsWith('BEGIN');
+        if (sql.startsWith('BEGIN')) {
+          isInTransaction = true;
+          transactionStartTime = performance.now();
+        }
         const rows = await driver.execute(sql, parameters);
         isInTransaction &&= sql !== 'COMMIT' && sql !== 'ROLLBACK';
         if (sql === 'COMMIT') {
           hasUnsavedCommit = true;
           saveLoop ??= saveUntilCurrent();
+          if (performance.now() - transactionStartTime > LONG_TRANSACTION_MS) {
+            await sleep(LONG_TRANSACTION_MS);
+          }
         }
         return rows;
       },

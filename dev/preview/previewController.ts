@@ -7,6 +7,7 @@ import { readStoredValue } from '../../src/services/database/storedValues';
 import { LAST_SYNCED_AT } from '../../src/services/sync/syncValues';
 import { buildCardFrame } from '../fakes/buildCardFrame';
 import { deviceLog, postJson } from '../fakes/createFakePlatform';
+import { setFontScale } from '../fakes/fakeFontScale';
 import { getLastAuthorization } from '../fakes/fakeNetwork';
 import { updateFakeSettings, type FakeSettings } from '../fakes/fakeSettings';
 import {
@@ -39,6 +40,7 @@ export interface PreviewController {
   waitForFrames(frameCount: number): Promise<void>;
   updateSettings(changes: Partial<FakeSettings>): void;
   setCatalogueFault(mode: CatalogueFault): Promise<void>;
+  setFontScale(scale: number): void;
   setSqlFault(fault: SqlFault | null): void;
   /** Whether the catalogue download and the account's first pull have completed. */
   isLoaded(): Promise<boolean>;
@@ -113,6 +115,7 @@ export function createPreviewController(
         );
       }
     },
+    setFontScale,
     setSqlFault: sqlFault.setState,
     isLoaded: () => isLoaded(database),
     waitUntilSaved: database.waitUntilSaved,

@@ -51,9 +51,12 @@ export async function captureState(page: Page, name: string) {
 /** Like `captureState`, and also writes `<name>-large-text.png` and, at 320 pt, `<name>-narrow.png`. */
 export async function captureScreen(page: Page, name: string) {
   await captureState(page, name);
+  await page.evaluate(() => window.preview.setFontScale(2));
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.evaluate(enlargeText);
   await saveScreenshot(page, `${name}-large-text`);
   await page.evaluate(restoreText);
+  await page.evaluate(() => window.preview.setFontScale(1));
   await page.setViewportSize(SMALL_PHONE_SIZE);
   await saveScreenshot(page, `${name}-narrow`);
   await page.setViewportSize(PHONE_SIZE);
