@@ -17,21 +17,22 @@ from ninepocket.valuation.schemas import (
 
 MAX_CHANGE_COUNT = 20
 
+# Materializing the two days gives hash joins instead of two index lookups for each holding.
 # A price that is absent on either day makes `change_cents` NULL, which neither list accepts.
 SELECT_CHANGES_SQL = f"""
-WITH holdings AS MATERIALIZED (
-    SELECT printing_key, card_id, finish, sum(quantity) AS quantity
-    FROM entries JOIN printings USING (card_id)
-    WHERE user_id = :user_id AND quantity > 0
-    GROUP BY printing_key, card_id, finish
+WITH start_block AS MATERIALIZED (
+    SELECT * FROM price_blocks WHERE day = :start_day
+), end_block AS MATERIALIZED (
+    SELECT * FROM price_blocks WHERE day = :end_day
+), holdings AS (
+    SELECT card_id, finish, sum(quantity) AS quantity FROM entries
+    WHERE user_id = :user_id AND quantity > 0 GROUP BY card_id, finish
 ), prices AS MATERIALIZED (
-    SELECT holdings.*, {build_block_price_sql("start_block")} AS start_cents,
+    SELECT holdings.*, printing_key, {build_block_price_sql("start_block")} AS start_cents,
         {build_block_price_sql("end_block")} AS end_cents
-    FROM holdings
-    JOIN price_blocks AS start_block
-        ON start_block.block_index = {BLOCK_INDEX_SQL} AND start_block.day = :start_day
-    JOIN price_blocks AS end_block
-        ON end_block.block_index = {BLOCK_INDEX_SQL} AND end_block.day = :end_day
+    FROM holdings JOIN printings USING (card_id)
+    JOIN start_block ON start_block.block_index = {BLOCK_INDEX_SQL}
+    JOIN end_block ON end_block.block_index = {BLOCK_INDEX_SQL}
 ), changes AS NOT MATERIALIZED (
     SELECT *, quantity * (end_cents - start_cents) AS change_cents FROM prices
 )
