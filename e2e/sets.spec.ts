@@ -41,9 +41,17 @@ test('a tap on a missing printing adds it to the wanted list', async ({ app }) =
     .click();
 
   await expect(app.getButton(/on your wanted list$/)).toHaveCount(1);
-  await app.goBack();
   await app.openTab('Wanted');
   await expect(app.getButton(/Want 1 · Own 0/)).toContainText('BLB #');
+});
+
+test('a set stays open while another tab is shown', async ({ app }) => {
+  await openSet(app);
+
+  await app.openTab('Wanted');
+  await app.openTab('Sets');
+
+  await expect(app.getButton('Search this set')).toBeVisible();
 });
 
 test('Undo removes a printing that a tap added to the wanted list', async ({ app }) => {

@@ -12,7 +12,6 @@ import { ImportDeckScreen } from '../screens/import/ImportDeckScreen';
 import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { LocationsScreen } from '../screens/locations/LocationsScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
-import { SetDetailScreen } from '../screens/sets/SetDetailScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
@@ -40,7 +39,6 @@ export function StackNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEl
           <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="CardDetail" component={CardDetailScreen} />
           <Stack.Screen name="DeckEditor" component={DeckEditorScreen} />
-          <Stack.Screen name="SetDetail" component={SetDetailScreen} />
           <Stack.Screen name="Locations" component={LocationsScreen} />
           <Stack.Screen name="ImportCollection" component={ImportCollectionScreen} />
           <Stack.Screen name="ImportDeck" component={ImportDeckScreen} />

@@ -4,10 +4,10 @@ import { useAffordableWantedCount } from '../hooks/wanted';
 import { CollectionScreen } from '../screens/collection/CollectionScreen';
 import { DecksScreen } from '../screens/decks/DecksScreen';
 import { ScannerScreen } from '../screens/scanner/ScannerScreen';
-import { SetsScreen } from '../screens/sets/SetsScreen';
 import { WantedScreen } from '../screens/wanted/WantedScreen';
 import type { TabRoutes } from './routes';
 import { renderScreenLayout } from './ScreenLayout';
+import { SetsNavigator } from './SetsNavigator';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -34,7 +34,7 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen name="Collection" component={CollectionScreen} />
       <Tabs.Screen name="Decks" component={DecksScreen} />
       <Tabs.Screen name="Scanner" component={ScannerScreen} />
-      <Tabs.Screen name="Sets" component={SetsScreen} />
+      <Tabs.Screen name="Sets" component={SetsNavigator} />
       <Tabs.Screen name="Wanted" component={WantedScreen} options={wantedOptions} />
     </Tabs.Navigator>
   );

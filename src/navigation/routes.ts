@@ -7,6 +7,11 @@ import type {
 import type { TradeSide } from '../domain/trade';
 import type { DeckSection } from '../domain/types/deck';
 
+export type SetsRoutes = {
+  SetList: undefined;
+  SetDetail: { setCode: string };
+};
+
 export type TabRoutes = {
   Collection: { locationId?: string | null } | undefined;
   Decks: undefined;
@@ -25,7 +30,6 @@ export type StackRoutes = {
     { query?: string; target?: 'wanted' | { deckId: string; section: DeckSection } } | undefined;
   CardDetail: { cardId: string; entryId?: string };
   DeckEditor: { deckId: string };
-  SetDetail: { setCode: string };
   Locations: undefined;
   ImportCollection: undefined;
   ImportDeck: undefined;
@@ -49,6 +53,11 @@ export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreen
 export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
   BottomTabScreenProps<TabRoutes, Name>,
   StackScreenProps<'Tabs'>
+>;
+
+export type SetsScreenProps<Name extends keyof SetsRoutes> = CompositeScreenProps<
+  NativeStackScreenProps<SetsRoutes, Name>,
+  TabScreenProps<'Sets'>
 >;
 
 declare module '@react-navigation/native' {

@@ -5,7 +5,11 @@ import {
   stepEntryQuantity,
 } from '../../../src/services/card/entryEdits';
 import { getEntry } from '../../../src/services/collection/entryQueries';
-import { addCopies, updateEntryDetails } from '../../../src/services/collection/entryWrites';
+import {
+  addCopies,
+  deleteEntries,
+  updateEntryDetails,
+} from '../../../src/services/collection/entryWrites';
 import { insertPrinting } from '../../support/catalogueFixtures';
 import { createTestDatabase } from '../../support/testDatabase';
 
@@ -53,4 +57,16 @@ test('saving a note keeps a purchase price that changed while the form was open'
   );
 
   expect(await readEntry()).toMatchObject({ purchasePriceCents: 50, note: 'Signed' });
+});
+
+test('saving a note on a deleted entry is refused', async () => {
+  const { database, key, readEntry } = await createEntry(1);
+  const entry = await readEntry();
+  await database.transaction(tx => deleteEntries(tx, [key]));
+
+  const saving = database.transaction(tx =>
+    saveEntryDetails(tx, entry, { purchasePriceCents: null, note: 'Signed' }),
+  );
+
+  await expect(saving).rejects.toThrow('no longer in your collection');
 });

@@ -4,6 +4,7 @@ import { PrintingPickerSheet } from '../../components/PrintingPickerSheet';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import type { Entry } from '../../domain/types/collection';
 import { useEntriesOfCard } from '../../hooks/card';
 import type { CardDetail } from '../../services/card/cardDetail';
 import { SPACING } from '../../theme/tokens';
@@ -11,6 +12,7 @@ import { CardActions } from './CardActions';
 import { CardHeader } from './CardHeader';
 import { CardHero } from './CardHero';
 import { CardTitle } from './CardTitle';
+import { EntryDetailsSheet } from './EntryDetailsSheet';
 import { EntryList } from './EntryList';
 import { EntryPanel } from './EntryPanel';
 import { LegalityPanel } from './LegalityPanel';
@@ -39,6 +41,8 @@ export function CardDetailContent({
   const [isScrolled, setIsScrolled] = useState(false);
   const [isFlipped, setIsFlipped] = useState(false);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  // Kept here, so that typed text outlives the panel of an entry that a sync deletes.
+  const [editedEntry, setEditedEntry] = useState<Entry | null>(null);
 
   const entriesOfPrinting = entriesQuery.data?.filter(entry => entry.cardId === printing.cardId);
   const selectedEntry =
@@ -73,7 +77,12 @@ export function CardDetailContent({
             {entries => (
               <>
                 {selectedEntry ? (
-                  <EntryPanel entry={selectedEntry} printing={printing} onMoved={onSelect} />
+                  <EntryPanel
+                    entry={selectedEntry}
+                    printing={printing}
+                    onMoved={onSelect}
+                    onEditDetails={() => setEditedEntry(selectedEntry)}
+                  />
                 ) : (
                   <UnownedPanel
                     key={printing.cardId}
@@ -107,6 +116,13 @@ export function CardDetailContent({
         onSelect={({ cardId }) => showPrinting(cardId)}
         onDismiss={() => setIsPickerVisible(false)}
       />
+      {editedEntry && (
+        <EntryDetailsSheet
+          entry={editedEntry}
+          isEntryDeleted={!entriesQuery.data?.some(entry => entry.id === editedEntry.id)}
+          onDismiss={() => setEditedEntry(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -17,7 +17,6 @@ import { DEFAULT_PURCHASE_CURRENCY } from '../../services/card/entryEdits';
 import type { CollectionEntry } from '../../services/collection/entryQueries';
 import { makeStyles } from '../../theme/makeStyles';
 import { SPACING } from '../../theme/tokens';
-import { EntryDetailsSheet } from './EntryDetailsSheet';
 
 const LANGUAGE_OPTIONS = buildOptions(LANGUAGES, LANGUAGE_LABELS);
 
@@ -26,6 +25,7 @@ interface EntryAttributeRowsProps {
   printing: PrintingSummary;
   onChangeKey(change: Partial<EntryKey>): void;
   onConfirmPrinting(): void;
+  onEditDetails(): void;
   onDelete(): void;
 }
 
@@ -43,12 +43,13 @@ export function EntryAttributeRows({
   printing,
   onChangeKey,
   onConfirmPrinting,
+  onEditDetails,
   onDelete,
 }: EntryAttributeRowsProps): ReactElement {
   const styles = useStyles();
-  const [visibleSheet, setVisibleSheet] = useState<
-    'printing' | 'location' | 'language' | 'details' | null
-  >(null);
+  const [visibleSheet, setVisibleSheet] = useState<'printing' | 'location' | 'language' | null>(
+    null,
+  );
   const closeSheet = (): void => setVisibleSheet(null);
 
   function selectPrinting({ cardId, finishes }: PrintingSummary): void {
@@ -86,13 +87,13 @@ export function EntryAttributeRows({
         icon="tag-outline"
         label="Purchase price"
         value={formatPurchasePrice(entry)}
-        onPress={() => setVisibleSheet('details')}
+        onPress={onEditDetails}
       />
       <AttributeRow
         icon="note-text-outline"
         label="Note"
         value={entry.note ?? 'Add'}
-        onPress={() => setVisibleSheet('details')}
+        onPress={onEditDetails}
       />
       <View style={styles.divider}>
         <ListRow
@@ -123,7 +124,6 @@ export function EntryAttributeRows({
         onSelect={language => onChangeKey({ language })}
         onDismiss={closeSheet}
       />
-      {visibleSheet === 'details' && <EntryDetailsSheet entry={entry} onDismiss={closeSheet} />}
     </>
   );
 }

@@ -1,24 +1,35 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { FormTextField } from '../../components/TextField';
 import { entryDetailsSchema } from '../../domain/entryDetailsForm';
+import { formatCount } from '../../domain/formatting';
 import { formatPriceInput } from '../../domain/priceInput';
 import type { Entry } from '../../domain/types/collection';
 import { useEdit } from '../../hooks/useDatabaseMutation';
-import { DEFAULT_PURCHASE_CURRENCY, saveEntryDetails } from '../../services/card/entryEdits';
+import {
+  DEFAULT_PURCHASE_CURRENCY,
+  restoreEntry,
+  saveEntryDetails,
+} from '../../services/card/entryEdits';
 
 interface EntryDetailsSheetProps {
+  /** The entry as it was when the sheet opened. The form's changes are relative to it. */
   entry: Entry;
+  /** True when a sync has deleted the entry since. */
+  isEntryDeleted: boolean;
   onDismiss(): void;
 }
 
-export function EntryDetailsSheet({ entry, onDismiss }: EntryDetailsSheetProps): ReactElement {
+export function EntryDetailsSheet({
+  entry,
+  isEntryDeleted,
+  onDismiss,
+}: EntryDetailsSheetProps): ReactElement {
   const runEdit = useEdit();
-  // A sync may change `entry` while the sheet is open; the form's changes are relative to this snapshot.
-  const [initialEntry] = useState(entry);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(entryDetailsSchema),
     defaultValues: {
@@ -27,7 +38,8 @@ export function EntryDetailsSheet({ entry, onDismiss }: EntryDetailsSheetProps):
     },
   });
   const saveForm = handleSubmit(async values => {
-    if (await runEdit(tx => saveEntryDetails(tx, initialEntry, values))) {
+    const writeDetails = isEntryDeleted ? restoreEntry : saveEntryDetails;
+    if (await runEdit(tx => writeDetails(tx, entry, values))) {
       onDismiss();
     }
   });
@@ -53,7 +65,22 @@ export function EntryDetailsSheet({ entry, onDismiss }: EntryDetailsSheetProps):
         hint="Only you can see this."
         multiline
       />
-      <Button label="Save" isLoading={formState.isSubmitting} onPress={saveForm} />
+      {isEntryDeleted && (
+        <Banner
+          tone="warning"
+          icon="alert-outline"
+          message="These copies were just deleted or changed on another phone."
+        />
+      )}
+      <Button
+        label={
+          isEntryDeleted
+            ? `Add ${formatCount(entry.quantity, 'copy', 'copies')} back and save`
+            : 'Save'
+        }
+        isLoading={formState.isSubmitting}
+        onPress={saveForm}
+      />
     </Sheet>
   );
 }

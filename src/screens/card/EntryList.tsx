@@ -1,11 +1,14 @@
+import { FlashList } from '@shopify/flash-list';
 import sortBy from 'lodash-es/sortBy';
 import sumBy from 'lodash-es/sumBy';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FinishBadge } from '../../components/Badge';
+import { Button } from '../../components/Button';
 import { PanelItem } from '../../components/Panel';
 import { PrintingLine, PrintingRow } from '../../components/PrintingRow';
 import { SectionTitle } from '../../components/SectionTitle';
+import { Sheet } from '../../components/Sheet';
 import {
   formatCents,
   formatCount,
@@ -18,6 +21,9 @@ import { CONDITIONS } from '../../domain/types/collection';
 import type { CollectionEntry } from '../../services/collection/entryQueries';
 import { makeStyles } from '../../theme/makeStyles';
 import { SPACING } from '../../theme/tokens';
+
+/** The rows inside the screen's scroll view. A virtualized sheet lists the rest. */
+const INLINE_ROW_COUNT = 5;
 
 interface EntryListProps {
   entries: readonly CollectionEntry[];
@@ -37,39 +43,90 @@ function sortEntries(entries: readonly CollectionEntry[]): CollectionEntry[] {
 /** Every entry of the card, over all printings. */
 export function EntryList({ entries, selectedEntryId, onSelect }: EntryListProps): ReactElement {
   const styles = useStyles();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sortedEntries = sortEntries(entries);
+  const title = `All your copies · ${formatInteger(sumBy(entries, 'quantity'))}`;
+
+  function renderRow(entry: CollectionEntry): ReactElement {
+    return (
+      <EntryRow
+        entry={entry}
+        isSelected={entry.id === selectedEntryId}
+        onPress={() => {
+          setIsSheetVisible(false);
+          onSelect(entry.cardId, entry.id);
+        }}
+      />
+    );
+  }
+
   return (
     <View testID="entry-list" style={styles.list}>
-      <SectionTitle title={`All your copies · ${formatInteger(sumBy(entries, 'quantity'))}`} />
-      {sortEntries(entries).map(
-        ({ printing, ...entry }, index) =>
-          printing && (
-            <PanelItem key={entry.id} isFirst={index === 0} isLast={index === entries.length - 1}>
-              <PrintingRow
-                printing={printing}
-                title={entry.locationName ?? 'No location'}
-                value={formatCents(entry.lineValueCents)}
-                valueCaption={formatCount(entry.quantity, 'copy', 'copies')}
-                accessibilityState={{ selected: entry.id === selectedEntryId }}
-                style={entry.id === selectedEntryId && styles.selectedRow}
-                onPress={() => onSelect(entry.cardId, entry.id)}
-              >
-                <PrintingLine
-                  printing={printing}
-                  text={[
-                    formatPrintingCode(printing),
-                    entry.condition,
-                    entry.language !== 'en' && LANGUAGE_LABELS[entry.language],
-                  ]
-                    .filter(Boolean)
-                    .join(' · ')}
-                >
-                  <FinishBadge finish={entry.finish} />
-                </PrintingLine>
-              </PrintingRow>
-            </PanelItem>
-          ),
+      <SectionTitle title={title} />
+      {sortedEntries.slice(0, INLINE_ROW_COUNT).map((entry, index) => (
+        <PanelItem key={entry.id} isFirst={index === 0} isLast={index === entries.length - 1}>
+          {renderRow(entry)}
+        </PanelItem>
+      ))}
+      {entries.length > INLINE_ROW_COUNT && (
+        <PanelItem isFirst={false} isLast>
+          <Button
+            variant="text"
+            label={`Show all ${formatInteger(entries.length)} entries`}
+            onPress={() => setIsSheetVisible(true)}
+          />
+        </PanelItem>
       )}
+      <Sheet
+        isVisible={isSheetVisible}
+        isTall
+        title={title}
+        onDismiss={() => setIsSheetVisible(false)}
+      >
+        <FlashList
+          data={sortedEntries}
+          keyExtractor={entry => entry.id}
+          renderItem={({ item }) => renderRow(item)}
+        />
+      </Sheet>
     </View>
+  );
+}
+
+interface EntryRowProps {
+  entry: CollectionEntry;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function EntryRow({ entry, isSelected, onPress }: EntryRowProps): ReactElement | null {
+  const styles = useStyles();
+  const { printing } = entry;
+  return (
+    printing && (
+      <PrintingRow
+        printing={printing}
+        title={entry.locationName ?? 'No location'}
+        value={formatCents(entry.lineValueCents)}
+        valueCaption={formatCount(entry.quantity, 'copy', 'copies')}
+        accessibilityState={{ selected: isSelected }}
+        style={isSelected && styles.selectedRow}
+        onPress={onPress}
+      >
+        <PrintingLine
+          printing={printing}
+          text={[
+            formatPrintingCode(printing),
+            entry.condition,
+            entry.language !== 'en' && LANGUAGE_LABELS[entry.language],
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+        >
+          <FinishBadge finish={entry.finish} />
+        </PrintingLine>
+      </PrintingRow>
+    )
   );
 }
 

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { CopyAttributeControls } from '../../components/CopyAttributeControls';
 import { Panel } from '../../components/Panel';
 import { Stepper } from '../../components/Stepper';
 import { useConfirm } from '../../context/ConfirmContext';
@@ -18,7 +19,6 @@ import {
   updateEntryDetails,
 } from '../../services/collection/entryWrites';
 import { SPACING } from '../../theme/tokens';
-import { CopyAttributeControls } from '../../components/CopyAttributeControls';
 import { CopyCountSheet } from './CopyCountSheet';
 import { EntryAttributeRows } from './EntryAttributeRows';
 
@@ -27,12 +27,20 @@ interface EntryPanelProps {
   printing: PrintingSummary;
   /** Called with the entry that now holds the changed copies. */
   onMoved(cardId: string, entryId: string): void;
+  onEditDetails(): void;
 }
 
-export function EntryPanel({ entry, printing, onMoved }: EntryPanelProps): ReactElement {
+export function EntryPanel({
+  entry,
+  printing,
+  onMoved,
+  onEditDetails,
+}: EntryPanelProps): ReactElement {
   const runEdit = useEdit();
   const requestConfirmation = useConfirm();
-  const [pendingTargetKey, setPendingTargetKey] = useState<EntryKey | null>(null);
+  const [pendingMove, setPendingMove] = useState<{ entryId: string; targetKey: EntryKey } | null>(
+    null,
+  );
 
   async function moveToKey(targetKey: EntryKey, quantity: number): Promise<void> {
     const isPrintingCertain = targetKey.cardId === entry.cardId ? undefined : true;
@@ -57,7 +65,7 @@ export function EntryPanel({ entry, printing, onMoved }: EntryPanelProps): React
     if (entry.quantity === 1) {
       void moveToKey(targetKey, 1);
     } else {
-      setPendingTargetKey(targetKey);
+      setPendingMove({ entryId: entry.id, targetKey });
     }
   }
 
@@ -101,7 +109,10 @@ export function EntryPanel({ entry, printing, onMoved }: EntryPanelProps): React
         )}
         <CopyAttributeControls entryKey={entry} finishes={printing.finishes} onChange={changeKey} />
       </View>
+      {/* The key closes an open picker when a sync replaces `entry` with another one. */}
       <EntryAttributeRows
+        key={entry.id}
+        onEditDetails={onEditDetails}
         entry={entry}
         printing={printing}
         onChangeKey={changeKey}
@@ -109,10 +120,10 @@ export function EntryPanel({ entry, printing, onMoved }: EntryPanelProps): React
         onDelete={deleteEntry}
       />
       <CopyCountSheet
-        isVisible={pendingTargetKey !== null}
+        isVisible={pendingMove?.entryId === entry.id}
         maximum={entry.quantity}
-        onSubmit={quantity => pendingTargetKey && moveToKey(pendingTargetKey, quantity)}
-        onDismiss={() => setPendingTargetKey(null)}
+        onSubmit={quantity => pendingMove && moveToKey(pendingMove.targetKey, quantity)}
+        onDismiss={() => setPendingMove(null)}
       />
     </Panel>
   );

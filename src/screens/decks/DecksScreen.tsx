@@ -56,7 +56,10 @@ export function DecksScreen({ navigation }: TabScreenProps<'Decks'>): ReactEleme
         >
           {decks =>
             decks.length === 0 ? (
-              <ScrollView contentContainerStyle={styles.emptyContent}>
+              <ScrollView
+                refreshControl={<SyncRefreshControl />}
+                contentContainerStyle={styles.emptyContent}
+              >
                 <EmptyState
                   title="No decks yet"
                   message="Build a deck to see what it's worth and which cards you're missing."

@@ -6,10 +6,11 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
-import { Screen, useBottomPadding } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
 import { Skeleton } from '../../components/Skeleton';
+import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import {
   EMPTY_SET_FILTER,
   filterSetPrintings,
@@ -18,7 +19,7 @@ import {
 } from '../../domain/sets/setPrintings';
 import { useSetContents, useSetOwnership } from '../../hooks/sets';
 import { useRequiredCardIdsOfSet } from '../../hooks/wanted';
-import type { StackScreenProps } from '../../navigation/routes';
+import type { SetsScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
 import { SetFilterChips } from './SetFilterChips';
 import { SetPrintingTile, TILE_PADDING } from './SetPrintingTile';
@@ -28,7 +29,7 @@ const GRID_PADDING = SPACING.lg - TILE_PADDING;
 const PREFERRED_TILE_WIDTH = 118;
 const MIN_COLUMN_COUNT = 2;
 
-export function SetDetailScreen({ route }: StackScreenProps<'SetDetail'>): ReactElement {
+export function SetDetailScreen({ route }: SetsScreenProps<'SetDetail'>): ReactElement {
   const { setCode } = route.params;
   const contentsQuery = useSetContents(setCode);
   const ownershipQuery = useSetOwnership(setCode);
@@ -36,7 +37,6 @@ export function SetDetailScreen({ route }: StackScreenProps<'SetDetail'>): React
   const [filter, setFilter] = useState(EMPTY_SET_FILTER);
   const [isSearching, setIsSearching] = useState(false);
   const listRef = useRef<FlashListRef<SetPrinting>>(null);
-  const paddingBottom = useBottomPadding();
   const [gridWidth, setGridWidth] = useState(0);
   const { fontScale } = useWindowDimensions();
   const columnCount = Math.max(
@@ -101,6 +101,7 @@ export function SetDetailScreen({ route }: StackScreenProps<'SetDetail'>): React
                     ref={listRef}
                     data={visiblePrintings}
                     numColumns={columnCount}
+                    refreshControl={<SyncRefreshControl />}
                     keyExtractor={printing => printing.cardId}
                     getItemType={printing =>
                       ownership.quantities.has(printing.cardId) ? 'owned' : 'missing'
@@ -108,7 +109,7 @@ export function SetDetailScreen({ route }: StackScreenProps<'SetDetail'>): React
                     keyboardShouldPersistTaps="handled"
                     keyboardDismissMode="on-drag"
                     maintainVisibleContentPosition={{ disabled: true }}
-                    contentContainerStyle={{ paddingHorizontal: GRID_PADDING, paddingBottom }}
+                    contentContainerStyle={styles.grid}
                     ListHeaderComponent={
                       set && (
                         <View style={styles.header}>
@@ -209,6 +210,7 @@ function GridSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   search: { marginHorizontal: SPACING.lg, marginVertical: SPACING.xs },
   body: { flex: 1, overflow: 'hidden' },
+  grid: { paddingHorizontal: GRID_PADDING, paddingBottom: SPACING.sm },
   header: { marginHorizontal: -GRID_PADDING, paddingBottom: SPACING.sm },
   summary: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   skeleton: {

@@ -46,12 +46,12 @@ export const SetPrintingTile = memo(function SetPrintingTile({
     if (isOnWantedList) {
       void runEdit(
         tx => deleteWantedItems(tx, [{ oracleId, requiredCardId: cardId }]),
-        `Removed ${name} from Wanted`,
+        `Removed ${name} from your wanted list`,
       );
     } else {
       void runEdit(
         tx => addWantedItem(tx, { cardId, isPrintingRequired: true }),
-        `Added ${name} to Wanted`,
+        `Added ${name} to your wanted list`,
       );
     }
   }

@@ -20,7 +20,7 @@ import {
   type SetProgress,
 } from '../../domain/sets/setProgress';
 import { useSetProgressList } from '../../hooks/sets';
-import type { TabScreenProps } from '../../navigation/routes';
+import type { SetsScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
 import { CatalogueBanner } from '../../components/CatalogueBanner';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
@@ -45,7 +45,7 @@ function buildGroups(sets: readonly SetProgress[]): ListGroup<SetProgress>[] {
   ];
 }
 
-export function SetsScreen({ navigation }: TabScreenProps<'Sets'>): ReactElement {
+export function SetsScreen({ navigation }: SetsScreenProps<'SetList'>): ReactElement {
   const setsQuery = useSetProgressList();
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<SetCategory>('all');

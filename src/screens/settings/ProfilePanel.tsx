@@ -23,7 +23,6 @@ export function ProfilePanel(): ReactElement {
   const account = useActiveSession();
   const displayName = useDisplayName().data;
   const [isEditing, setIsEditing] = useState(false);
-  const stopEditing = (): void => setIsEditing(false);
   return (
     <Panel style={styles.panel}>
       <View style={styles.avatar}>
@@ -45,19 +44,19 @@ export function ProfilePanel(): ReactElement {
         color="primary"
         onPress={() => setIsEditing(true)}
       />
-      <Sheet isVisible={isEditing} title="Your name" onDismiss={stopEditing}>
-        <DisplayNameForm initialName={displayName ?? ''} onSaved={stopEditing} />
-      </Sheet>
+      {isEditing && (
+        <DisplayNameSheet initialName={displayName ?? ''} onDismiss={() => setIsEditing(false)} />
+      )}
     </Panel>
   );
 }
 
-function DisplayNameForm({
+function DisplayNameSheet({
   initialName,
-  onSaved,
+  onDismiss,
 }: {
   initialName: string;
-  onSaved(): void;
+  onDismiss(): void;
 }): ReactElement {
   const runEdit = useEdit();
   const { control, handleSubmit, formState } = useForm({
@@ -66,11 +65,11 @@ function DisplayNameForm({
   });
   const submitForm = handleSubmit(async ({ displayName }) => {
     if (await runEdit(tx => setDisplayName(tx, displayName))) {
-      onSaved();
+      onDismiss();
     }
   });
   return (
-    <>
+    <Sheet isVisible title="Your name" hasUnsavedInput={formState.isDirty} onDismiss={onDismiss}>
       <FormTextField
         control={control}
         name="displayName"
@@ -79,7 +78,7 @@ function DisplayNameForm({
         onSubmitEditing={() => submitForm()}
       />
       <Button label="Save" isLoading={formState.isSubmitting} onPress={() => submitForm()} />
-    </>
+    </Sheet>
   );
 }
 

@@ -84,7 +84,10 @@ export function WantedScreen({ navigation }: TabScreenProps<'Wanted'>): ReactEle
       >
         {items =>
           items.length === 0 ? (
-            <ScrollView contentContainerStyle={styles.emptyContent}>
+            <ScrollView
+              refreshControl={<SyncRefreshControl />}
+              contentContainerStyle={styles.emptyContent}
+            >
               <EmptyState
                 title="Nothing wanted yet"
                 message="Keep track of the cards you're looking for, and see when they fall to your price."
