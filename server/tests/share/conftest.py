@@ -8,6 +8,13 @@ from ninepocket.catalogue.names import build_collector_sort_key, build_search_te
 from ninepocket.sync.models import Entry
 
 RELEASE_DATE = date(2020, 1, 1)
+SHARE_ID = "AbCdEf123456"
+BINDER_PATH = f"/b/{SHARE_ID}"
+
+
+@pytest.fixture
+def share_binder(client, user):
+    client.post("/share", json={"shareId": SHARE_ID}, headers=user.headers)
 
 
 @pytest.fixture

@@ -6,16 +6,12 @@ import pytest
 
 from ninepocket.share import binder
 from ninepocket.sync.models import Location
+from tests.share.conftest import BINDER_PATH
 from tests.support.accounts import delete_account, sign_up
 
-SHARE_ID = "AbCdEf123456"
-BINDER_PATH = f"/b/{SHARE_ID}"
 NOT_SHARED_MESSAGE = "This binder is no longer shared"
 
-
-@pytest.fixture(autouse=True)
-def share_binder(client, user):
-    client.post("/share", json={"shareId": SHARE_ID}, headers=user.headers)
+pytestmark = pytest.mark.usefixtures("share_binder")
 
 
 @pytest.fixture

@@ -14,10 +14,13 @@ from sqlmodel import Session, select
 from ninepocket.catalogue.names import normalize_name
 from ninepocket.catalogue.queries import get_latest_import
 from ninepocket.database import configure_collection_planner
+from ninepocket.share.snapshots import COMPUTED_LINES_SQL, SNAPSHOT_LINES_SQL, is_snapshot_current
 from ninepocket.sync.models import UserSettings
 
 PAGE_SIZE = 60
 MAX_SEARCH_LENGTH = 200
+# The cost of computing a smaller binder does not justify storing it.
+MIN_SNAPSHOT_LINE_COUNT = 2000
 
 SortOrder = Literal["value", "name", "set", "recent"]
 
@@ -29,29 +32,19 @@ ORDER_SQL: dict[SortOrder, str] = {
     "recent": f"added_at DESC, {SET_ORDER_SQL}",
 }
 
-# The totals and the page come from one pass over the entries. Entries that differ only in
-# location form one line. The planner drops the left join unless the order or search uses it.
 BINDER_SQL = """
-WITH lines AS MATERIALIZED (
-    SELECT printing_key, oracle_id, set_code, collector_sort_key, finish, condition,
-        entries.language, sum(quantity) AS quantity, max(added_at) AS added_at,
-        CASE finish WHEN 'foil' THEN foil_cents WHEN 'etched' THEN etched_cents
-            ELSE nonfoil_cents END AS unit_cents
-    FROM entries JOIN printings USING (card_id)
-    WHERE user_id = :user_id AND quantity > 0
-    GROUP BY printing_key, finish, condition, entries.language
-), matches AS NOT MATERIALIZED (
-    SELECT lines.*, normalized_name FROM lines LEFT JOIN cards USING (oracle_id) WHERE {filter}
-), totals AS (
+WITH {lines}, totals AS (
     SELECT coalesce(sum(quantity), 0)::bigint AS card_count,
         coalesce(sum(quantity * unit_cents), 0)::bigint AS value_cents,
         coalesce(sum(quantity) FILTER (WHERE unit_cents IS NULL), 0)::bigint AS unpriced_count,
-        (SELECT count(*) FROM matches) AS match_count
+        count(*) AS line_count, (SELECT count(*) FROM lines WHERE {filter}) AS match_count
     FROM lines
 ), page AS (
     SELECT printing_key, finish, condition, language, quantity, unit_cents,
         row_number() OVER (ORDER BY {order}) AS position
-    FROM (SELECT * FROM matches ORDER BY {order} LIMIT :limit OFFSET :offset) AS page_lines
+    FROM (
+        SELECT * FROM lines WHERE {filter} ORDER BY {order} LIMIT :limit OFFSET :offset
+    ) AS page_lines
 )
 SELECT row_to_json(totals) AS totals, (
     SELECT coalesce(json_agg(details ORDER BY position), '[]') FROM (
@@ -80,6 +73,7 @@ class BinderTotals(BaseModel):
     card_count: int
     value_cents: int
     unpriced_count: int
+    line_count: int
     match_count: int
 
 
@@ -109,6 +103,11 @@ class Binder:
     prices_as_of: datetime | None
     totals: BinderTotals
     lines: list[BinderLine]
+    is_from_snapshot: bool
+
+    @property
+    def needs_snapshot(self) -> bool:
+        return not self.is_from_snapshot and self.totals.line_count >= MIN_SNAPSHOT_LINE_COUNT
 
     @property
     def page_count(self) -> int:
@@ -117,7 +116,9 @@ class Binder:
 
 def load_binder(session: Session, user_id: UUID, query: BinderQuery) -> Binder:
     configure_collection_planner(session)
+    is_from_snapshot = is_snapshot_current(session, user_id)
     statement = BINDER_SQL.format(
+        lines=SNAPSHOT_LINES_SQL if is_from_snapshot else COMPUTED_LINES_SQL,
         filter="search_text LIKE ALL (:patterns)" if query.q.strip() else "true",
         order=f"{ORDER_SQL[query.sort]}, printing_key, finish, condition, language",
     )
@@ -136,6 +137,7 @@ def load_binder(session: Session, user_id: UUID, query: BinderQuery) -> Binder:
         prices_as_of=latest_import.feed_time if latest_import else None,
         totals=BinderTotals.model_validate(totals),
         lines=[BinderLine.model_validate(line) for line in lines],
+        is_from_snapshot=is_from_snapshot,
     )
 
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import DateTime, Index, text
+from sqlalchemy import BigInteger, DateTime, Index, text
 from sqlmodel import Field, SQLModel
 
 from ninepocket.clock import get_current_time
@@ -28,3 +28,29 @@ class UsedShareId(SQLModel, table=True):
     __tablename__ = "used_share_ids"
 
     digest: bytes = Field(primary_key=True)
+
+
+class BinderSnapshot(SQLModel, table=True):
+    __tablename__ = "binder_snapshots"
+
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", primary_key=True)
+    source_version: str
+
+
+class BinderSnapshotLine(SQLModel, table=True):
+    """One tile of a binder, with the columns that its totals, search and sort orders read."""
+
+    __tablename__ = "binder_snapshot_lines"
+
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", primary_key=True)
+    quantity: int = Field(sa_type=BigInteger)
+    added_at: int = Field(sa_type=BigInteger)
+    printing_key: int = Field(primary_key=True)
+    unit_cents: int | None
+    finish: str = Field(primary_key=True)
+    condition: str = Field(primary_key=True)
+    language: str = Field(primary_key=True)
+    set_code: str
+    collector_sort_key: str
+    normalized_name: str
+    search_text: str

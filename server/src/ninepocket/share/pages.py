@@ -1,12 +1,13 @@
 from typing import Annotated
 
-from fastapi import Query, Response
+from fastapi import BackgroundTasks, Query, Response
 from fastapi.responses import RedirectResponse
 
 from ninepocket.database import DatabaseSession
 from ninepocket.settings import CurrentSettings
 from ninepocket.share.binder import MAX_SEARCH_LENGTH, BinderQuery, SortOrder, load_binder
 from ninepocket.share.service import find_link_owner_id, get_binder_url
+from ninepocket.share.snapshots import refresh_snapshot
 from ninepocket.web.pages import PAGE_HEADERS, create_page_router, render_message, render_page
 
 SORT_LABELS: dict[SortOrder, str] = {
@@ -25,6 +26,7 @@ def show_binder(
     query: Annotated[BinderQuery, Query()],
     session: DatabaseSession,
     settings: CurrentSettings,
+    background_tasks: BackgroundTasks,
 ) -> Response:
     owner_id = find_link_owner_id(session, share_id)
     if owner_id is None:
@@ -33,6 +35,8 @@ def show_binder(
         )
 
     binder = load_binder(session, owner_id, query)
+    if binder.needs_snapshot:
+        background_tasks.add_task(refresh_snapshot, owner_id)
     if query.page > binder.page_count:
         return RedirectResponse(query.build_link(page=binder.page_count), headers=PAGE_HEADERS)
 

@@ -8,6 +8,7 @@ from ninepocket.auth.users import lock_user
 from ninepocket.errors import ApiError
 from ninepocket.settings import ApiSettings
 from ninepocket.share.models import ShareLink, UsedShareId
+from ninepocket.share.snapshots import delete_snapshot
 
 
 def get_binder_url(settings: ApiSettings, share_id: str) -> str:
@@ -54,3 +55,4 @@ def revoke_link(session: Session, user_id: UUID) -> None:
         .where(col(ShareLink.user_id) == user_id, col(ShareLink.active))
         .values(active=False)
     )
+    delete_snapshot(session, user_id)
