@@ -63,6 +63,21 @@ test('the collection picker adds copies while offline', async ({ app }) => {
   await expect(app.getText('1 missing · $1.42 to finish')).toBeVisible();
 });
 
+test('an empty collection picker leads to the catalogue search', async ({ app, page }) => {
+  await app.start();
+  await app.openTab('Decks');
+  await app.getButton('New deck').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Goblins');
+  await app.getButton('Create deck').click();
+  await app.getButton('Add cards').click();
+  await app.getButton('From your collection').click();
+  await expect(app.getText('Your collection is empty')).toBeVisible();
+
+  await app.getButton('Search all cards').click();
+
+  await expect(page.getByRole('searchbox', { name: 'Search all cards' })).toBeVisible();
+});
+
 test('a card from the catalogue search joins the deck', async ({ app, page }) => {
   await openDeck(app, []);
   await app.getButton('Add cards').click();

@@ -1,6 +1,17 @@
+import type { AppDriver } from '../support/AppDriver';
 import { openPrinting, searchCatalogue } from '../support/cards';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, captureState } from '../support/screenshots';
+
+/** Adds a copy to the open entry and changes it to the condition or finish `optionName`. */
+async function splitCopy(app: AppDriver, optionName: string) {
+  const option = app.page.getByRole('radio', { name: optionName, exact: true });
+  await app.getButton('Increase quantity').click();
+  await expect(app.getText(/^2 copies ·/)).toBeVisible();
+  await option.click();
+  await app.getButton('Change 1 copy').click();
+  await expect(option).toBeChecked();
+}
 
 test('search', async ({ app, page }) => {
   await app.start('lived-in');
@@ -21,7 +32,10 @@ test('search', async ({ app, page }) => {
 
 test('owned card', async ({ app, page }) => {
   await app.start('lived-in');
-  await page.getByRole('button', { name: /^Rhystic Study/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Rhystic Study/ })
+    .first()
+    .click();
   await expect(app.getText('In your collection')).toBeVisible();
   await captureScreen(page, 'card');
   await page.getByRole('radio', { name: 'Damaged' }).click();
@@ -36,6 +50,20 @@ test('owned card', async ({ app, page }) => {
   await app.getButton('Discard').click();
   await app.getText('Pauper').scrollIntoViewIfNeeded();
   await captureScreen(page, 'card-rules');
+});
+
+test('a card with many entries', async ({ app, page }) => {
+  await app.start();
+  await openPrinting(app, 'Lightning Bolt');
+  await app.getButton('Add to collection').click();
+  for (const condition of ['Lightly played', 'Moderately played', 'Heavily played', 'Damaged']) {
+    await splitCopy(app, condition);
+  }
+  await splitCopy(app, 'Foil');
+  await app.getButton('Show all 6 entries').scrollIntoViewIfNeeded();
+  await captureState(page, 'card-entries');
+  await app.getButton('Show all 6 entries').click();
+  await captureScreen(page, 'card-entries-sheet');
 });
 
 test('unowned cards', async ({ app, page }) => {

@@ -10,6 +10,9 @@ import { addEntry } from '../../support/collectionFixtures';
 import { createTestApp, renderWithApp, type TestApp } from '../../support/renderWithApp';
 import { createTestDatabase } from '../../support/testDatabase';
 
+// The price chart requests its history from the server, which these tests do not provide.
+jest.mock('../../../src/screens/card/PricePanel', () => ({ PricePanel: () => null }));
+
 const FIRST_RENDER_OPTIONS = { timeout: 10_000 };
 
 let app: TestApp;

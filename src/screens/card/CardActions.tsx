@@ -8,6 +8,7 @@ import type { PrintingSummary } from '../../domain/types/catalogue';
 import { useIsPrintingWanted } from '../../hooks/card';
 import { useEdit } from '../../hooks/useDatabaseMutation';
 import { addWantedItem } from '../../services/wanted/wantedWrites';
+import { SPACING } from '../../theme/tokens';
 
 export function CardActions({ printing }: { printing: PrintingSummary }): ReactElement {
   const { cardId, name } = printing;
@@ -50,4 +51,6 @@ export function CardActions({ printing }: { printing: PrintingSummary }): ReactE
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
+});

@@ -20,10 +20,10 @@ export function CardTitle({
 }: CardTitleProps): ReactElement {
   const alternativeTitle = printing.flavorName ?? printing.printedName;
   const printingLine = (
-    <PrintingLine
-      printing={printing}
-      text={`${printing.setName} #${printing.collectorNumber} · ${RARITY_LABELS[printing.rarity]}`}
-    >
+    <PrintingLine printing={printing} text={printing.setName}>
+      <AppText variant="meta">
+        #{printing.collectorNumber} · {RARITY_LABELS[printing.rarity]}
+      </AppText>
       {allPrintings.length > 1 && (
         <AppText variant="label" color="primary">
           {formatCount(allPrintings.length, 'printing')}

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import xor from 'lodash-es/xor';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -27,23 +28,29 @@ import { SPACING } from '../../theme/tokens';
 interface CollectionPickerProps {
   detail: DeckDetail;
   section: DeckSection;
+  onSearchCatalogue(): void;
 }
 
 /** Lists the owned printings, each with a stepper for its copies in one section of the deck. */
 export function CollectionPickerSheet({
   detail,
   section,
+  onSearchCatalogue,
   onDismiss,
 }: CollectionPickerProps & { onDismiss(): void }): ReactElement {
   const title = `${DECK_SECTION_LABELS[section]} · ${detail.overview.sectionCounts[section]}`;
   return (
     <Sheet isVisible isTall title={`Add to ${title}`} onDismiss={onDismiss}>
-      <CollectionPicker detail={detail} section={section} />
+      <CollectionPicker detail={detail} section={section} onSearchCatalogue={onSearchCatalogue} />
     </Sheet>
   );
 }
 
-function CollectionPicker({ detail, section }: CollectionPickerProps): ReactElement {
+function CollectionPicker({
+  detail,
+  section,
+  onSearchCatalogue,
+}: CollectionPickerProps): ReactElement {
   const runEdit = useEdit();
   const [searchText, setSearchText] = useState('');
   const [colors, setColors] = useState<ColorCategory[]>([]);
@@ -106,8 +113,10 @@ function CollectionPicker({ detail, section }: CollectionPickerProps): ReactElem
               <EmptyState
                 icon="magnify"
                 title={isFiltered ? 'None of your cards match' : 'Your collection is empty'}
-                message="Choose “Search all cards” to add a card that you don't own."
-              />
+                message="A deck can also have cards that you don't own."
+              >
+                <Button label="Search all cards" variant="tonal" onPress={onSearchCatalogue} />
+              </EmptyState>
             }
             renderItem={({ item }) => (
               <PickerRow

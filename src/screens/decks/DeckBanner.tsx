@@ -14,9 +14,11 @@ import { getCardTint, PRINT_COLORS } from '../../theme/cardColors';
 import { DARK_THEME } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 
-const SCRIM_COLORS = [PRINT_COLORS.ink, PRINT_COLORS.ink, PRINT_COLORS.ink];
+const SCRIM_COLORS = [PRINT_COLORS.ink, PRINT_COLORS.ink];
 const BASE_BACKDROP_COLORS = [DARK_THEME.colors.primaryContainer, DARK_THEME.colors.surface];
-const TEXT_SCRIM_OPACITIES = [0, 0.7, 0.85];
+/** The scrim fades in above the text, so that a name of any length has contrast on white art. */
+const FADE_OPACITIES = [0, 0.62];
+const TEXT_SCRIM_OPACITIES = [0.62, 0.85];
 
 type BannerOverview = Omit<DeckOverview, 'contendedCount'>;
 
@@ -63,6 +65,9 @@ export function DeckBanner({
             <RemoteImage key={`${cover.artUrl} ${isOnline}`} url={cover.artUrl} />
           </View>
         )}
+        <View style={styles.fade}>
+          <Gradient colors={SCRIM_COLORS} opacities={FADE_OPACITIES} />
+        </View>
         <View style={styles.text}>
           <Gradient colors={SCRIM_COLORS} opacities={TEXT_SCRIM_OPACITIES} />
           <View style={styles.line}>
@@ -99,7 +104,8 @@ export function DeckBanner({
 
 const styles = StyleSheet.create({
   banner: { overflow: 'hidden', backgroundColor: PRINT_COLORS.ink },
-  text: { gap: 2, paddingHorizontal: SPACING.lg, paddingTop: 44, paddingBottom: SPACING.md },
+  fade: { height: 44 },
+  text: { gap: 2, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

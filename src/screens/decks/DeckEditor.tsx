@@ -83,6 +83,11 @@ export function DeckEditor({ detail }: { detail: DeckDetail }): ReactElement {
   const selectedLine = sheet?.type === 'line' && lines.find(line => line.id === sheet.lineId);
   const hasStats = sectionCounts.main + sectionCounts.commander > 0;
 
+  function openSearch(section: DeckSection): void {
+    hideSheet();
+    navigation.navigate('Search', { target: { deckId: deck.id, section } });
+  }
+
   const listHeader = (
     <>
       <DeckBanner deck={deck} overview={overview} artHeight={top + ART_HEIGHT} isScreenTitle />
@@ -165,16 +170,18 @@ export function DeckEditor({ detail }: { detail: DeckDetail }): ReactElement {
             {
               icon: 'magnify',
               title: 'Search all cards',
-              onPress: () =>
-                navigation.navigate('Search', {
-                  target: { deckId: deck.id, section: sheet.section },
-                }),
+              onPress: () => openSearch(sheet.section),
             },
           ]}
         />
       )}
       {sheet?.type === 'collection' && (
-        <CollectionPickerSheet detail={detail} section={sheet.section} onDismiss={hideSheet} />
+        <CollectionPickerSheet
+          detail={detail}
+          section={sheet.section}
+          onSearchCatalogue={() => openSearch(sheet.section)}
+          onDismiss={hideSheet}
+        />
       )}
       {selectedLine && (
         <DeckLineSheet line={selectedLine} format={deck.format} onDismiss={hideSheet} />

@@ -56,6 +56,6 @@ export function DeckOwnershipPanel({ detail }: { detail: DeckDetail }): ReactEle
 
 const styles = StyleSheet.create({
   panel: { gap: SPACING.md },
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  text: { flex: 1, gap: 2 },
 });
