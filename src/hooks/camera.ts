@@ -99,8 +99,16 @@ export function useCardRecognition(options: RecognitionOptions): {
     latestOptions.current = options;
   });
 
+  const [recognizer] = useState(
+    () => new Recognizer(EMPTY_INDEX, createCandidateSource(database.reader)),
+  );
+  useEffect(() => {
+    if (options.isEnabled) {
+      recognizer.resume();
+    }
+  }, [recognizer, options.isEnabled]);
+
   const [frameQueue] = useState(() => {
-    const recognizer = new Recognizer(EMPTY_INDEX, createCandidateSource(database.reader));
     return new FrameQueue(
       async ({ frame, time }) => {
         const handlers = latestOptions.current;

@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { usePlatform } from '../context/PlatformContext';
 import type { RecognizedCard } from '../domain/recognition/ScanTracker';
@@ -15,21 +15,14 @@ import {
 } from '../services/scanner/scanSessionQueries';
 import { correctScan, recordScan } from '../services/scanner/scanSessionWrites';
 import { listUnmatchedScans, type UnmatchedScan } from '../services/scanner/unmatchedScans';
-import type { Transaction } from '../services/database/database';
 import { useDatabaseMutation } from './useDatabaseMutation';
-import { useDatabaseQuery } from './useDatabaseQuery';
+import { useDatabaseQuery, usePagedDatabaseQuery } from './useDatabaseQuery';
 
 /** From this price a scan gives the stronger haptic feedback. */
 const VALUABLE_CARD_CENTS = 500;
 /** The time for which the toast stays after its card has left the view. */
 const TOAST_DURATION_MS = 6000;
-
-type Write = (tx: Transaction) => Promise<unknown>;
-
-/** Returns a function that runs a write in a transaction. A failure is shown in the snackbar. */
-export function useScannerWrite(): (write: Write) => void {
-  return useDatabaseMutation((tx, write: Write) => write(tx)).mutate;
-}
+const SCAN_ITEM_PAGE_SIZE = 50;
 
 export function useUpdateScannerSettings(): (changes: Partial<ScannerSettings>) => void {
   return useDatabaseMutation(async (tx, changes: Partial<ScannerSettings>) => {
@@ -46,11 +39,12 @@ export function useScanSessionSummary(mode: ScanMode): UseQueryResult<ScanSessio
   });
 }
 
-export function useScanItems(mode: ScanMode): UseQueryResult<ScanItem[]> {
-  return useDatabaseQuery({
+export function useScanItems(mode: ScanMode): UseInfiniteQueryResult<ScanItem[]> {
+  return usePagedDatabaseQuery({
     queryKey: ['scanItems', mode],
     tables: SCAN_SESSION_TABLES,
-    queryFn: db => listScanItems(db, mode),
+    pageSize: SCAN_ITEM_PAGE_SIZE,
+    queryFn: (db, range) => listScanItems(db, mode, range),
   });
 }
 

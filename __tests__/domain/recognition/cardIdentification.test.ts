@@ -25,6 +25,7 @@ beforeAll(async () => {
     { name: 'Nulldrifter', typeLine: 'Creature — Eldrazi Elemental' },
     { name: 'Hulldrifter', typeLine: 'Artifact — Vehicle' },
     { name: 'Flash' },
+    { name: 'Saproling-', typeLine: 'Creature — Saproling' },
     { name: 'Land Tax', typeLine: 'Enchantment' },
     { name: 'Ransack', typeLine: 'Sorcery' },
     { name: 'Fire // Ice' },
@@ -105,6 +106,13 @@ test('the title need not be the top line', async () => {
   ]);
 });
 
+test('a title that resembles a type line need not be the top line', async () => {
+  const frame = buildFrame({ title: 'Land Tax', type: 'Enchantment' });
+  frame.lines.push({ text: 'Tournament playmat', x: 100, y: 90, width: 400, height: 50 });
+
+  expect(await recognition.scanFrames([frame, frame])).toMatchObject([{ name: 'Land Tax' }]);
+});
+
 test('the name in the rules text stands in for an unreadable title', async () => {
   const footer = ['ANNA PAINTER'];
 
@@ -156,6 +164,10 @@ test.each<[string, CardFrameText]>([
     { type: 'Creature — Faerie', rules: ['Flash'], footer: ['™ & © 2020 Wizards of the Coast'] },
   ],
   ['a name in a rules box', { rules: VISIONARY.rules }],
+  [
+    'a collector line with another artist',
+    { type: 'Kreatur — Elf', footer: ['175/272 C', 'ORI • DE JOSH QUIGLY'] },
+  ],
   ['a type line alone', { type: 'Creature — Saproling' }],
 ])('%s adds nothing', async (_description, text) => {
   expect(await scanNames(text)).toEqual([]);

@@ -11,6 +11,9 @@ test.each([
   ['0 0162', '162', null],
   ['039/1', '39', null],
   ['M 1512', '1512', null],
+  ['R 7094', '7094', null],
+  ['1159', '1159', null],
+  ['Z35/Z48', '235', 248],
   ['301', '301', null],
   ['™ & © 1993-2002 Wizards of the Coast, Inc. 7/143', '7', 143],
   ['™ & © 2013 Wizards of the Coast 12/81', '12', 81],
@@ -18,7 +21,7 @@ test.each([
   expect(parseFooter([text]).numbers).toEqual([{ number, total }]);
 });
 
-test.each(['2/2', '10/10', '+1/+1', 'Equip 2', '2021 Wizards of the Coast'])(
+test.each(['2/2', '10/10', '+1/+1', 'Equip 2', '2025', 'C2025', '2021 Wizards of the Coast'])(
   '%s has no collector number',
   text => {
     expect(parseFooter([text]).numbers).toEqual([]);

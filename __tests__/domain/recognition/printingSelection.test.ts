@@ -53,6 +53,15 @@ beforeAll(async () => {
       isRegular: false,
       set: { setType: 'promo', parentSetCode: '2x2' },
     },
+    { ...BOLT, setCode: 'fbb', language: 'fr', printedName: 'Foudre', isRegular: false },
+    { name: 'Resurrection', setCode: '3ed' },
+    {
+      name: 'Resurrection',
+      setCode: 'fbb',
+      language: 'fr',
+      printedName: 'Résurrection',
+      isRegular: false,
+    },
     { name: 'Shock', setCode: 'm21', collectorNumber: '159' },
   ]);
 });
@@ -120,6 +129,39 @@ test('the set filter makes the only printing of that set certain', async () => {
 
 test('the collector line outranks the set filter', async () => {
   expect(await scanBolt(['117/331 U', '2X2 • EN'], 'm10')).toMatchObject({ printing: '2x2 117' });
+});
+
+test('the set filter selects among printings with the same collector line', async () => {
+  expect(await scanBolt(['117/331 U', '2X2 • EN'], 'plst')).toMatchObject({
+    printing: 'plst 2X2-117',
+  });
+});
+
+test('the set filter is uncertain when the number belongs to another set', async () => {
+  expect(await scanBolt(['117/331 U'], 'm10')).toMatchObject({
+    printing: 'm10 146',
+    isPrintingCertain: false,
+  });
+});
+
+test('a translated title does not make a printing certain', async () => {
+  const frame = buildFrame({ title: 'Foudre', type: 'Éphémère', footer: ['Anna Painter'] });
+
+  expect(await recognition.scanFrames([frame, frame])).toMatchObject([
+    { language: 'fr', isPrintingCertain: false },
+  ]);
+});
+
+test('a translation that reads like the English name does not select its printing', async () => {
+  const frame = buildFrame({ title: 'Resurrection', type: 'Instant' });
+
+  expect(await recognition.scanFrames([frame, frame])).toMatchObject([{ language: 'en' }]);
+});
+
+test('one misread language code is outvoted', async () => {
+  const frames = ['EN', 'EN', 'ES'].map(code => buildBoltFrame('117/331 U', `2X2 • ${code}`));
+
+  expect(await recognition.scanFrames(frames)).toMatchObject([{ language: 'en' }]);
 });
 
 test('a set filter that lacks the card is ignored', async () => {

@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
 import type { RecognizedCard } from '../../../src/domain/recognition/ScanTracker';
 import { listEntriesOfCards } from '../../../src/services/collection/entryQueries';
-import { addCopies } from '../../../src/services/collection/entryWrites';
+import { addCopies, deleteEntries, moveCopies } from '../../../src/services/collection/entryWrites';
 import type { Database } from '../../../src/services/database/database';
+import { createLocation, deleteLocation } from '../../../src/services/locations/locationWrites';
 import {
   SCANNER_SETTINGS,
   type ScannerSettings,
@@ -51,6 +52,10 @@ async function scanCard(card: RecognizedCard, settings: Partial<ScannerSettings>
   return itemId;
 }
 
+function listItems(offset = 0, limit = 10) {
+  return listScanItems(database.reader, 'collection', { offset, limit });
+}
+
 function listEntries() {
   return listEntriesOfCards(database.reader, [regular.oracleId]);
 }
@@ -90,7 +95,7 @@ test('a scan past the quantity limit leaves no item in the session', async () =>
   await addOwnedCopies(9999);
 
   await expect(scanCard(buildCard(regular))).rejects.toThrow('9,999');
-  expect(await listScanItems(database.reader, 'collection')).toEqual([]);
+  expect(await listItems()).toEqual([]);
 });
 
 test('a scan whose item cannot be written adds no copy', async () => {
@@ -191,7 +196,7 @@ test('the list has the items to check first, then the newest', async () => {
   const olderId = await scanCard(buildCard(regular));
   const newerId = await scanCard(buildCard(foilOnly));
 
-  const items = await listScanItems(database.reader, 'collection');
+  const items = await listItems();
 
   expect(items.map(item => item.id)).toEqual([guessedId, newerId, olderId]);
 });
@@ -201,6 +206,83 @@ test('ending the session keeps the cards', async () => {
 
   await database.transaction(tx => endScanSession(tx, 'collection'));
 
-  expect(await listScanItems(database.reader, 'collection')).toEqual([]);
+  expect(await listItems()).toEqual([]);
   expect(await listEntries()).toMatchObject([{ quantity: 1 }]);
+});
+
+test('the list is read in pages', async () => {
+  const olderId = await scanCard(buildCard(regular));
+  await scanCard(buildCard(regular));
+
+  expect(await listItems(1, 1)).toMatchObject([{ id: olderId }]);
+});
+
+test('a foil scan takes the printing under which its set lists the foil', async () => {
+  const fixture = { name: 'Opt', setCode: '7ed' };
+  const nonfoil = await insertPrinting(database, {
+    ...fixture,
+    collectorNumber: '7',
+    finishes: ['nonfoil'],
+  });
+  const foil = await insertPrinting(database, {
+    ...fixture,
+    collectorNumber: '7★',
+    finishes: ['foil'],
+  });
+
+  await scanCard(buildCard(nonfoil), { isFoil: true });
+
+  expect(await listEntries()).toMatchObject([{ cardId: foil.cardId, finish: 'foil' }]);
+});
+
+test('undo removes a copy whose location has been deleted', async () => {
+  const { locationId } = await database.transaction(tx =>
+    createLocation(tx, { name: 'Red box', kind: 'box' }),
+  );
+  const itemId = await scanCard(buildCard(regular), { locationId });
+  await database.transaction(tx => deleteLocation(tx, locationId));
+
+  await database.transaction(tx => removeScanCopy(tx, itemId));
+
+  expect(await listEntries()).toEqual([]);
+});
+
+test('undo removes the item of a card that has been deleted from the collection', async () => {
+  const itemId = await scanCard(buildCard(regular));
+  const entries = await listEntries();
+  await database.transaction(tx => deleteEntries(tx, entries));
+
+  await database.transaction(tx => removeScanCopy(tx, itemId));
+
+  expect(await listItems()).toEqual([]);
+});
+
+describe('after the scanned copy has moved to another entry', () => {
+  let itemId: number;
+
+  beforeEach(async () => {
+    itemId = await scanCard(buildCard(regular, false));
+    const [key] = await listEntries();
+    await database.transaction(tx =>
+      moveCopies(tx, [{ key: key!, targetKey: { ...key!, condition: 'LP' }, quantity: 1 }]),
+    );
+  });
+
+  test('undo is refused', async () => {
+    await expect(database.transaction(tx => removeScanCopy(tx, itemId))).rejects.toThrow(
+      'has changed',
+    );
+  });
+
+  test('a change of finish is refused', async () => {
+    await expect(database.transaction(tx => setScanFinish(tx, itemId, 'foil'))).rejects.toThrow(
+      'has changed',
+    );
+  });
+
+  test('a correction is ignored', async () => {
+    await database.transaction(tx => correctScan(tx, itemId, buildCard(foilOnly)));
+
+    expect(await listItems()).toMatchObject([{ cardId: regular.cardId }]);
+  });
 });

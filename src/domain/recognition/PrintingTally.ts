@@ -1,11 +1,13 @@
+import maxBy from 'lodash-es/maxBy';
 import { compareDefaultPrintings } from '../selectDefaultPrinting';
 import type { Language } from '../types/collection';
 import type { CandidatePrinting } from './candidate';
 import { isInEra, type Era } from './era';
 import type { FrameReading } from './frameReading';
-import type { PrintingEvidence } from './printingEvidence';
+import { hasCollectorLine, MIN_READ_AGREEMENT, type PrintingEvidence } from './printingEvidence';
 
 export interface PrintingChoice {
+  name: string;
   cardId: string;
   isPrintingCertain: boolean;
   language: Language;
@@ -40,16 +42,17 @@ const UNREAD_TITLE_PENALTY = 1;
 const TOKEN_PENALTY = 0.5;
 /** Applies for each wording or style that the printing is too old or too new to have. */
 const ERA_CONFLICT_PENALTY = 1.2;
-/** The agreement from which a part counts as read. */
-const MIN_READ_AGREEMENT = 0.75;
 const MAX_RANKED_COUNT = 30;
 
 function hasSameCollectorLine(first: CandidatePrinting, second: CandidatePrinting): boolean {
   return first.setKey === second.setKey && first.printedNumber === second.printedNumber;
 }
 
-function hasCollectorLine({ evidence }: ScoredPrinting): boolean {
-  return evidence.setCode >= MIN_READ_AGREEMENT && evidence.number >= MIN_READ_AGREEMENT;
+/** A translated title identifies nothing: it is also on printings that the catalogue lists in English. */
+function isIdentified({ printing: { row }, evidence }: ScoredPrinting): boolean {
+  const isTranslation = row.language !== 'en' && row.flavorName === null;
+  const title = isTranslation ? 0 : evidence.title;
+  return Math.max(evidence.setCode, evidence.number, title) >= MIN_READ_AGREEMENT;
 }
 
 function compareTiedPrintings(
@@ -68,9 +71,36 @@ function isCertain(choice: ScoredPrinting, pool: readonly ScoredPrinting[]): boo
       printing !== choice.printing &&
       !(printing.isVariant && hasSameCollectorLine(printing, choice.printing)),
   );
-  const { setCode, number, title } = choice.evidence;
-  const isIdentified = Math.max(setCode, number, title) >= MIN_READ_AGREEMENT;
-  return rivals.every(rival => isIdentified && choice.score - rival.score >= CERTAINTY_MARGIN);
+  return rivals.every(
+    rival => isIdentified(choice) && choice.score - rival.score >= CERTAINTY_MARGIN,
+  );
+}
+
+/** True when the text identifies a printing that the set filter has excluded. */
+function isContradicted(choice: ScoredPrinting, scored: readonly ScoredPrinting[]): boolean {
+  return scored.some(
+    other => other.score - choice.score >= CERTAINTY_MARGIN && isIdentified(other),
+  );
+}
+
+/** Applies `setCodeFilter`, unless the set lacks the card or the collector line in view. */
+function filterBySet(scored: ScoredPrinting[], setCodeFilter: string | null): ScoredPrinting[] {
+  const filtered = scored.filter(
+    ({ printing }) =>
+      printing.row.setCode === setCodeFilter ||
+      (printing.isToken && printing.printedSetCode === setCodeFilter),
+  );
+  const isLineRead = ({ evidence }: ScoredPrinting): boolean => hasCollectorLine(evidence);
+  const isOverridden = scored.some(isLineRead) && !filtered.some(isLineRead);
+  return filtered.length === 0 || isOverridden ? scored : filtered;
+}
+
+function incrementCount<Key>(counts: Map<Key, number>, key: Key): void {
+  counts.set(key, (counts.get(key) ?? 0) + 1);
+}
+
+function findMostFrequent<Key>(counts: Map<Key, number> | undefined): Key | undefined {
+  return maxBy([...(counts ?? [])], ([, count]) => count)?.[0];
 }
 
 /** Adds up the evidence for the printings of one card over frames, and chooses among them. */
@@ -78,10 +108,10 @@ export class PrintingTally {
   /** One array a signal, indexed by printing. */
   private readonly sums: Float32Array[];
   private readonly peaks: Float32Array[];
-  private readonly languageBySetKey = new Map<string, Language>();
+  private readonly languageCountsBySetKey = new Map<string, Map<Language, number>>();
+  private readonly typeLanguageCounts = new Map<Language | null, number>();
   private readonly eraCounts = new Map<Era, number>();
   private frameCount = 0;
-  private typeLanguage: Language | null = null;
 
   constructor(private readonly printings: readonly CandidatePrinting[]) {
     this.sums = SIGNALS.map(() => new Float32Array(printings.length));
@@ -102,23 +132,21 @@ export class PrintingTally {
     });
     for (const { setKey, language } of reading.footer.setLines) {
       if (language) {
-        this.languageBySetKey.set(setKey, language);
+        const counts = this.languageCountsBySetKey.get(setKey) ?? new Map<Language, number>();
+        incrementCount(counts, language);
+        this.languageCountsBySetKey.set(setKey, counts);
       }
     }
-    reading.eras.forEach(era => this.eraCounts.set(era, (this.eraCounts.get(era) ?? 0) + 1));
+    reading.eras.forEach(era => incrementCount(this.eraCounts, era));
     this.frameCount++;
-    this.typeLanguage = reading.types.length > 0 ? reading.typeLanguage : this.typeLanguage;
+    if (reading.types.length > 0) {
+      incrementCount(this.typeLanguageCounts, reading.typeLanguage);
+    }
   }
 
-  /** `setCodeFilter` restricts the choice unless the collector line names a printing of another set. */
   choosePrinting(setCodeFilter: string | null): PrintingChoice {
     const scored = this.scorePrintings().sort((first, second) => second.score - first.score);
-    const filtered = scored.filter(
-      ({ printing }) =>
-        printing.row.setCode === setCodeFilter ||
-        (printing.isToken && printing.printedSetCode === setCodeFilter),
-    );
-    const pool = filtered.length === 0 || scored.some(hasCollectorLine) ? scored : filtered;
+    const pool = filterBySet(scored, setCodeFilter);
     const minScore = (pool[0]?.score ?? 0) - TIE_MARGIN;
     const ties = pool.filter(({ score }) => score >= minScore).sort(compareTiedPrintings);
     const choice = ties[0] as ScoredPrinting;
@@ -127,11 +155,12 @@ export class PrintingTally {
     );
     const ranking = new Set([choice, ...variants, ...ties, ...scored.slice(0, MAX_RANKED_COUNT)]);
     return {
+      name: choice.printing.row.name,
       cardId: choice.printing.row.cardId,
-      isPrintingCertain: isCertain(choice, pool),
+      isPrintingCertain: isCertain(choice, pool) && !isContradicted(choice, scored),
       language:
-        this.languageBySetKey.get(choice.printing.setKey) ??
-        this.typeLanguage ??
+        findMostFrequent(this.languageCountsBySetKey.get(choice.printing.setKey)) ??
+        findMostFrequent(this.typeLanguageCounts) ??
         (choice.printing.row.language as Language),
       rankedCardIds: [...ranking]
         .slice(0, MAX_RANKED_COUNT)

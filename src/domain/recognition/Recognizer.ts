@@ -47,6 +47,11 @@ export class Recognizer {
     }
   }
 
+  /** Call when frames resume after a pause, so that the card in view is not added again. */
+  resume(): void {
+    this.tracker.resume();
+  }
+
   /** `time` is in milliseconds, from any origin. */
   async processFrame(
     frame: TextFrame,

@@ -9,6 +9,9 @@ export type SetRow = Pick<
   'setCode' | 'setType' | 'parentSetCode' | 'cardCount' | 'releasedAt'
 >;
 
+/** A set's variants, which the printed size omits, at most about double its count of printings. */
+const MAX_CARD_COUNT_RATIO = 2.1;
+
 /** Finds the sets that a footer can belong to. */
 export class SetDirectory {
   private readonly setsByKey: Map<string, SetRow[]>;
@@ -27,7 +30,8 @@ export class SetDirectory {
       return coded.map(set => set.setCode);
     }
     return this.sets
-      .filter(set => set.cardCount >= total && years.includes(parseInt(set.releasedAt, 10)))
+      .filter(set => set.cardCount >= total && set.cardCount <= total * MAX_CARD_COUNT_RATIO)
+      .filter(set => years.includes(parseInt(set.releasedAt, 10)))
       .map(set => set.setCode);
   }
 }

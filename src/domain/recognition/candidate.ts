@@ -1,5 +1,6 @@
+import difference from 'lodash-es/difference';
 import memoize from 'lodash-es/memoize';
-import type { CardFace, CardSet, Prices, Printing } from '../types/catalogue';
+import type { Card, CardFace, CardSet, Prices, Printing } from '../types/catalogue';
 import { toMatchKey } from './similarity';
 import { FACE_SEPARATOR } from './TitleIndex';
 import { listWordPairs } from './wordPairs';
@@ -8,6 +9,7 @@ import { listWordPairs } from './wordPairs';
 export interface PrintingRow
   extends
     Prices,
+    Pick<Card, 'name'>,
     Pick<
       Printing,
       | 'cardId'
@@ -23,10 +25,12 @@ export interface PrintingRow
     >,
     Pick<CardSet, 'setType' | 'parentSetCode' | 'cardCount'> {}
 
-/** All cards of one name, with their printings. Tokens share names, so this is not one oracle id. */
+/**
+ * All cards of one normalized name, with their printings. They can be different cards: tokens share
+ * names, and "Bat" and "Bat-" normalize alike.
+ */
 export interface CandidateRows {
   normalizedName: string;
-  name: string;
   faces: Pick<CardFace, 'name' | 'typeLine' | 'rulesText'>[];
   printings: PrintingRow[];
 }
@@ -43,7 +47,7 @@ export interface CandidatePrinting {
   alternativeTitleKeys: string[];
   year: number;
   isToken: boolean;
-  /** True when the printing repeats the collector line of another: a promo stamp, The List, "231★". */
+  /** True when the printing repeats the collector line of another: a promo or serial stamp, The List, "231★". */
   isVariant: boolean;
 }
 
@@ -56,14 +60,13 @@ export interface CandidateFace {
 
 export interface Candidate {
   normalizedName: string;
-  name: string;
   faces: CandidateFace[];
   printings: CandidatePrinting[];
 }
 
 /** "M14-184": the set and number of the printing that The List reprints. */
 const REPRINT_NUMBER_PATTERN = /^([A-Z\d]{3,4})-(.+)$/;
-const VARIANT_SUFFIX_PATTERN = /\d(?:[ps]|★|†|Φ)+$/;
+const VARIANT_SUFFIX_PATTERN = /\d(?:[psz]|★|†|Φ)+$/;
 const CHILD_SET_TYPES = ['token', 'promo'];
 
 /** Tokens and promos print the code of the set that they accompany. */
@@ -73,25 +76,29 @@ export function getPrintedSetCode(
   return (CHILD_SET_TYPES.includes(set.setType) ? set.parentSetCode : null) ?? set.setCode;
 }
 
-function preparePrinting(
-  row: PrintingRow,
-  name: string,
-  toKey: (text: string) => string,
-): CandidatePrinting {
+/** Omits a translation that reads like the English name, such as "Résurrection". */
+function listAlternativeTitleKeys({ name, flavorName, printedName }: PrintingRow): string[] {
+  const alternativeName = flavorName ?? printedName;
+  if (alternativeName === null) {
+    return [];
+  }
+  return difference(
+    alternativeName.split(FACE_SEPARATOR).map(toMatchKey),
+    name.split(FACE_SEPARATOR).map(toMatchKey),
+  );
+}
+
+function preparePrinting(row: PrintingRow, toKey: (text: string) => string): CandidatePrinting {
   const [, originalSetCode, originalNumber] =
     REPRINT_NUMBER_PATTERN.exec(row.collectorNumber) ?? [];
   const printedSetCode = originalSetCode?.toLowerCase() ?? getPrintedSetCode(row);
-  const alternativeName = row.flavorName ?? row.printedName;
   return {
     row,
     printedSetCode,
     setKey: toKey(printedSetCode),
     printedNumber: /[1-9]\d*/.exec(originalNumber ?? row.collectorNumber)?.[0] ?? '',
     artistKey: toKey(row.artist ?? ''),
-    alternativeTitleKeys:
-      alternativeName && alternativeName !== name
-        ? alternativeName.split(FACE_SEPARATOR).map(toMatchKey)
-        : [],
+    alternativeTitleKeys: listAlternativeTitleKeys(row),
     year: parseInt(row.releasedAt, 10),
     isToken: row.setType === 'token',
     isVariant: originalSetCode !== undefined || VARIANT_SUFFIX_PATTERN.test(row.collectorNumber),
@@ -102,7 +109,6 @@ export function prepareCandidate(rows: CandidateRows): Candidate {
   const toKey = memoize(toMatchKey);
   return {
     normalizedName: rows.normalizedName,
-    name: rows.name,
     faces: rows.faces.map(face => ({
       titleKey: toMatchKey(face.name),
       typeLine: face.typeLine,
@@ -110,6 +116,6 @@ export function prepareCandidate(rows: CandidateRows): Candidate {
       // Printings differ in whether they carry reminder text.
       rulesWordPairs: [...new Set(listWordPairs(face.rulesText.replace(/\(.*?\)/g, '')))],
     })),
-    printings: rows.printings.map(row => preparePrinting(row, rows.name, toKey)),
+    printings: rows.printings.map(row => preparePrinting(row, toKey)),
   };
 }

@@ -118,9 +118,13 @@ function scoreMention(
   return isMentioned ? MENTION_POINTS : 0;
 }
 
-function scoreFooter(printings: readonly PrintingEvidence[]): number {
+function scoreFooter({ footer }: FrameReading, printings: readonly PrintingEvidence[]): number {
   let points = 0;
   for (const { setCode, number, artist, year, setSize } of printings) {
+    // With one misread digit, the collector line is that of another card, which the artist exposes.
+    if (footer.hasLegibleArtist && artist === 0) {
+      continue;
+    }
     points = Math.max(
       points,
       FOOTER_POINTS.setCode * setCode +
@@ -140,7 +144,7 @@ export function compareCard(reading: FrameReading, candidate: Candidate): CardEv
     typeLine: scoreTypeLine(reading, candidate),
     rulesText: Math.max(...candidate.faces.map(face => scoreFaceRules(face, reading))),
     mention: scoreMention(reading, candidate),
-    footer: scoreFooter(printings),
+    footer: scoreFooter(reading, printings),
     layout: LAYOUT_POINTS * (Number(reading.hasFooterAnchor) + Number(reading.hasRulesBelowArt)),
     printings,
   };

@@ -21,6 +21,8 @@ export interface Footer {
   years: number[];
   /** `toMatchKey` of the text that can hold the artist's name. */
   artistKey: string;
+  /** A name follows the set code, so an artist that `artistKey` lacks is not the card's. */
+  hasLegibleArtist: boolean;
 }
 
 const LANGUAGE_BY_CODE: Record<string, Language> = {
@@ -49,14 +51,27 @@ const BULLETED_SET_LINE_PATTERN = new RegExp(
 );
 /** "KHM EN". Without a bullet only the start of a line counts. */
 const PLAIN_SET_LINE_PATTERN = new RegExp(`^\\W*(${CODE}) ?(${LANGUAGE_CODES})(?![a-z]{2})`);
+/** "WAR • EN ►ANNA PAINTER" */
+const LEGIBLE_ARTIST_PATTERN = new RegExp(`[•·*★ ](?:${LANGUAGE_CODES}) \\W*[A-Z]{3,} [A-Z]{4,}`);
 /** The set symbol of a core set, "M13", is itself text. */
 const SET_SYMBOL_PATTERN = /^M[12Il][\dOIl]$/;
 
 const DIGIT = '[\\dOoIl]';
+/** Beside a slash, more letters can be taken for digits without matching words. */
+const FRACTION_DIGIT = '[\\dOoIlSZB]';
+const DIGIT_BY_LETTER: Record<string, string> = {
+  O: '0',
+  o: '0',
+  I: '1',
+  l: '1',
+  Z: '2',
+  S: '5',
+  B: '8',
+};
 /** The forms of a collector number, most specific first. The second group is the set size. */
 const NUMBER_PATTERNS = [
   // "011/264", "7/143"
-  `(${DIGIT}{1,3})[a-e]? ?/ ?(${DIGIT}{3})(?!\\d)`,
+  `(${FRACTION_DIGIT}{1,3})[a-f]? ?/ ?(${FRACTION_DIGIT}{3})(?!\\d)`,
   // "12/81". A power and toughness has no second number from 30.
   `(\\d{1,3}) ?/ ?([3-9]\\d)(?!\\d)`,
   // "011264 C", "0111264": the slash is lost or read as a digit.
@@ -67,7 +82,9 @@ const NUMBER_PATTERNS = [
   `^\\W*(?:\\w ?)?([0Oo]${DIGIT}{3})(?![\\d/a-z])`,
   `\\b[CURMLST] ?(0\\d{3})\\b`,
   // "M 1512". Without the rarity letter, or before "Wizards", it would be a year.
-  `^[URMLSTP] ?([12]${DIGIT}{3})(?!\\d| ?W)`,
+  `^[URMLSTP] ?([1-9]${DIGIT}{3})(?!\\d| ?W)`,
+  // "1159", "C 1159": the rarity letter is split off or could be "©", and the number is no year.
+  `^(?:C ?)?(?!199|20[0-4])([1-9]\\d{3})$`,
   // "297", "297 U", "R 031"
   `^(?:[CURMLSTP] ?)?(${DIGIT}{3})(?: ?[CURMLSTP])?$`,
   // "…of the Coast 131"
@@ -93,7 +110,7 @@ const ANCHOR_PATTERNS = [
 ];
 
 function parseDigits(text: string): number {
-  return Number(text.replace(/[Oo]/g, '0').replace(/[Il]/g, '1'));
+  return Number(text.replace(/\D/g, letter => DIGIT_BY_LETTER[letter] ?? letter));
 }
 
 function parseSetLine(text: string): SetLine | null {
@@ -150,5 +167,6 @@ export function parseFooter(texts: readonly string[]): Footer {
     artistKey: toMatchKey(
       texts.filter(text => isArtistCredit(text) || !SENTENCE_PATTERN.test(text)).join(''),
     ),
+    hasLegibleArtist: texts.some(text => LEGIBLE_ARTIST_PATTERN.test(text)),
   };
 }

@@ -25,7 +25,6 @@ export interface FrameReading {
   /** The runs of capitalized words below the title. */
   phraseKeys: Set<string>;
   footer: Footer;
-
   hasFooterAnchor: boolean;
   /** A gap follows the title, and the text after it has the vocabulary of Magic. */
   hasRulesBelowArt: boolean;
@@ -141,7 +140,6 @@ export function readFrame(frame: TextFrame, index: TitleIndex): FrameReading {
     bodyWordPairs,
     phraseKeys: new Set(phrases.map(toMatchKey)),
     footer: parseFooter(layout.footerTexts),
-
     hasFooterAnchor: layout.hasFooterAnchor,
     hasRulesBelowArt: layout.hasArtGap && (layout.types.length > 0 || hasRulesVocabulary),
     hasModernRulesText:

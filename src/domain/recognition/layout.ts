@@ -54,10 +54,12 @@ function selectTitleLines(
   wordLines: readonly CardLine[],
   gapIndexes: readonly number[],
 ): CardLine[] {
-  // A title such as "Land Tax" resembles a type line, but the art follows it.
+  // A title such as "Land Tax" resembles a type line, but the art follows it, and either nothing
+  // precedes it or the real type line is next.
+  const isTitle = (index: number): boolean =>
+    gapIndexes.includes(index) && (index === 0 || Boolean(wordLines[index + 1]?.typeLine));
   const boundary = wordLines.find(
-    (line, index) =>
-      (line.typeLine || line.isFooterAnchor) && (index > 0 || !gapIndexes.includes(0)),
+    (line, index) => (line.typeLine || line.isFooterAnchor) && !isTitle(index),
   );
   const maxY = (boundary?.centerY ?? Infinity) - MIN_ART_HEIGHT;
   const lastIndex = boundary?.typeLine ? Infinity : (gapIndexes.at(-1) ?? Infinity);

@@ -17,6 +17,8 @@ export interface PrintingEvidence {
   token: number;
 }
 
+/** The agreement from which a part counts as read. */
+export const MIN_READ_AGREEMENT = 0.75;
 /** The agreement of a code or number with one misread character. */
 const NEAR_MATCH_AGREEMENT = 0.4;
 /** A set that is released early in a year can carry the copyright of the year before. */
@@ -24,6 +26,10 @@ const LAST_MONTH_OF_PREVIOUS_COPYRIGHT = '03';
 
 const ARTIST_COVERAGE_RANGE = [0.15, 0.75] as const;
 const MIN_ARTIST_KEY_LENGTH = 4;
+
+export function hasCollectorLine({ setCode, number }: PrintingEvidence): boolean {
+  return setCode >= MIN_READ_AGREEMENT && number >= MIN_READ_AGREEMENT;
+}
 
 function compareCodes(readCodes: readonly string[], code: string): number {
   if (readCodes.includes(code)) {
@@ -52,6 +58,15 @@ function compareArtist(textKey: string, artistKey: string): number {
   return scaleToUnit(coverage, ARTIST_COVERAGE_RANGE);
 }
 
+/** Returns the alternative titles that are exact, or closer to the text than any card's name. */
+function listAlternativeTitleKeys({ titleMatches }: FrameReading): string[] {
+  const [bestMatch] = titleMatches;
+  const minSimilarity = bestMatch?.kind === 'alternative' ? bestMatch.similarity : 1;
+  return titleMatches
+    .filter(match => match.kind === 'alternative' && match.similarity >= minSimilarity)
+    .map(match => match.key);
+}
+
 /** Returns the evidence of one frame for each of `printings`. */
 export function comparePrintings(
   reading: FrameReading,
@@ -62,10 +77,7 @@ export function comparePrintings(
   const readNumbers = numbers.map(({ number }) => number);
   const isToken = reading.types.includes('Token');
   const totals = numbers.map(({ total }) => total);
-  const [bestMatch] = reading.titleMatches;
-  const titleKeys = reading.titleMatches
-    .filter(match => match.kind === 'alternative' && match.similarity === bestMatch?.similarity)
-    .map(match => match.key);
+  const titleKeys = listAlternativeTitleKeys(reading);
   // A basic land has hundreds of printings, which share far fewer artists.
   const getArtistAgreement = memoize((artistKey: string) =>
     compareArtist(reading.footer.artistKey, artistKey),

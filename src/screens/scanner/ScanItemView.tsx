@@ -6,7 +6,7 @@ import { Chip } from '../../components/Chip';
 import { PrintingLine, PrintingRow } from '../../components/PrintingRow';
 import { formatCents } from '../../domain/formatting';
 import { FINISH_LABELS, LANGUAGE_LABELS } from '../../domain/labels';
-import { useScannerWrite } from '../../hooks/scanner';
+import { useWrite } from '../../hooks/useDatabaseMutation';
 import type { ScanItem } from '../../services/scanner/scanSessionQueries';
 import {
   addScanCopy,
@@ -24,7 +24,7 @@ export interface ScanItemViewProps {
 
 /** A scanned card with the actions that correct it, for the toast and the review list. */
 export function ScanItemView({ item, onChoosePrinting, badges }: ScanItemViewProps): ReactElement {
-  const write = useScannerWrite();
+  const write = useWrite();
   const { id, printing, finish, quantity, unitPriceCents } = item;
   const { finishes } = printing;
   const nextFinish = finishes[(finishes.indexOf(finish) + 1) % finishes.length] ?? finish;

@@ -40,6 +40,7 @@ function ScanList({ mode, onChoosePrinting }: ScanListProps): ReactElement {
           data={items}
           keyExtractor={item => String(item.id)}
           maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={() => itemsQuery.fetchNextPage({ cancelRefetch: false })}
           ListEmptyComponent={
             <EmptyState
               icon="line-scan"

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { CardCamera } from '../../components/camera/CardCamera';
 import { PrintingPickerSheet } from '../../components/PrintingPickerSheet';
-import { useScannerWrite, useScanRecorder, useScanSessionSummary } from '../../hooks/scanner';
+import { useScanRecorder, useScanSessionSummary } from '../../hooks/scanner';
+import { useWrite } from '../../hooks/useDatabaseMutation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { SCANNER_SETTINGS } from '../../services/scanner/scannerSettings';
@@ -28,7 +29,7 @@ type SheetName = SettingSheetName | 'review' | 'unmatched';
 export function ScannerScreen(): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const write = useScannerWrite();
+  const write = useWrite();
   const settings = useStoredValue(SCANNER_SETTINGS) ?? SCANNER_SETTINGS.defaultValue;
   const summary = useScanSessionSummary(settings.mode).data;
   const [sheetName, setSheetName] = useState<SheetName | null>(null);

@@ -11,7 +11,8 @@ import { QueryView } from '../../components/QueryView';
 import { Sheet } from '../../components/Sheet';
 import { SkeletonRows } from '../../components/Skeleton';
 import { formatCount } from '../../domain/formatting';
-import { useScannerWrite, useUnmatchedScans } from '../../hooks/scanner';
+import { useUnmatchedScans } from '../../hooks/scanner';
+import { useWrite } from '../../hooks/useDatabaseMutation';
 import type { ScannerSettings } from '../../services/scanner/scannerSettings';
 import {
   acceptUnmatchedScan,
@@ -92,7 +93,7 @@ function UnmatchedRow({
   settings,
   onSearch,
 }: UnmatchedListProps & { scan: UnmatchedScan }): ReactElement {
-  const write = useScannerWrite();
+  const write = useWrite();
   const { id, title, isRetried, matchedPrinting } = scan;
   const actions = (
     <View style={styles.actions}>

@@ -13,7 +13,7 @@ export const isScannableCard = sql`layout <> 'art_series'`;
 /** The digits to which `collectorSortKey` pads a number. */
 const SORT_KEY_DIGIT_COUNT = 6;
 
-type CardValues = [normalizedName: string, name: string, faces: string];
+type CardValues = [normalizedName: string, faces: string];
 type PrintingValues = [
   normalizedName: string,
   cardId: string,
@@ -32,6 +32,7 @@ type PrintingValues = [
   setType: string,
   parentSetCode: string | null,
   cardCount: number,
+  name: string,
 ];
 
 const parseFinishes = memoize((json: string) => JSON.parse(json) as Finish[]);
@@ -54,6 +55,7 @@ function toPrintingRow(values: PrintingValues): PrintingRow {
     setType: values[14],
     parentSetCode: values[15],
     cardCount: values[16],
+    name: values[17],
   };
 }
 
@@ -61,21 +63,20 @@ async function loadCandidates(db: Queryable, normalizedNames: string[]): Promise
   const condition = sql`normalized_name IN (SELECT value FROM json_each(${JSON.stringify(normalizedNames)}))
     AND ${isScannableCard}`;
   const cardRows = await db.values<CardValues>(
-    sql`SELECT normalized_name, name, faces FROM cards WHERE ${condition} ORDER BY is_playable DESC`,
+    sql`SELECT normalized_name, faces FROM cards WHERE ${condition}`,
   );
   const printingRows = await db.values<PrintingValues>(
     sql`SELECT normalized_name, card_id, set_code, collector_number, language, finishes,
         printings.released_at, is_regular, artist, flavor_name, printed_name, nonfoil_cents,
-        foil_cents, etched_cents, set_type, parent_set_code, card_count
+        foil_cents, etched_cents, set_type, parent_set_code, card_count, cards.name
       FROM cards CROSS JOIN printings USING (oracle_id) CROSS JOIN sets USING (set_code)
       WHERE ${condition}`,
   );
 
   const candidates = new Map<string, CandidateRows>();
-  for (const [normalizedName, name, faces] of cardRows) {
+  for (const [normalizedName, faces] of cardRows) {
     const candidate = candidates.get(normalizedName) ?? {
       normalizedName,
-      name,
       faces: [],
       printings: [],
     };

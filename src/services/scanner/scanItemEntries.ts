@@ -1,8 +1,11 @@
 import { and, eq, ne } from 'drizzle-orm';
 import { getEntryId } from '../../domain/sync/rowIds';
 import type { EntryKey } from '../../domain/types/collection';
+import { UserError } from '../../domain/UserError';
+import { getPrinting } from '../catalogue/printingQueries';
 import { getEntry } from '../collection/entryQueries';
 import { addCopies, moveCopies, removeCopies, updateEntryDetails } from '../collection/entryWrites';
+import { getOwnedQuantitiesByCard } from '../collection/ownedQuantities';
 import type { Transaction } from '../database/database';
 import { scanItems } from '../database/schema/scanner';
 
@@ -10,6 +13,8 @@ import { scanItems } from '../database/schema/scanner';
 
 export type ScanItemRow = typeof scanItems.$inferSelect;
 type ItemKey = EntryKey & { id?: number };
+
+const ENTRY_CHANGED_MESSAGE = 'This card has changed since you scanned it. Edit it in Collection.';
 
 /** Returns the other items that put uncertain copies into the entry of `item`. */
 async function listUncertainSiblings(tx: Transaction, item: ItemKey): Promise<ScanItemRow[]> {
@@ -49,6 +54,16 @@ async function restoreEntryCertainty(tx: Transaction, item: ScanItemRow): Promis
   }
 }
 
+/** False when the copies of `item` have been moved or removed outside the scanner. */
+export async function hasEntryCopies(tx: Transaction, item: ScanItemRow): Promise<boolean> {
+  return item.mode !== 'collection' || ((await getEntry(tx, getEntryId(item)))?.quantity ?? 0) > 0;
+}
+
+async function isCardOwned(tx: Transaction, cardId: string): Promise<boolean> {
+  const printing = await getPrinting(tx, cardId);
+  return (await getOwnedQuantitiesByCard(tx, printing ? [printing.oracleId] : [])).size > 0;
+}
+
 export async function addEntryCopy(tx: Transaction, item: ScanItemRow): Promise<void> {
   if (item.mode === 'collection') {
     await addCopies(tx, [
@@ -57,9 +72,13 @@ export async function addEntryCopy(tx: Transaction, item: ScanItemRow): Promise<
   }
 }
 
+/** Throws `UserError` when the copy may now be in another entry, where it would stay unnoticed. */
 export async function removeEntryCopy(tx: Transaction, item: ScanItemRow): Promise<void> {
   if (item.mode !== 'collection') {
     return;
+  }
+  if (!(await hasEntryCopies(tx, item)) && (await isCardOwned(tx, item.cardId))) {
+    throw new UserError(ENTRY_CHANGED_MESSAGE);
   }
   await removeCopies(tx, [{ key: item, quantity: 1 }]);
   if (item.quantity === 1) {
@@ -74,6 +93,9 @@ export async function moveEntryCopies(
 ): Promise<void> {
   if (item.mode !== 'collection') {
     return;
+  }
+  if (!(await hasEntryCopies(tx, item))) {
+    throw new UserError(ENTRY_CHANGED_MESSAGE);
   }
   const { quantity, isPrintingCertain } = target;
   const isSameEntry = getEntryId(item) === getEntryId(target);

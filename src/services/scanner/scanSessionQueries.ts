@@ -1,5 +1,4 @@
 import { desc, eq, sql } from 'drizzle-orm';
-import sortBy from 'lodash-es/sortBy';
 import { getUnitPriceCents } from '../../domain/pricing';
 import type { PrintingSummary } from '../../domain/types/catalogue';
 import { getPrintingSummaries } from '../catalogue/printingQueries';
@@ -55,13 +54,19 @@ async function attachDetails(db: Queryable, rows: ScanItemRow[]): Promise<ScanIt
 }
 
 /** Returns the items whose printing needs checking, then the others, each newest first. */
-export async function listScanItems(db: Queryable, mode: ScanMode): Promise<ScanItem[]> {
+export async function listScanItems(
+  db: Queryable,
+  mode: ScanMode,
+  { offset, limit }: { offset: number; limit: number },
+): Promise<ScanItem[]> {
   const rows = await db
     .select()
     .from(scanItems)
     .where(eq(scanItems.mode, mode))
-    .orderBy(desc(scanItems.id));
-  return attachDetails(db, sortBy(rows, 'isPrintingCertain'));
+    .orderBy(scanItems.isPrintingCertain, desc(scanItems.id))
+    .limit(limit)
+    .offset(offset);
+  return attachDetails(db, rows);
 }
 
 export async function getScanSessionSummary(

@@ -1,16 +1,17 @@
 import { and, eq } from 'drizzle-orm';
-import { getDefaultFinish, getUnitPriceCents } from '../../domain/pricing';
+import { getUnitPriceCents, resolveFinish } from '../../domain/pricing';
 import type { RecognizedCard } from '../../domain/recognition/ScanTracker';
 import { getEntryId } from '../../domain/sync/rowIds';
 import type { Finish, Printing } from '../../domain/types/catalogue';
 import { UserError } from '../../domain/UserError';
-import { getPrinting } from '../catalogue/printingQueries';
+import { getPrinting, listPrintingsOfCard } from '../catalogue/printingQueries';
 import type { Transaction } from '../database/database';
 import { scanItems, type ScanMode } from '../database/schema/scanner';
 import { locations } from '../database/schema/userData';
 import { getWantedItemsByPrinting } from '../wanted/wantedQueries';
 import {
   addEntryCopy,
+  hasEntryCopies,
   isEntryCertainOutsideSession,
   moveEntryCopies,
   removeEntryCopy,
@@ -26,14 +27,11 @@ export interface RecordedScan {
   unitPriceCents: number | null;
 }
 
-/** Returns `preferredFinish` if the printing has it, else its closest finish. */
-function resolveFinish(finishes: readonly Finish[], preferredFinish: Finish): Finish {
-  if (finishes.includes(preferredFinish)) {
-    return preferredFinish;
-  }
-  const foilFinish =
-    preferredFinish === 'nonfoil' ? undefined : finishes.find(finish => finish !== 'nonfoil');
-  return foilFinish ?? getDefaultFinish(finishes);
+/** A foil and an etched finish substitute for each other before a nonfoil one does. */
+function resolveScanFinish(finishes: readonly Finish[], preferredFinish: Finish): Finish {
+  const foilFinishes = finishes.filter(finish => finish !== 'nonfoil');
+  const isFoil = preferredFinish !== 'nonfoil' && foilFinishes.length > 0;
+  return resolveFinish(isFoil ? foilFinishes : finishes, preferredFinish);
 }
 
 async function requirePrinting(tx: Transaction, cardId: string): Promise<Printing> {
@@ -42,6 +40,25 @@ async function requirePrinting(tx: Transaction, cardId: string): Promise<Printin
     throw new UserError('That printing is no longer in the card list.');
   }
   return printing;
+}
+
+/** Some sets list the foil of a card as a printing of its own, "231★", with the same text. */
+async function resolveRecognizedPrinting(
+  tx: Transaction,
+  cardId: string,
+  preferredFinish: Finish,
+): Promise<Printing> {
+  const printing = await requirePrinting(tx, cardId);
+  if (preferredFinish === 'nonfoil' || printing.finishes.some(finish => finish !== 'nonfoil')) {
+    return printing;
+  }
+  const foilPrinting = (await listPrintingsOfCard(tx, printing.oracleId)).find(
+    ({ setCode, collectorNumber, finishes }) =>
+      setCode === printing.setCode &&
+      collectorNumber === `${printing.collectorNumber}★` &&
+      finishes.includes('foil'),
+  );
+  return foilPrinting ?? printing;
 }
 
 async function isWanted(tx: Transaction, printing: Printing): Promise<boolean> {
@@ -61,9 +78,10 @@ async function resolveLocationId(
   return location?.id ?? null;
 }
 
+/** Deleting a location moves its copies to no location, and the returned item follows them. */
 async function findItem(tx: Transaction, itemId: number): Promise<ScanItemRow | undefined> {
   const [item] = await tx.select().from(scanItems).where(eq(scanItems.id, itemId));
-  return item;
+  return item && { ...item, locationId: await resolveLocationId(tx, item.locationId) };
 }
 
 async function changeItem(
@@ -73,7 +91,7 @@ async function changeItem(
 ): Promise<void> {
   const target = { ...item, ...changes };
   const printing = await requirePrinting(tx, target.cardId);
-  target.finish = resolveFinish(printing.finishes, target.preferredFinish);
+  target.finish = resolveScanFinish(printing.finishes, target.preferredFinish);
   if (item.isPrintingCertain || getEntryId(item) !== getEntryId(target)) {
     target.wasEntryCertain = await isEntryCertainOutsideSession(tx, target);
   }
@@ -86,11 +104,11 @@ export async function recordScan(
   card: RecognizedCard,
   settings: ScannerSettings,
 ): Promise<RecordedScan> {
-  const printing = await requirePrinting(tx, card.cardId);
   const preferredFinish = settings.isFoil ? 'foil' : 'nonfoil';
+  const printing = await resolveRecognizedPrinting(tx, card.cardId, preferredFinish);
   const key = {
-    cardId: card.cardId,
-    finish: resolveFinish(printing.finishes, preferredFinish),
+    cardId: printing.cardId,
+    finish: resolveScanFinish(printing.finishes, preferredFinish),
     condition: settings.condition,
     language: card.language,
     locationId: await resolveLocationId(tx, settings.locationId),
@@ -113,15 +131,16 @@ export async function recordScan(
   return { itemId: item.id, unitPriceCents: getUnitPriceCents(printing, key.finish) };
 }
 
-/** Applies recognition's revised printing, unless the user has picked one. */
+/** Applies recognition's revised printing, unless the user has picked one or edited the entry. */
 export async function correctScan(
   tx: Transaction,
   itemId: number,
   card: RecognizedCard,
 ): Promise<void> {
   const item = await findItem(tx, itemId);
-  if (item && !item.isPrintingSelected) {
-    const { cardId, language, isPrintingCertain, rankedCardIds } = card;
+  if (item && !item.isPrintingSelected && (await hasEntryCopies(tx, item))) {
+    const { language, isPrintingCertain, rankedCardIds } = card;
+    const { cardId } = await resolveRecognizedPrinting(tx, card.cardId, item.preferredFinish);
     await changeItem(tx, item, { cardId, language, isPrintingCertain, rankedCardIds });
   }
 }
