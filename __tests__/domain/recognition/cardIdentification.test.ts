@@ -168,6 +168,14 @@ test.each<[string, CardFrameText]>([
     'a collector line with another artist',
     { type: 'Kreatur — Elf', footer: ['175/272 C', 'ORI • DE JOSH QUIGLY'] },
   ],
+  [
+    'a newer card with a similar title',
+    {
+      title: 'Elvish Missionary',
+      type: 'Creature — Elf Cleric',
+      footer: ['C 0012', 'QZX • EN JOSH QUIGLY'],
+    },
+  ],
   ['a type line alone', { type: 'Creature — Saproling' }],
 ])('%s adds nothing', async (_description, text) => {
   expect(await scanNames(text)).toEqual([]);

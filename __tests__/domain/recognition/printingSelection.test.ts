@@ -164,6 +164,14 @@ test('one misread language code is outvoted', async () => {
   expect(await recognition.scanFrames(frames)).toMatchObject([{ language: 'en' }]);
 });
 
+test('the only printing is uncertain when the footer names a set that the catalogue lacks', async () => {
+  const frame = buildFrame({ title: 'Shock', type: 'Instant', footer: ['C 0012', 'QZX • EN'] });
+
+  expect(await recognition.scanFrames([frame, frame])).toMatchObject([
+    { name: 'Shock', isPrintingCertain: false },
+  ]);
+});
+
 test('a set filter that lacks the card is ignored', async () => {
   expect(await scanBolt([], 'm21')).toMatchObject({
     printing: 'clb 187',

@@ -154,10 +154,12 @@ export class PrintingTally {
       hasSameCollectorLine(printing, choice.printing),
     );
     const ranking = new Set([choice, ...variants, ...ties, ...scored.slice(0, MAX_RANKED_COUNT)]);
+    const isOtherSetRead = this.languageCountsBySetKey.size > 0 && choice.evidence.setCode === 0;
     return {
       name: choice.printing.row.name,
       cardId: choice.printing.row.cardId,
-      isPrintingCertain: isCertain(choice, pool) && !isContradicted(choice, scored),
+      isPrintingCertain:
+        isCertain(choice, pool) && !isContradicted(choice, scored) && !isOtherSetRead,
       language:
         findMostFrequent(this.languageCountsBySetKey.get(choice.printing.setKey)) ??
         findMostFrequent(this.typeLanguageCounts) ??

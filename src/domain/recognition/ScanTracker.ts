@@ -1,4 +1,5 @@
 import type { Candidate } from './candidate';
+import { hasExactTitle } from './cardEvidence';
 import type { Observation } from './Observation';
 import type { PrintingChoice } from './PrintingTally';
 import { findWinner, MIN_MARGIN, rankCandidates, scoreFrames } from './ranking';
@@ -23,12 +24,6 @@ const MAX_WINDOW_MS = 1500;
 
 function isReadingOf(observation: Observation, candidate: Candidate): boolean {
   return scoreFrames([observation], candidate).specificity >= MIN_READING_SPECIFICITY;
-}
-
-function hasExactTitle({ reading }: Observation, { normalizedName }: Candidate): boolean {
-  return reading.titleMatches.some(
-    match => match.similarity === 1 && match.normalizedName === normalizedName,
-  );
 }
 
 function isTrackedCardVisible(observation: Observation, tracked: TrackedCard): boolean {
@@ -86,7 +81,9 @@ export class ScanTracker {
     if (normalizedName === tracked.candidate.normalizedName) {
       return tracked.isOtherPrinting(observation);
     }
-    return normalizedName !== this.replacedName || !hasExactTitle(observation, tracked.candidate);
+    return (
+      normalizedName !== this.replacedName || !hasExactTitle(observation.reading, tracked.candidate)
+    );
   }
 
   private confirmCard(setCodeFilter: string | null): ScanEvent | null {

@@ -12,6 +12,7 @@ export interface CardEvidence {
   rulesText: number;
   /** The name recurs below the title. */
   mention: number;
+  /** Negative when the artist in view has drawn no printing of the card. */
   footer: number;
   /** The frame is laid out like any Magic card. */
   layout: number;
@@ -44,6 +45,14 @@ const MENTION_POINTS = 2;
 const MIN_EMBEDDED_MENTION_LENGTH = 12;
 const LAYOUT_POINTS = 0.75;
 const FOOTER_POINTS = { setCode: 2, number: 2, artist: 2.5, year: 0.5, setSize: 0.5 };
+const FOOTER_CONFLICT_POINTS = -2;
+const MIN_PLAUSIBLE_ARTIST_AGREEMENT = 0.2;
+
+export function hasExactTitle(reading: FrameReading, { normalizedName }: Candidate): boolean {
+  return reading.titleMatches.some(
+    match => match.similarity === 1 && match.normalizedName === normalizedName,
+  );
+}
 
 function scoreTitle(reading: FrameReading, candidate: Candidate): number {
   let points = 0;
@@ -118,13 +127,19 @@ function scoreMention(
   return isMentioned ? MENTION_POINTS : 0;
 }
 
-function scoreFooter({ footer }: FrameReading, printings: readonly PrintingEvidence[]): number {
-  let points = 0;
-  for (const { setCode, number, artist, year, setSize } of printings) {
-    // With one misread digit, the collector line is that of another card, which the artist exposes.
-    if (footer.hasLegibleArtist && artist === 0) {
-      continue;
-    }
+function scoreFooter(
+  reading: FrameReading,
+  candidate: Candidate,
+  printings: readonly PrintingEvidence[],
+): number {
+  // With one misread digit, the collector line is that of another card, which the artist exposes.
+  const plausiblePrintings = reading.footer.hasLegibleArtist
+    ? printings.filter(({ artist }) => artist >= MIN_PLAUSIBLE_ARTIST_AGREEMENT)
+    : printings;
+  // An exact title is more likely a reprint that the catalogue lacks than another card.
+  let points =
+    plausiblePrintings.length > 0 || hasExactTitle(reading, candidate) ? 0 : FOOTER_CONFLICT_POINTS;
+  for (const { setCode, number, artist, year, setSize } of plausiblePrintings) {
     points = Math.max(
       points,
       FOOTER_POINTS.setCode * setCode +
@@ -144,7 +159,7 @@ export function compareCard(reading: FrameReading, candidate: Candidate): CardEv
     typeLine: scoreTypeLine(reading, candidate),
     rulesText: Math.max(...candidate.faces.map(face => scoreFaceRules(face, reading))),
     mention: scoreMention(reading, candidate),
-    footer: scoreFooter(reading, printings),
+    footer: scoreFooter(reading, candidate, printings),
     layout: LAYOUT_POINTS * (Number(reading.hasFooterAnchor) + Number(reading.hasRulesBelowArt)),
     printings,
   };

@@ -21,7 +21,7 @@ export interface Footer {
   years: number[];
   /** `toMatchKey` of the text that can hold the artist's name. */
   artistKey: string;
-  /** A name follows the set code, so an artist that `artistKey` lacks is not the card's. */
+  /** A name accompanies the set code, so an artist that `artistKey` lacks is not the card's. */
   hasLegibleArtist: boolean;
 }
 
@@ -51,8 +51,8 @@ const BULLETED_SET_LINE_PATTERN = new RegExp(
 );
 /** "KHM EN". Without a bullet only the start of a line counts. */
 const PLAIN_SET_LINE_PATTERN = new RegExp(`^\\W*(${CODE}) ?(${LANGUAGE_CODES})(?![a-z]{2})`);
-/** "WAR • EN ►ANNA PAINTER" */
-const LEGIBLE_ARTIST_PATTERN = new RegExp(`[•·*★ ](?:${LANGUAGE_CODES}) \\W*[A-Z]{3,} [A-Z]{4,}`);
+/** Frames with a set line print the artist in capitals: "►ANNA PAINTER". */
+const CAPITALIZED_NAME_PATTERN = /[A-Z]{3} [A-Z]{4}/;
 /** The set symbol of a core set, "M13", is itself text. */
 const SET_SYMBOL_PATTERN = /^M[12Il][\dOIl]$/;
 
@@ -160,13 +160,15 @@ export function isFooterAnchor(text: string): boolean {
 }
 
 export function parseFooter(texts: readonly string[]): Footer {
+  const setLines = texts.flatMap(text => parseSetLine(text) ?? []);
   return {
-    setLines: texts.flatMap(text => parseSetLine(text) ?? []),
+    setLines,
     numbers: texts.flatMap(text => parseNumber(text) ?? []),
     years: texts.flatMap(parseYears),
     artistKey: toMatchKey(
       texts.filter(text => isArtistCredit(text) || !SENTENCE_PATTERN.test(text)).join(''),
     ),
-    hasLegibleArtist: texts.some(text => LEGIBLE_ARTIST_PATTERN.test(text)),
+    hasLegibleArtist:
+      setLines.length > 0 && texts.some(text => CAPITALIZED_NAME_PATTERN.test(text)),
   };
 }

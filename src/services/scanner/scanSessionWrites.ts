@@ -58,7 +58,7 @@ async function resolveRecognizedPrinting(
       collectorNumber === `${printing.collectorNumber}★` &&
       finishes.includes('foil'),
   );
-  return foilPrinting ?? printing;
+  return foilPrinting ? requirePrinting(tx, foilPrinting.cardId) : printing;
 }
 
 async function isWanted(tx: Transaction, printing: Printing): Promise<boolean> {
