@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import range from 'lodash-es/range';
 import type { StackScreenProps } from '../../../src/navigation/routes';
 import { CardDetailScreen } from '../../../src/screens/card/CardDetailScreen';
@@ -10,10 +10,14 @@ import { addEntry } from '../../support/collectionFixtures';
 import { createTestApp, renderWithApp, type TestApp } from '../../support/renderWithApp';
 import { createTestDatabase } from '../../support/testDatabase';
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 // The price chart requests its history from the server, which these tests do not provide.
 jest.mock('../../../src/screens/card/PricePanel', () => ({ PricePanel: () => null }));
 
-const FIRST_RENDER_OPTIONS = { timeout: 10_000 };
+configure({ asyncUtilTimeout: 10_000 });
 
 let app: TestApp;
 
@@ -32,7 +36,7 @@ async function renderOwnedCard() {
   const entry = await addEntry(database, printing, { quantity: 3 });
   await addEntry(database, printing, { quantity: 2, condition: 'DMG' });
   renderCardDetail(entry);
-  await screen.findByText('In your collection', {}, FIRST_RENDER_OPTIONS);
+  await screen.findByText('In your collection');
   const deleteEntry = async () => {
     await act(() => database.transaction(tx => deleteEntries(tx, [entry])));
     await waitFor(() => expect(screen.queryByTestId('entry-list')).toBeNull());
@@ -77,7 +81,7 @@ test('a card with 100 entries mounts only the rows near the viewport', async () 
   }
   renderCardDetail(entries[0]!);
 
-  fireEvent.press(await screen.findByText('Show all 100 entries', {}, FIRST_RENDER_OPTIONS));
+  fireEvent.press(await screen.findByText('Show all 100 entries'));
 
   await waitFor(() => expect(screen.getAllByText('No location').length).toBeGreaterThan(5));
   expect(screen.getAllByText('No location').length).toBeLessThan(35);
@@ -98,7 +102,7 @@ describe('a printing that is not downloaded', () => {
 
     renderCardDetail(entry);
 
-    expect(await screen.findByText(/has 2 copies/, {}, FIRST_RENDER_OPTIONS)).toBeVisible();
+    expect(await screen.findByText(/has 2 copies/)).toBeVisible();
   });
 
   test('is fetched from the server while online', async () => {
@@ -108,6 +112,6 @@ describe('a printing that is not downloaded', () => {
 
     renderCardDetail(entry);
 
-    expect(await screen.findByText('In your collection', {}, FIRST_RENDER_OPTIONS)).toBeVisible();
+    expect(await screen.findByText('In your collection')).toBeVisible();
   });
 });
