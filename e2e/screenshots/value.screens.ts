@@ -56,16 +56,16 @@ test('too little history, failed requests and offline', async ({ app, page }) =>
   await captureState(page, 'insights-too-little-history');
 });
 
-test('long figures, no losers and no cards', async ({ app, page }) => {
+test('long figures, no gainers and no cards', async ({ app, page }) => {
   const seeder = await AccountSeeder.create(app);
   const printing = await seeder.findPrinting('Black Lotus');
   await seeder.setOwnedQuantity([printing], 10);
   await app.signIn(seeder.account);
   await app.getButton('Insights').click();
-  await expect(page.getByTestId('most-valuable')).toBeVisible();
-  await captureScreen(page, 'insights-long');
+  await expect(app.getText('No gainers')).toBeVisible();
+  await captureState(page, 'insights-no-gainers');
   await selectSegment(page, 'Losers');
-  await captureState(page, 'insights-no-losers');
+  await captureScreen(page, 'insights-long');
 
   await seeder.setOwnedQuantity([printing], 0);
   await expect(app.getText('Nothing to show yet')).toBeVisible();
