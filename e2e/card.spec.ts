@@ -30,7 +30,7 @@ test('stepping the quantity to 0 asks before deleting, and Undo restores the ent
 test('changing the finish of several copies asks how many', async ({ app, page }) => {
   await openOwnedBolt(app, 3);
 
-  await page.getByRole('radio', { name: 'Foil' }).click();
+  await page.getByRole('radio', { name: 'Foil', exact: true }).click();
   await app.getButton('Change 1 copy').click();
 
   await expect(page.getByTestId('entry-list').getByRole('button')).toContainText([
