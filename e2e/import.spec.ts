@@ -1,3 +1,4 @@
+import { AccountSeeder } from './support/AccountSeeder';
 import { expect, test } from './support/fixtures';
 import {
   chooseFile,
@@ -153,4 +154,15 @@ test.describe('deck import', () => {
 
     await expect(app.getConfirmation()).toContainText('Discard');
   });
+});
+
+test('the wanted list is shared as text', async ({ app }) => {
+  const seeder = await AccountSeeder.create(app);
+  await seeder.addWantedItem('Opt', 4);
+  await app.signIn(seeder.account);
+  await app.openTab('Wanted');
+
+  await app.getButton('Export wanted list').click();
+
+  expect(await shareFile(app)).toBe('4 Opt\n');
 });

@@ -84,6 +84,14 @@ test('deck import', async ({ app, page }) => {
   await captureState(page, 'export-deck');
 });
 
+test('wanted list export', async ({ app, page }) => {
+  await app.start('lived-in');
+  await app.openTab('Wanted');
+  await app.getButton('Export wanted list').click();
+  await expect(app.getButton('Copy text')).toBeInViewport();
+  await captureState(page, 'export-wanted');
+});
+
 test('import before the catalogue is complete', async ({ app, page }) => {
   await page.route(`${app.apiUrl}/catalogue/**`, route => route.abort());
   const { email, password } = await app.createAccount('empty');

@@ -33,8 +33,8 @@ export function ActionBar({ actions, isDisabled }: ActionBarProps): ReactElement
             onPress={onPress}
             style={styles.action}
           >
-            <Icon name={icon} size={20} color={color} />
-            <AppText variant="caption" color={color}>
+            <Icon name={icon} size={22} color={color} />
+            <AppText variant="label" color={color}>
               {label}
             </AppText>
           </Touchable>
@@ -54,7 +54,7 @@ const useStyles = makeStyles(colors => ({
   },
   action: {
     flexGrow: 1,
-    minWidth: 62,
+    minWidth: 56,
     alignItems: 'center',
     gap: 1,
     paddingHorizontal: SPACING.xs,

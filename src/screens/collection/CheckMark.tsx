@@ -9,8 +9,8 @@ export function CheckMark({
   size?: number;
 }): ReactElement {
   return isChecked ? (
-    <Icon name="check-circle" size={size} color="primary" />
+    <Icon name="checkbox-marked" size={size} color="primary" />
   ) : (
-    <Icon name="checkbox-blank-circle-outline" size={size} color="onSurfaceVariant" />
+    <Icon name="checkbox-blank-outline" size={size} color="onSurfaceVariant" />
   );
 }

@@ -28,7 +28,7 @@ export function CollectionShortcuts({
     {
       title: 'Select cards',
       subtitle: 'Move, edit or delete several at once',
-      icon: 'check-circle-outline',
+      icon: 'checkbox-multiple-marked-outline',
       onPress: onStartSelection,
     },
     {

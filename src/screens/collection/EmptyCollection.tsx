@@ -12,8 +12,8 @@ import { SPACING } from '../../theme/tokens';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { TotalPanel } from './TotalPanel';
 
-/** Below this height the large mark would push the scan button out of view. */
-const MIN_HEIGHT_FOR_LOGO = 480;
+/** Below this height the total and the large mark would push the scan button out of view. */
+const MIN_FULL_LAYOUT_HEIGHT = 480;
 
 export function CollectionSkeleton(): ReactElement {
   return (
@@ -33,6 +33,7 @@ export function EmptyCollection({ totals }: { totals: CollectionTotals }): React
   const { isFirstPullComplete, hasFailed } = useStore(sync.state);
   const isOnline = useIsOnline();
   const [height, setHeight] = useState(Infinity);
+  const isCompact = height < MIN_FULL_LAYOUT_HEIGHT;
 
   if (!isFirstPullComplete && isOnline && !hasFailed) {
     return <CollectionSkeleton />;
@@ -45,9 +46,9 @@ export function EmptyCollection({ totals }: { totals: CollectionTotals }): React
     >
       {isFirstPullComplete ? (
         <>
-          <TotalPanel totals={totals} />
+          {!isCompact && <TotalPanel totals={totals} />}
           <EmptyState
-            icon={height < MIN_HEIGHT_FOR_LOGO ? 'line-scan' : undefined}
+            icon={isCompact ? 'line-scan' : undefined}
             title="Your binder is empty"
             message="Point your camera at a card to see what it's worth."
           >
