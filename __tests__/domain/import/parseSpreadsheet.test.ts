@@ -40,6 +40,14 @@ test.each<[string, string[]]>([
     ],
   ],
   [
+    'text formulas',
+    [
+      CLEAN_LINES[0]!,
+      '="2","Teferi, Master of Time",m21,="75",,12.50',
+      '1,Opt,="eld",="59",foil,0.25',
+    ],
+  ],
+  [
     'stray spaces',
     [
       'Count , Name , Edition , Collector Number , Foil , Purchase Price',
@@ -117,6 +125,7 @@ test.each([
   ['Count,Name', '120,Total', 'setAside'],
   ['Count,Name,Condition', '1,Opt,N/A', undefined],
   ['Count,Name', 'some,Opt', 'problem'],
+  ['Count,Name', '1 2,Opt', 'problem'],
   ['Count,Name,Condition', '1,Opt,chewed', 'problem'],
   ['Count,Name', '1,Teferi, Master of Time', 'problem'],
 ])('under %s the row %s has the exclusion %s', async (header, line, expectedKind) => {
@@ -124,12 +133,23 @@ test.each([
   expect(row?.exclusion?.kind).toBe(expectedKind);
 });
 
-test('separate regular and foil quantities give two rows', async () => {
-  const rows = await parseValues(['Card,Total Qty,Reg Qty,Foil Qty', 'Opt,5,3,2']);
+test.each([
+  ['Card,Total Qty,Reg Qty,Foil Qty', 'Opt,4,3,1'],
+  ['Card,Non-foil,Foil', 'Opt,3,1'],
+  ['Card,Foils,Normal', 'Opt,1,3'],
+  ['Card,Qty,Quantity (Foil)', 'Opt,3,1'],
+  ['Card,Qty (foil),Qty (non-foil)', 'Opt,1,3'],
+])('the regular and foil quantities under %s give two rows', async (header, line) => {
+  const rows = await parseValues([header, line]);
   expect(rows.map(row => [row.quantity, row.reference.finish])).toEqual([
     [3, null],
-    [2, 'foil'],
+    [1, 'foil'],
   ]);
+});
+
+test('a count, a tab and a name are a list that needs no header', async () => {
+  const rows = await parseValues(['4\tOpt', '1\tBorrowing 100,000 Arrows']);
+  expect(rows.map(row => row.quantity)).toEqual([4, 1]);
 });
 
 test('notices name the ignored columns and a missing quantity column', async () => {
@@ -145,6 +165,11 @@ test.each([
   [['Name,Number', 'Opt,4'], 'could be a quantity or a collector number'],
   [['Count,Thing,Foil', '1,Opt,'], 'says which card a row is'],
   [['Count,Name', '1,"Opt', '1,Shock'], 'quotation mark on line 2'],
+  [['Name,Qty,Foils', 'Opt,4,1', 'Shock,4,3'], '“Foils” holds numbers of copies'],
+  [['Nom;Quantit\uFFFD', 'Opt;4'], 'isn’t UTF-8'],
+  [['Fire // Ice,3,APC', 'Opt,2,ELD'], 'no header row'],
+  [['4\tOpt\tELD'], 'no header row'],
+  [['%PDF-1.4', '1 0 obj'], 'PDF'],
   [['Count,Name'], 'no cards'],
   [[' '], 'nothing in this file'],
   [['C\0o\0u\0n\0t\0'], 'isn’t UTF-8'],

@@ -13,6 +13,8 @@ import { LIST_TYPES, toVocabularyKey, type Field } from './vocabulary';
 
 const NAME_FINISH_PATTERN = /\([^)]*\b(foil|etched)\b[^)]*\)/i;
 const MISSING_VALUE_PATTERN = /^(-|–|—|#?n\/a|nan|null)$/i;
+/** Exports for Excel write ="0149", so that it keeps the cell as text. */
+const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
 const FREE_TEXT_FIELDS: Field[] = ['location', 'note'];
 const TOTAL_PATTERN = /^\W*((grand |sub)?totals?|sum)\W*$/i;
 const TOTALS_ROW = createSetAside('A row of totals, not a card.');
@@ -29,7 +31,8 @@ export function getCell({ cells }: CsvRecord, header: Header, field: Field): str
   if (index === undefined) {
     return '';
   }
-  const text = unescapeFormula((cells[index] ?? '').trim());
+  const cell = (cells[index] ?? '').trim();
+  const text = cell[0] === '=' ? cell.replace(TEXT_FORMULA_PATTERN, '$1') : unescapeFormula(cell);
   return MISSING_VALUE_PATTERN.test(text) && !FREE_TEXT_FIELDS.includes(field) ? '' : text;
 }
 

@@ -1,13 +1,15 @@
 import maxBy from 'lodash-es/maxBy';
 import Papa from 'papaparse';
 import { UserError } from '../UserError';
-import { COLUMN_ALIASES, toVocabularyKey, type Field } from './vocabulary';
+import { COLUMN_ALIASES, NONFOIL_COUNT_HEADERS, toVocabularyKey, type Field } from './vocabulary';
 
 /** Tab comes first: a one-column file ties on every delimiter, and card names contain commas. */
 const DELIMITERS = ['\t', ',', ';', '|'];
 const SEARCHED_LINE_COUNT = 50;
 const SEARCHED_CHARACTER_COUNT = 50_000;
-const UNSPECIFIC_NUMBER_KEYS = ['number', 'no', 'num', 'nr'];
+const UNSPECIFIC_NUMBER_KEYS = ['number', 'no', 'num', 'nr', 'nummer', 'numero'];
+/** A remark such as “(USD)”. In “Quantity (Foil)” the parentheses belong to the name. */
+const LABEL_REMARK_PATTERN = /\((?!(?:non.?)?foil\)).*\)|\[.*\]/i;
 
 export interface Header {
   lineIndex: number;
@@ -20,13 +22,18 @@ export interface Header {
 function parseHeader(line: string, lineIndex: number, delimiter: string): Header {
   const [cells = []] = Papa.parse<string[]>(line, { delimiter }).data;
   const labels = cells.map(cell => cell.trim());
-  const keys = labels.map(label => toVocabularyKey(label.replace(/\(.*\)|\[.*\]/, '')));
+  const keys = labels.map(label => toVocabularyKey(label.replace(LABEL_REMARK_PATTERN, '')));
   const columnIndexes: Header['columnIndexes'] = {};
   for (const [field, aliases] of Object.entries(COLUMN_ALIASES) as [Field, string][]) {
     const alias = aliases.split(' ').find(candidate => keys.includes(candidate));
     if (alias) {
       columnIndexes[field] = keys.indexOf(alias);
     }
+  }
+  const { quantity = -1, finish = -1 } = columnIndexes;
+  if (NONFOIL_COUNT_HEADERS.includes(keys[quantity] ?? '') && /^foils?$/.test(keys[finish] ?? '')) {
+    columnIndexes.foilQuantity = finish;
+    delete columnIndexes.finish;
   }
   return { lineIndex, delimiter, labels, keys, columnIndexes };
 }
@@ -59,6 +66,12 @@ export function findHeader(text: string): Header | null {
 /** Throws a `UserError` when the columns of `header` are insufficient or ambiguous. */
 export function validateHeader(header: Header): void {
   const { keys, labels, columnIndexes } = header;
+  const damagedLabel = labels.find(label => label.includes('\uFFFD'));
+  if (damagedLabel) {
+    throw new UserError(
+      `The column name “${damagedLabel}” is damaged because this file isn’t UTF-8. Save it as “CSV UTF-8” first.`,
+    );
+  }
   if (!identifiesCards(header)) {
     throw new UserError(
       `No column on line ${header.lineIndex + 1} says which card a row is. Call the column with the card names “Name”.`,
@@ -76,6 +89,15 @@ export function validateHeader(header: Header): void {
   ) {
     throw new UserError(
       `The column “${labels[numberIndex]}” could be a quantity or a collector number. Call it “Quantity” or “Collector number”.`,
+    );
+  }
+}
+
+/** Throws a `UserError` when the finish column counts copies, so that its “1” does not mean “yes”. */
+export function validateFinishColumn({ labels, columnIndexes }: Header, cells: string[]): void {
+  if (cells.every(cell => /^\d*$/.test(cell)) && cells.some(cell => Number(cell) > 1)) {
+    throw new UserError(
+      `The column “${labels[columnIndexes.finish ?? -1]}” holds numbers of copies. Call it “Foil quantity”, and call the other count “Nonfoil quantity” or “Total quantity”.`,
     );
   }
 }

@@ -54,7 +54,7 @@ export function parseCurrency(text: string): string | undefined {
 
 /** Parses "4", "4x", "4.0" and "1,250". "1,000" may be 1 or 1000, so it is not accepted. */
 export function parseQuantity(text: string): number | undefined {
-  const digits = text.normalize('NFKC').replace(/^[x×+]|[x×]$|[\s'’]/gi, '');
+  const digits = text.normalize('NFKC').replace(/^[x×+]\s*|\s*[x×]$|[\s'’](?=\d{3}$)/gi, '');
   if (/^\d{1,9}([.,]0{1,2})?$/.test(digits)) {
     return parseInt(digits, 10);
   }

@@ -10,6 +10,8 @@ const MAX_FILE_MEGABYTES = 64;
 const MAX_LINE_COUNT = 1_000_000;
 const MAX_LIST_LINE_COUNT = 50_000;
 const MAX_LIST_LINE_LENGTH = 2000;
+/** A cell that holds only a number. A count, a tab and a name alone are a line of a list. */
+const NUMBER_CELL_PATTERN = /^"?\d+"?(?:[,;]|\t.*\t)|[,;\t] ?"?\d+"?(?:[,;\t]|$)/;
 
 /** Throws a `UserError` for a file that is too large to be read. */
 export function validateFileSize(byteCount: number): void {
@@ -23,6 +25,9 @@ export function validateFileSize(byteCount: number): void {
 function validateText(text: string): void {
   if (text.startsWith('PK\u0003\u0004')) {
     throw new UserError('This is a workbook or a zip file. Save the sheet as “CSV UTF-8” first.');
+  }
+  if (text.startsWith('%PDF-')) {
+    throw new UserError('This is a PDF. Export your cards as CSV or plain text instead.');
   }
   if (text.includes('\0')) {
     throw new UserError('This file isn’t UTF-8 text. Save it as “CSV UTF-8” or plain text first.');
@@ -46,10 +51,17 @@ function parseList(text: string): ParsedFile {
   if (text.trimStart().startsWith('<')) {
     return parseMtgoDeck(text.trimStart());
   }
-  const longLineIndex = text.split('\n').findIndex(line => line.length > MAX_LIST_LINE_LENGTH);
+  const lines = text.split('\n');
+  const longLineIndex = lines.findIndex(line => line.length > MAX_LIST_LINE_LENGTH);
   if (longLineIndex >= 0) {
     throw new UserError(
       `This file has no header row, and line ${longLineIndex + 1} is too long to name a card.`,
+    );
+  }
+  const filledLines = lines.map(line => line.trim()).filter(Boolean);
+  if (filledLines.filter(line => NUMBER_CELL_PATTERN.test(line)).length * 2 >= filledLines.length) {
+    throw new UserError(
+      'This spreadsheet has no header row that says what its columns hold. Add one, with names such as “Name”, “Quantity” and “Set”.',
     );
   }
   return parseDecklist(text);

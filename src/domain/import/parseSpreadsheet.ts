@@ -1,7 +1,7 @@
 import { forEachBatch, scaleProgress } from './batches';
 import { resolveColumnFormats } from './columnFormats';
 import { readCsvRecords } from './csvRecords';
-import { describeHeader, validateHeader, type Header } from './header';
+import { describeHeader, validateFinishColumn, validateHeader, type Header } from './header';
 import { getCell, RecordConverter } from './RecordConverter';
 import { isSevenGradeScale } from './terms';
 import type { ParsedFile, ParseOptions, ProgressCallback, SourceRow } from './types';
@@ -18,6 +18,7 @@ export async function parseSpreadsheet(
   const listDistinctCells = (field: Field): string[] => [
     ...new Set(records.map(record => getCell(record, header, field))),
   ];
+  validateFinishColumn(header, listDistinctCells('finish'));
   const { ambiguity, ...formats } = resolveColumnFormats(
     listDistinctCells('addedAt'),
     listDistinctCells('purchasePrice'),

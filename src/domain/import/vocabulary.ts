@@ -7,26 +7,30 @@ export function toVocabularyKey(text: string): string {
   return normalizeName(text.replace(/#/g, 'number')).replace(/ /g, '');
 }
 
+/** Headers of a column that counts only nonfoil copies, beside which “Foil” is a count too. */
+export const NONFOIL_COUNT_HEADERS = ['nonfoil', 'nonfoils', 'normal', 'regular'];
+
 /** Space-separated headers of each field. Of two headers of one field, the earlier one is used. */
 export const COLUMN_ALIASES = {
-  name: 'cardname name card title cardtitle productname englishname simplename kartenname karte nom nombre nome',
-  quantity:
-    'regqty regularqty regularquantity nonfoilqty nonfoilquantity normalqty quantity qty count amount copies quantityx owned qtyowned quantityowned numberowned copiesowned numberofcopies cardcount howmany have totalqty totalquantity anzahl menge quantite cantidad quantita quantidade',
-  foilQuantity: 'foilqty foilquantity foilcount foilcopies',
+  name: 'cardname name card title cardtitle productname englishname simplename kartenname karte nom carte nombre carta nome',
+  quantity: `regqty regularqty regularquantity nonfoilqty nonfoilquantity qtynonfoil quantitynonfoil normalqty quantity qty count amount copies quantityx owned qtyowned quantityowned numberowned copiesowned numberofcopies cardcount howmany have stock instock totalqty totalquantity anzahl menge quantite cantidad quantita quantidade ${NONFOIL_COUNT_HEADERS.join(' ')}`,
+  foilQuantity: 'foilqty foilquantity foilcount foilcopies qtyfoil quantityfoil',
   cardId: 'scryfallid scryfalluuid jsonid id',
   tcgplayerId: 'tcgplayerproductid tcgplayerid tcgid productid',
   setCode: 'setcode editioncode expansioncode setid setabbreviation code',
-  setName: 'setname editionname expansionname set edition expansion cardset',
+  setName:
+    'setname editionname expansionname set edition expansion cardset expname extension edicion edizione edicao',
   collectorNumber:
-    'collectornumber collectorsnumber cardnumber collectorno collectornum cardno setnumber cn number no num nr',
+    'collectornumber collectorsnumber cardnumber collectorno collectornum cardno setnumber cn number no num nr nummer numero',
   finish: 'finish foil isfoil printing foiling foiled foils premium extras',
-  condition: 'condition cardcondition cond grade quality zustand etat estado',
+  condition:
+    'condition cardcondition cond grade quality zustand etat estado condicion condizione condicao',
   language: 'language cardlanguage lang sprache langue idioma lingua',
   location:
     'location bindername foldername listname binder box folder storage storagelocation storedin',
   locationType: 'locationtype bindertype listtype',
   purchasePrice:
-    'purchaseprice pricebought acquiredprice pricepaid paid boughtfor boughtprice buyprice priceacquired acquisitionprice costbasis myprice',
+    'purchaseprice pricebought acquiredprice pricepaid paid boughtfor boughtprice buyprice priceacquired acquisitionprice costbasis myprice kaufpreis',
   currency: 'purchasecurrency purchasepricecurrency currency',
   addedAt:
     'dateadded added addedat addedon datebought purchasedate datepurchased acquireddate dateacquired acquired purchased date lastmodified',
@@ -77,12 +81,12 @@ export const FIVE_GRADE_PATTERN = /^(mp|hp|dmg)$|(light|moderate|heavi)ly/i;
 
 export const LANGUAGE_SPELLINGS = indexSpellings<Language>({
   en: 'en eng english enus engb englisch anglais ingles inglese',
-  es: 'es sp spa spanish espanol',
-  fr: 'fr fra fre french francais',
-  de: 'de ger deu german deutsch',
-  it: 'it ita italian italiano',
+  es: 'es sp spa spanish espanol spanisch espagnol',
+  fr: 'fr fra fre french francais franzosisch frances francese',
+  de: 'de ger deu german deutsch allemand aleman tedesco',
+  it: 'it ita italian italiano italienisch italien',
   pt: 'pt por ptbr portuguese portugues portuguesebrazil brazilianportuguese',
-  ja: 'ja jp jpn jap japanese',
+  ja: 'ja jp jpn jap japanese japanisch japonais japones giapponese',
   ko: 'ko kr kor korean',
   ru: 'ru rus russian',
   zhs: 'zhs zh zhcn zhhans cs cn chs chinese chineses schinese simplifiedchinese chinesesimplified',
