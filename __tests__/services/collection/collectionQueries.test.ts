@@ -199,6 +199,25 @@ test.each(SORT_KEYS)('pages sorted by %s hold each tied entry exactly once', asy
   );
 });
 
+test('filtered pages continue in order where the matches leave the leading rows', async () => {
+  const foilIndexes = [0, 1, 2, 44];
+  for (const index of range(45)) {
+    const finish = foilIndexes.includes(index) ? 'foil' : 'nonfoil';
+    await addCard({ name: `Card ${index}` }, { addedAt: index, finish });
+  }
+  const listAddedTimes = async (offset: number) => {
+    const page = await listCollectionPage(database.reader, {
+      filter: { ...EMPTY_FILTER, finishes: ['foil'] },
+      sort: { key: 'addedAt', isDescending: false },
+      offset,
+      limit: 2,
+    });
+    return page.map(entry => entry.addedAt);
+  };
+
+  expect([...(await listAddedTimes(0)), ...(await listAddedTimes(2))]).toEqual(foilIndexes);
+});
+
 test('listOwnedSets omits sets without an owned printing', async () => {
   await addCard({ name: 'Opt', setCode: 'eld' });
   await insertPrinting(database, { name: 'Shock', setCode: 'm21' });

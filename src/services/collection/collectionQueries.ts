@@ -1,4 +1,4 @@
-import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import {
   EMPTY_FILTER,
   type CollectionFilter,
@@ -13,6 +13,9 @@ import { listEntriesByIds, type CollectionEntry } from './entryQueries';
 import { buildFilterSql } from './filterSql';
 
 export const COLLECTION_PAGE_SIZE = 60;
+
+/** A filter that fewer than one in this many leading rows satisfy needs a table scan. */
+const LEADING_ROWS_PER_MATCH = 10;
 
 export interface CollectionTotals {
   entryCount: number;
@@ -42,33 +45,52 @@ function buildSumSql(expression: SQLWrapper): SQL<number> {
   return sql`coalesce(sum(${expression}), 0)`;
 }
 
-/**
- * An unfiltered list walks the sort column's index. A filtered one would look up most rows in index
- * order before it fills a page, so the unary plus makes it scan the table once instead.
- * The date index is exempt: the table is in nearly the same order, so its lookups are sequential.
- */
-function buildOrderSql({ key, isDescending }: CollectionSort, isFiltered: boolean): SQL[] {
+/** The unary plus makes SQLite sort the matching rows instead of reading them in index order. */
+function buildOrderSql({ key, isDescending }: CollectionSort, usesIndex: boolean): SQL[] {
   const direction = sql.raw(isDescending ? 'DESC' : 'ASC');
-  const prefix = sql.raw(isFiltered && key !== 'addedAt' ? '+' : '');
+  const prefix = sql.raw(usesIndex ? '' : '+');
   return [...SORT_COLUMNS[key], sql`rowid`].map(column => sql`${prefix}${column} ${direction}`);
+}
+
+/**
+ * A filter that most rows satisfy fills its page from the leading rows of the sort order. Any other
+ * filter scans the table once, which is several times faster than looking up each row in index order.
+ */
+async function listPageEntryIds(
+  db: Queryable,
+  { filter, sort, offset, limit }: CollectionPageRequest,
+): Promise<string[]> {
+  async function selectPage(condition: SQL | undefined): Promise<string[]> {
+    const rows = await db
+      .select({ entryId: ownedEntries.entryId })
+      .from(ownedEntries)
+      .where(condition)
+      .orderBy(...buildOrderSql(sort, condition === undefined))
+      .limit(limit)
+      .offset(offset);
+    return rows.map(row => row.entryId);
+  }
+
+  const filterCondition = buildFilterSql(filter);
+  if (filterCondition) {
+    const leadingRows = db
+      .select({ rowId: sql`rowid` })
+      .from(ownedEntries)
+      .orderBy(...buildOrderSql(sort, true))
+      .limit(LEADING_ROWS_PER_MATCH * (offset + limit));
+    const entryIds = await selectPage(and(inArray(sql`rowid`, leadingRows), filterCondition));
+    if (entryIds.length === limit) {
+      return entryIds;
+    }
+  }
+  return selectPage(filterCondition);
 }
 
 export async function listCollectionPage(
   db: Queryable,
-  { filter, sort, offset, limit }: CollectionPageRequest,
+  request: CollectionPageRequest,
 ): Promise<CollectionEntry[]> {
-  const condition = buildFilterSql(filter);
-  const rows = await db
-    .select({ entryId: ownedEntries.entryId })
-    .from(ownedEntries)
-    .where(condition)
-    .orderBy(...buildOrderSql(sort, condition !== undefined))
-    .limit(limit)
-    .offset(offset);
-  return listEntriesByIds(
-    db,
-    rows.map(row => row.entryId),
-  );
+  return listEntriesByIds(db, await listPageEntryIds(db, request));
 }
 
 /** Returns the ids of all entries that satisfy `filter`, for "Select all" and exports. */
@@ -92,7 +114,7 @@ export async function getCollectionTotals(
         .select({
           entryCount: sql<number>`count(*)`,
           copyCount: buildSumSql(quantity),
-          unpricedCopyCount: buildSumSql(sql`iif(${unitPriceCents} IS NULL, ${quantity}, 0)`),
+          unpricedCopyCount: sql<number>`coalesce(sum(${quantity}) FILTER (WHERE ${unitPriceCents} IS NULL), 0)`,
           valueCents: buildSumSql(lineValueCents),
         })
         .from(ownedEntries)
