@@ -1,4 +1,4 @@
-import { gt } from 'drizzle-orm';
+import { gt, sql } from 'drizzle-orm';
 import { computeFingerprint } from '../../../src/domain/import/fingerprint';
 import { getCollectionTotals } from '../../../src/services/collection/collectionQueries';
 import type { Database } from '../../../src/services/database/database';
@@ -102,6 +102,23 @@ test('an import that fails writes nothing', async () => {
 test('more locations than an account can hold are refused', async () => {
   const lines = Array.from({ length: 10_001 }, (_, index) => `Lightning Bolt,Slot ${index}`);
   await expect(importLines(database, ['Name,Location', ...lines])).rejects.toThrow('10,000');
+});
+
+test('an import past the entry limit of an account, which counts deleted entries, is refused', async () => {
+  await database.transaction(tx =>
+    tx.run(sql`
+      WITH RECURSIVE ids(id) AS (SELECT 1000001 UNION ALL SELECT id + 1 FROM ids LIMIT 1000000)
+      INSERT INTO entries SELECT id, '', '', '', '', NULL, 0, 1, NULL, NULL, NULL, 0, 0 FROM ids`),
+  );
+  await expect(importLines(database, ['Name', 'Lightning Bolt'])).rejects.toThrow('1,000,000');
+  expect(await listEntries()).toEqual([]);
+}, 60_000);
+
+test('an import into an empty collection keeps every index', async () => {
+  const listSchema = () => database.reader.values(sql`SELECT sql FROM sqlite_schema ORDER BY name`);
+  const expectedSchema = await listSchema();
+  await importLines(database, ['Name', 'Lightning Bolt']);
+  expect(await listSchema()).toEqual(expectedSchema);
 });
 
 test('undoing an import removes its copies and locations, and keeps a later import', async () => {

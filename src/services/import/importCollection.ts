@@ -1,4 +1,4 @@
-import { gt } from 'drizzle-orm';
+import { count, gt } from 'drizzle-orm';
 import maxBy from 'lodash-es/maxBy';
 import { v4 as uuidV4 } from 'uuid';
 import { sumQuantities } from '../../domain/decks/deckLine';
@@ -16,6 +16,7 @@ import { imports, importUndoBatches } from '../database/schema/imports';
 import { entries } from '../database/schema/userData';
 import { listLocations } from '../locations/locationQueries';
 import { commitMutations } from '../sync/commitMutations';
+import { runWithDeferredIndexes } from './deferredIndexes';
 import type { ImportRecord } from './importHistory';
 
 export interface CollectionImport {
@@ -24,8 +25,9 @@ export interface CollectionImport {
   rows: readonly IncludedRow[];
 }
 
-/** The server rejects an account's locations past this number. */
+// The server rejects an account's rows past these numbers.
 const MAX_LOCATION_COUNT = 10_000;
+const MAX_ENTRY_COUNT = 1_000_000;
 
 /** Location ids by lower-case name. */
 type LocationIds = Map<string, string>;
@@ -93,6 +95,12 @@ async function assertQuantityLimits(
   }
 }
 
+/** Includes deleted entries, as the server's limit does. */
+async function countStoredEntries(tx: Transaction): Promise<number> {
+  const [row] = await tx.select({ entryCount: count() }).from(entries);
+  return row?.entryCount ?? 0;
+}
+
 /** Adds the rows to the collection and records the import, so that `undoImport` can reverse it. */
 export async function importCollection(
   tx: Transaction,
@@ -117,9 +125,19 @@ export async function importCollection(
     left.printing.cardId < right.printing.cardId ? -1 : 1,
   );
   await assertQuantityLimits(tx, mergedRows, locationIds);
-  await forEachBatch(mergedRows, onProgress, async batch => {
-    const additions = batch.map(row => buildAddition(row, locationIds));
-    await storeUndoBatch(await addCopies(tx, additions));
-  });
+  const writeEntries = (): Promise<void> =>
+    forEachBatch(mergedRows, onProgress, async batch => {
+      const additions = batch.map(row => buildAddition(row, locationIds));
+      await storeUndoBatch(await addCopies(tx, additions));
+    });
+  // Rebuilding an index also processes the existing entries, so it pays only for a larger import.
+  const isBulkLoad = mergedRows.length > (await countStoredEntries(tx));
+  await (isBulkLoad ? runWithDeferredIndexes(tx, writeEntries) : writeEntries());
+
+  if ((await countStoredEntries(tx)) > MAX_ENTRY_COUNT) {
+    throw new UserError(
+      `An account holds at most ${formatInteger(MAX_ENTRY_COUNT)} entries, and this file would take yours past that.`,
+    );
+  }
   return record;
 }

@@ -26,13 +26,32 @@ function buildInsert(condition: string): string {
     WHERE ${condition} AND quantity > 0;`;
 }
 
+/**
+ * Builds the statement that adds the `owned_entries` rows that match `condition` to the totals.
+ * An insert trigger on `owned_entries` would make SQLite create a temporary table for each entry.
+ */
+function buildTotalsAddition(condition: string): string {
+  return `INSERT INTO location_totals
+    SELECT coalesce(location_id, ''), 1, quantity, iif(unit_price_cents IS NULL, quantity, 0), line_value_cents
+    FROM owned_entries WHERE ${condition}
+    ON CONFLICT DO UPDATE SET
+      entry_count = entry_count + 1,
+      copy_count = copy_count + excluded.copy_count,
+      unpriced_copy_count = unpriced_copy_count + excluded.unpriced_copy_count,
+      value_cents = value_cents + excluded.value_cents;`;
+}
+
+const INSERT_NEW_ENTRY = `${buildInsert('entries.rowid = NEW.rowid')}
+  ${buildTotalsAddition('rowid = last_insert_rowid() AND NEW.quantity > 0')}`;
+
 function buildEntryDelete(row: 'OLD' | 'NEW'): string {
   return `DELETE FROM owned_entries WHERE card_id = ${row}.card_id AND entry_id = ${row}.id;`;
 }
 
 function buildPrintingRefresh(row: 'OLD' | 'NEW'): string {
   return `DELETE FROM owned_entries WHERE card_id = ${row}.card_id;
-    ${buildInsert(`entries.card_id = ${row}.card_id`)}`;
+    ${buildInsert(`entries.card_id = ${row}.card_id`)}
+    ${buildTotalsAddition(`card_id = ${row}.card_id`)}`;
 }
 
 function buildCardRefresh(row: 'OLD' | 'NEW'): string {
@@ -41,15 +60,6 @@ function buildCardRefresh(row: 'OLD' | 'NEW'): string {
         FROM (SELECT 1) LEFT JOIN cards ON oracle_id = ${row}.oracle_id)
     WHERE oracle_id = ${row}.oracle_id;`;
 }
-
-const ADD_TO_TOTALS = `INSERT INTO location_totals VALUES (
-    coalesce(NEW.location_id, ''), 1, NEW.quantity,
-    iif(NEW.unit_price_cents IS NULL, NEW.quantity, 0), NEW.line_value_cents
-  ) ON CONFLICT DO UPDATE SET
-    entry_count = entry_count + 1,
-    copy_count = copy_count + excluded.copy_count,
-    unpriced_copy_count = unpriced_copy_count + excluded.unpriced_copy_count,
-    value_cents = value_cents + excluded.value_cents;`;
 
 // This never inserts a row, so sign-out can empty the tables in any order.
 const SUBTRACT_FROM_TOTALS = `UPDATE location_totals SET
@@ -93,9 +103,8 @@ export const createOwnedEntries = [
   ) WITHOUT ROWID`,
 
   // INSERT OR REPLACE fires no delete trigger, so every insert trigger also removes the old rows.
-  `CREATE TRIGGER entry_inserted AFTER INSERT ON entries BEGIN
-    ${buildEntryDelete('NEW')} ${buildInsert('entries.rowid = NEW.rowid')}
-  END`,
+  `CREATE TRIGGER entry_inserted AFTER INSERT ON entries
+  BEGIN ${buildEntryDelete('NEW')} ${INSERT_NEW_ENTRY} END`,
   // The id determines the printing, finish and location, so an update never changes them.
   `CREATE TRIGGER entry_updated AFTER UPDATE ON entries
   WHEN OLD.quantity > 0 AND NEW.quantity > 0 BEGIN
@@ -104,7 +113,7 @@ export const createOwnedEntries = [
     WHERE card_id = NEW.card_id AND entry_id = NEW.id;
   END`,
   `CREATE TRIGGER entry_restored AFTER UPDATE ON entries WHEN OLD.quantity = 0
-  BEGIN ${buildInsert('entries.rowid = NEW.rowid')} END`,
+  BEGIN ${INSERT_NEW_ENTRY} END`,
   `CREATE TRIGGER entry_emptied AFTER UPDATE ON entries WHEN NEW.quantity = 0
   BEGIN ${buildEntryDelete('OLD')} END`,
   `CREATE TRIGGER entry_deleted AFTER DELETE ON entries BEGIN ${buildEntryDelete('OLD')} END`,
@@ -130,8 +139,7 @@ export const createOwnedEntries = [
   BEGIN ${buildCardRefresh('NEW')} END`,
   `CREATE TRIGGER card_deleted AFTER DELETE ON cards BEGIN ${buildCardRefresh('OLD')} END`,
 
-  `CREATE TRIGGER owned_entry_inserted AFTER INSERT ON owned_entries BEGIN ${ADD_TO_TOTALS} END`,
   `CREATE TRIGGER owned_entry_updated AFTER UPDATE OF quantity, unit_price_cents ON owned_entries
-  BEGIN ${SUBTRACT_FROM_TOTALS} ${ADD_TO_TOTALS} END`,
+  BEGIN ${SUBTRACT_FROM_TOTALS} ${buildTotalsAddition('rowid = NEW.rowid')} END`,
   `CREATE TRIGGER owned_entry_deleted AFTER DELETE ON owned_entries BEGIN ${SUBTRACT_FROM_TOTALS} END`,
 ];
