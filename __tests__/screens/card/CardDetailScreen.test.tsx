@@ -83,8 +83,8 @@ test('a card with 100 entries mounts only the rows near the viewport', async () 
 
   fireEvent.press(await screen.findByText('Show all 100 entries'));
 
-  await waitFor(() => expect(screen.getAllByText('No location').length).toBeGreaterThan(5));
-  expect(screen.getAllByText('No location').length).toBeLessThan(35);
+  await waitFor(() => expect(screen.getAllByText('1 copy').length).toBeGreaterThan(5));
+  expect(screen.getAllByText('1 copy').length).toBeLessThan(35);
 });
 
 describe('a printing that is not downloaded', () => {

@@ -106,7 +106,7 @@ function EntryRow({ entry, isSelected, onPress }: EntryRowProps): ReactElement |
     printing && (
       <PrintingRow
         printing={printing}
-        title={entry.locationName ?? 'No location'}
+        title={printing.setName}
         value={formatCents(entry.lineValueCents)}
         valueCaption={formatCount(entry.quantity, 'copy', 'copies')}
         accessibilityState={{ selected: isSelected }}
@@ -119,6 +119,7 @@ function EntryRow({ entry, isSelected, onPress }: EntryRowProps): ReactElement |
             formatPrintingCode(printing),
             entry.condition,
             entry.language !== 'en' && LANGUAGE_LABELS[entry.language],
+            entry.locationName,
           ]
             .filter(Boolean)
             .join(' · ')}
