@@ -15,7 +15,7 @@ import type { Database, Transaction } from '../../src/services/database/database
 import { outbox } from '../../src/services/database/schema/outbox';
 import { decks, entries } from '../../src/services/database/schema/userData';
 import { commitMutations } from '../../src/services/sync/commitMutations';
-import type { Edit, Snapshot } from './oracle';
+import type { Snapshot, UserEdit } from './oracle';
 import type { Random } from './random';
 
 /** Every device edits this card in every way. */
@@ -45,7 +45,7 @@ function getKey(entry: string): EntryKey {
 }
 
 /** Chooses an edit that the app would offer to a user who sees `snapshot`. */
-export function chooseEdit(random: Random, snapshot: Snapshot, privateCard: string): Edit {
+export function chooseEdit(random: Random, snapshot: Snapshot, privateCard: string): UserEdit {
   const text = `text ${random.getInteger(1000)}`;
   if (random.hasChance(15)) {
     const isDeletion = snapshot.deckName !== null && random.hasChance(50);
@@ -59,19 +59,20 @@ export function chooseEdit(random: Random, snapshot: Snapshot, privateCard: stri
   if (ownedCount === 0) {
     return { type: 'scan', entry };
   }
-  const relativeEdits: Edit[] = [
+  const relativeEdits: UserEdit[] = [
     { type: 'scan', entry },
     { type: 'move', entry, targetEntry, quantity: 1 + random.getInteger(ownedCount) },
   ];
-  const absoluteEdits: Edit[] = [
-    { type: 'setQuantity', entry, quantity: 1 + random.getInteger(9) },
+  const absoluteEdits: UserEdit[] = [
+    // From 1 to 9, and never `ownedCount`.
+    { type: 'setQuantity', entry, quantity: 1 + ((ownedCount + random.getInteger(8)) % 9) },
     { type: 'setQuantity', entry, quantity: 0 },
     { type: 'setNote', entry, note: text },
   ];
   return random.pickItem([...relativeEdits, ...(card === SCANNED_CARD ? [] : absoluteEdits)]);
 }
 
-function writeEdit(tx: Transaction, edit: Edit): Promise<unknown> {
+function writeEdit(tx: Transaction, edit: UserEdit): Promise<unknown> {
   switch (edit.type) {
     case 'scan':
       return addCopies(tx, [{ key: getKey(edit.entry), quantity: 1 }]);
@@ -96,7 +97,7 @@ function writeEdit(tx: Transaction, edit: Edit): Promise<unknown> {
 }
 
 /** Returns the mutation that the edit queued. */
-export function performEdit(database: Database, edit: Edit): Promise<Mutation> {
+export function performEdit(database: Database, edit: UserEdit): Promise<Mutation> {
   return database.transaction(async tx => {
     await writeEdit(tx, edit);
     const [row] = await tx.select().from(outbox).orderBy(desc(outbox.sequence)).limit(1);

@@ -13,7 +13,7 @@ import {
   readSnapshot,
   SCANNED_CARD,
 } from './edits';
-import { Oracle, type Edit } from './oracle';
+import { Oracle, toRelativeEdit, type Edit } from './oracle';
 import { Random } from './random';
 import type { SimulatedDevice } from './simulatedDevice';
 
@@ -109,10 +109,13 @@ class History {
 
   private async edit(participant: Participant): Promise<void> {
     const { device, privateCard, privateOracle } = participant;
-    const { database } = device.services;
-    const edit = chooseEdit(this.random, await readSnapshot(database), privateCard);
+    const { database, sync } = device.services;
+    const snapshot = await readSnapshot(database);
+    const userEdit = chooseEdit(this.random, snapshot, privateCard);
+    const { isFirstPullComplete } = sync.state.getState();
+    const edit = isFirstPullComplete ? userEdit : toRelativeEdit(userEdit, snapshot);
     const startTime = Date.now();
-    const { id, updatedAt } = await performEdit(database, edit);
+    const { id, updatedAt } = await performEdit(database, userEdit);
     const clockErrorMs = Math.max(startTime - updatedAt, updatedAt - Date.now());
     // A sync in progress has not added its duration to the bound yet.
     if (!participant.isSyncing) {
@@ -122,7 +125,7 @@ class History {
       );
     }
     this.undeliveredEdits.set(id, { edit, editTime: updatedAt });
-    privateOracle.applyEdit(edit, 0, 0);
+    privateOracle.applyEdit(userEdit, 0, 0);
     this.scanCount += Number(edit.type === 'scan' && edit.entry.startsWith(SCANNED_CARD));
     this.events.push('edit');
   }

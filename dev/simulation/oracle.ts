@@ -1,11 +1,13 @@
 /** What a user did, in terms that do not depend on the app's mutation format. */
-export type Edit =
+export type UserEdit =
   | { type: 'scan'; entry: string }
   | { type: 'setQuantity'; entry: string; quantity: number }
   | { type: 'setNote'; entry: string; note: string }
   | { type: 'move'; entry: string; targetEntry: string; quantity: number }
   | { type: 'saveDeck'; name: string }
   | { type: 'deleteDeck' };
+
+export type Edit = UserEdit | { type: 'changeQuantity'; entry: string; delta: number };
 
 export interface EntryState {
   quantity: number;
@@ -20,6 +22,15 @@ export interface Snapshot {
 
 const DECK = 'deck';
 
+/** On a device that has not completed a pull, a quantity edit affects only the copies in `snapshot`. */
+export function toRelativeEdit(edit: UserEdit, snapshot: Snapshot): Edit {
+  if (edit.type !== 'setQuantity') {
+    return edit;
+  }
+  const delta = edit.quantity - (snapshot.entries[edit.entry]?.quantity ?? 0);
+  return { type: 'changeQuantity', entry: edit.entry, delta };
+}
+
 /** The promised behaviour of sync, written without any of the app's or the server's code. */
 export class Oracle {
   private readonly entries = new Map<string, EntryState>();
@@ -29,7 +40,7 @@ export class Oracle {
   /** Applies an edit made at `editTime` that reaches the server, once, at `arrivalTime`. */
   applyEdit(edit: Edit, editTime: number, arrivalTime: number): void {
     const subject = 'entry' in edit ? edit.entry : DECK;
-    const isRelative = edit.type === 'scan' || edit.type === 'move';
+    const isRelative = ['scan', 'changeQuantity', 'move'].includes(edit.type);
     if (!isRelative && editTime < this.getWriteTime(subject)) {
       return;
     }
@@ -54,6 +65,10 @@ export class Oracle {
         return [this.setEntry(edit.entry, quantity + 1, note)];
       case 'setQuantity':
         return [this.setEntry(edit.entry, edit.quantity, note)];
+      case 'changeQuantity': {
+        const newQuantity = Math.max(0, quantity + edit.delta);
+        return newQuantity === quantity ? [] : [this.setEntry(edit.entry, newQuantity, note)];
+      }
       case 'setNote':
         return [this.setEntry(edit.entry, quantity, edit.note)];
       case 'move': {

@@ -81,6 +81,19 @@ test('expired session', async ({ app, page }) => {
   await captureScreen(page, 'sign-in-again');
 });
 
+test('missing account', async ({ app, page }) => {
+  await app.start('lived-in');
+  await openSettings(app);
+  await page.route('**/sync?*', route =>
+    route.fulfill({ status: 401, json: { code: 'account_missing', message: '' } }),
+  );
+  await app.getButton('Sync now').click();
+  await app.getButton(/^Sign in again to sync/).click();
+  await captureScreen(page, 'account-recovery');
+  await app.getButton('Sign out').click();
+  await captureState(page, 'account-recovery-sign-out');
+});
+
 test('deleted account', async ({ app, page }) => {
   const { password } = await app.start();
   await openSettings(app);

@@ -47,7 +47,7 @@ export async function editDisplayName(app: AppDriver, displayName: string) {
 
 /** Makes the server reject one edit, by emptying the display name in its request. */
 export async function createRejectedEdit(app: AppDriver) {
-  await app.page.route('**/sync', route =>
+  await app.page.route('**/sync?*', route =>
     route.continue({ postData: route.request().postData()?.replace('Rejected name', '') }),
   );
   await editDisplayName(app, 'Rejected name');

@@ -31,6 +31,7 @@ export const signInFormSchema = z.object({ email, password });
 export const signUpFormSchema = z.object({ displayName, email, password: newPassword });
 export const emailFormSchema = z.object({ email });
 export const passwordFormSchema = z.object({ password });
+export const newPasswordFormSchema = z.object({ password: newPassword });
 export const passwordChangeFormSchema = z.object({ currentPassword: password, newPassword });
 export const displayNameFormSchema = z.object({ displayName });
 

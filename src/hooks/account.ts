@@ -1,10 +1,10 @@
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
-import { useConfirm } from '../context/ConfirmContext';
+import { useConfirm, type ConfirmOptions } from '../context/ConfirmContext';
 import { usePlatform } from '../context/PlatformContext';
 import { useServices } from '../context/ServicesContext';
 import { formatCount } from '../domain/formatting';
 import { getUserMessage, UserError } from '../domain/UserError';
-import type { SessionState } from '../services/auth/session';
+import { isAccountMissing, type SessionState } from '../services/auth/session';
 import { settings } from '../services/database/schema/userData';
 import { rejectedMutations } from '../services/database/schema/outbox';
 import { getDisplayName } from '../services/settings/displayName';
@@ -73,6 +73,35 @@ export function useAccountRequest<Values = void>(
   };
 }
 
+function buildSignOutConfirmation(state: SessionState, pendingCount: number): ConfirmOptions {
+  const warning = {
+    confirmLabel: 'Sign out anyway',
+    cancelLabel: 'Stay signed in',
+    isDestructive: true,
+  };
+  if (isAccountMissing(state)) {
+    return {
+      ...warning,
+      title: 'Lose your cards?',
+      message:
+        "We can't find your account, so this phone may hold the only copy of your cards. Signing out removes them for good.",
+    };
+  }
+  if (pendingCount > 0) {
+    return {
+      ...warning,
+      title: `Lose ${formatCount(pendingCount, 'unsynced change')}?`,
+      message:
+        "Signing out removes your cards from this phone, and changes that haven't synced are lost for good.",
+    };
+  }
+  return {
+    title: 'Sign out?',
+    message: 'Your cards are safe in your account, and come back when you sign in.',
+    confirmLabel: 'Sign out',
+  };
+}
+
 /** Returns a function that asks for confirmation, with a warning about unsynced edits, and signs out. */
 export function useSignOut(): () => void {
   const { database, session } = useServices();
@@ -82,20 +111,7 @@ export function useSignOut(): () => void {
   async function confirmSignOut(): Promise<void> {
     const pendingCount = await countPendingMutations(database.reader);
     const isConfirmed = await requestConfirmation(
-      pendingCount > 0
-        ? {
-            title: `Lose ${formatCount(pendingCount, 'unsynced change')}?`,
-            message:
-              "Signing out removes your cards from this phone, and changes that haven't synced are lost for good.",
-            confirmLabel: 'Sign out anyway',
-            cancelLabel: 'Stay signed in',
-            isDestructive: true,
-          }
-        : {
-            title: 'Sign out?',
-            message: 'Your cards are safe in your account, and come back when you sign in.',
-            confirmLabel: 'Sign out',
-          },
+      buildSignOutConfirmation(session.state.getState(), pendingCount),
     );
     if (isConfirmed) {
       await session.signOut();

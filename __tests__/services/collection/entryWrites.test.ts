@@ -12,8 +12,10 @@ import {
 } from '../../../src/services/collection/entryWrites';
 import type { Database, Transaction } from '../../../src/services/database/database';
 import { entries } from '../../../src/services/database/schema/userData';
+import { writeStoredValue } from '../../../src/services/database/storedValues';
 import { commitMutations } from '../../../src/services/sync/commitMutations';
 import { countPendingMutations, readOutboxBatch } from '../../../src/services/sync/outbox';
+import { LAST_SYNCED_AT } from '../../../src/services/sync/syncValues';
 import { createTestDatabase } from '../../support/testDatabase';
 
 const key = buildEntryKey({ cardId: '0b6f6d0e-3c53-4f0b-9c55-0d5a3c1e7a01', finish: 'nonfoil' });
@@ -109,7 +111,8 @@ test('undoing a deletion restores the note and the purchase price', async () => 
   expect(await listOwnedEntries()).toMatchObject([{ ...details, quantity: 2 }]);
 });
 
-test('undo restores the collection after any edit', async () => {
+test.each([null, 1])('undo reverses any edit, with lastSyncedAt %p', async lastSyncedAt => {
+  await database.transaction(tx => writeStoredValue(tx, LAST_SYNCED_AT, lastSyncedAt));
   const anyKey = fc.constantFrom(key, foilKey);
   const anyQuantity = fc.integer({ min: 1, max: 3 });
   const anyDetails = fc.constantFrom({}, details, { note: 'Bent', isPrintingCertain: false });

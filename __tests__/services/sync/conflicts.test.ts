@@ -82,6 +82,7 @@ test('an earlier edit does not revive a deleted entry', async () => {
 });
 
 test('a second stepper tap while the first is in flight is never overwritten', async () => {
+  await shareCopies(1);
   await write(phone, tx => setEntryQuantity(tx, key, 2));
   const shownQuantities = new Set<number>();
   phone.fetchSync = async request => {
@@ -113,6 +114,44 @@ test('moving the same copies to foil on both devices invents none', async () => 
   await write(tablet, tx => moveCopies(tx, [move]));
 
   await expectEntriesOnBoth([{ finish: 'foil', quantity: 2 }]);
+});
+
+describe('before its first pull', () => {
+  beforeEach(async () => {
+    await addCard(phone, 4);
+    await syncInOrder(phone);
+    await addCard(tablet);
+  });
+
+  test('a stepper tap on a new device keeps the copies that it has not shown', async () => {
+    await write(tablet, tx => setEntryQuantity(tx, key, 2));
+
+    await expectEntriesOnBoth([{ quantity: 6 }]);
+  });
+
+  test('a deletion on a new device keeps the copies that it has not shown', async () => {
+    await write(tablet, tx => deleteEntries(tx, [key]));
+
+    await expectEntriesOnBoth([{ quantity: 4 }]);
+  });
+});
+
+test('a scan during a pull is pushed before the next page', async () => {
+  await addCard(phone, 4);
+  await syncInOrder(phone);
+  const methods: string[] = [];
+  tablet.fetchSync = async request => {
+    if (methods.push(request.method) > 1) {
+      return fetch(request);
+    }
+    await addCard(tablet);
+    return fetch(request.url.replace(/limit=\d+/, 'limit=1'), { headers: request.headers });
+  };
+
+  await syncInOrder(tablet);
+
+  expect(methods).toEqual(['GET', 'POST', 'GET']);
+  expect(await countCopies(tablet)).toBe(5);
 });
 
 test('a deleted deck stays deleted when a device with an older copy syncs', async () => {

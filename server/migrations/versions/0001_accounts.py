@@ -33,6 +33,11 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
     )
     op.create_table(
+        "deletion_records",
+        sa.Column("digest", sa.LargeBinary(), primary_key=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+    )
+    op.create_table(
         "email_tokens",
         sa.Column("digest", sa.LargeBinary(), primary_key=True),
         create_user_id_column(),
@@ -66,5 +71,6 @@ def downgrade() -> None:
     op.drop_table("used_share_ids")
     op.drop_table("share_links")
     op.drop_table("email_tokens")
+    op.drop_table("deletion_records")
     op.drop_table("auth_sessions")
     op.drop_table("users")

@@ -80,9 +80,16 @@ def upgrade() -> None:
         sa.Column("status", sa.String(), nullable=False),
         sa.Column("reason", sa.String()),
     )
+    user_reference = sa.ForeignKey("users.id", ondelete="CASCADE")
+    op.create_table(
+        "past_versions",
+        sa.Column("user_id", sa.Uuid(), user_reference, primary_key=True),
+        sa.Column("version", sa.BigInteger(), primary_key=True),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("past_versions")
     op.drop_table("mutation_records")
     op.drop_table("user_settings")
     op.drop_table("wanted_items")

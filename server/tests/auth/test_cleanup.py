@@ -1,10 +1,11 @@
 import pytest
 from sqlmodel import select, update
 
-from ninepocket.auth.models import AuthSession, EmailToken
+from ninepocket.auth.models import AuthSession, DeletionRecord, EmailToken
 from ninepocket.auth.tasks import delete_expired_credentials
 from ninepocket.clock import get_current_time
 from ninepocket.worker import app as worker_app
+from tests.support.accounts import delete_account, get_token_error
 from tests.support.mail import request_reset_token
 
 
@@ -20,6 +21,18 @@ def test_only_expired_rows_are_deleted(client, session, outbox, user, other_user
     delete_expired_credentials()
 
     assert session.exec(select(model.user_id)).all() == [other_user.id]
+
+
+def test_only_expired_deletion_records_are_deleted(client, session, user, other_user):
+    delete_account(client, user)
+    session.exec(update(DeletionRecord).values(expires_at=get_current_time()))
+    session.commit()
+    delete_account(client, other_user)
+
+    delete_expired_credentials()
+
+    assert get_token_error(client, user) == "account_missing"
+    assert get_token_error(client, other_user) == "account_deleted"
 
 
 def test_every_scheduled_task_is_registered():

@@ -3,10 +3,10 @@ from datetime import timedelta
 
 import jwt
 import pytest
-from sqlmodel import select
+from sqlmodel import delete, select
 
 from ninepocket.auth import sessions
-from ninepocket.auth.models import AuthSession
+from ninepocket.auth.models import AuthSession, User
 from ninepocket.clock import get_current_time
 from tests.support.accounts import SignedInUser, delete_account, get_token_error, log_in
 
@@ -63,12 +63,23 @@ def test_logout_revokes_renewed_tokens_too(client, user):
     assert get_token_error(client, renewed) == "session_expired"
 
 
-def test_expired_token_of_a_deleted_account_reports_the_deletion(client, user, advance_clock):
+def test_expired_token_reports_a_deletion_that_is_still_recorded(client, user, advance_clock):
+    advance_clock(days=60)
     delete_account(client, user)
 
     advance_clock(days=91)
 
     assert get_token_error(client, user) == "account_deleted"
+
+
+def test_user_who_is_absent_from_a_restored_backup_is_not_reported_as_deleted(
+    client, session, user, other_user
+):
+    delete_account(client, other_user)
+    session.exec(delete(User))
+    session.commit()
+
+    assert get_token_error(client, user) == "account_missing"
 
 
 def test_token_signed_with_another_secret_is_refused(client, user):

@@ -1,6 +1,8 @@
-from sqlmodel import update
+import pytest
+from sqlmodel import delete, update
 
 from ninepocket.auth.models import User
+from ninepocket.sync.models import PastVersion
 from tests.support.sync import build_deck_upsert, build_increment, pull, push
 
 
@@ -54,10 +56,37 @@ def test_a_row_that_changes_between_pages_is_sent_again(client, user):
     assert first_increment["rowId"] in list_row_ids(second_page)
 
 
+def restore_first_version(session):
+    session.exec(update(User).values(sync_version=1))
+    session.exec(delete(PastVersion))
+    session.commit()
+
+
+def test_every_version_that_the_account_had_is_accepted(client, user):
+    versions = [pull(client, user)["version"]]
+    versions += [push(client, user, build_increment())["version"] for _ in range(2)]
+
+    current_versions = {pull(client, user, knownVersion=version)["version"] for version in versions}
+
+    assert current_versions == {versions[-1]}
+
+
+@pytest.mark.parametrize("method", ["GET", "POST"])
+def test_a_lost_version_is_refused_even_after_later_writes(client, session, user, method):
+    query = {"knownVersion": push(client, user, build_increment())["version"]}
+    restore_first_version(session)
+    push(client, user, build_increment())
+
+    response = client.request(
+        method, "/sync", params=query, json={"mutations": []}, headers=user.headers
+    )
+
+    assert (response.status_code, response.json()["code"]) == (409, "version_lost")
+
+
 def test_versions_pass_an_old_cursor_after_a_restore(client, session, user):
     cursor = push(client, user, build_increment())["version"]
-    session.exec(update(User).values(sync_version=1))
-    session.commit()
+    restore_first_version(session)
     increment = build_increment()
 
     push(client, user, increment)

@@ -9,6 +9,8 @@ import { formatCount } from '../../domain/formatting';
 import { useAccountRequest, useActiveSession, useSignOut } from '../../hooks/account';
 import { useStore } from '../../hooks/useStore';
 import type { StackScreenProps } from '../../navigation/routes';
+import { isAccountMissing } from '../../services/auth/session';
+import { AccountRecovery } from './AccountRecovery';
 import { AppleSignInButton } from './AppleSignInButton';
 
 /** Renews an expired session. The local data and its unsynced edits stay in place. */
@@ -29,6 +31,9 @@ export function ReauthenticateScreen({
     },
   );
 
+  if (account && isAccountMissing(account)) {
+    return <AccountRecovery account={account} />;
+  }
   return (
     <AccountFormScreen
       title="Sign in again"

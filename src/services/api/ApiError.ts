@@ -11,6 +11,10 @@ export class ApiError extends UserError {
   }
 }
 
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
 export function createNetworkError(): ApiError {
   return new ApiError("Can't reach Ninepocket. Check your connection and try again.", 'network');
 }

@@ -2,22 +2,33 @@ import { UserError } from '../../domain/UserError';
 import type { AppleCredential } from '../../platform/device';
 import type { ServicePlatform } from '../../platform/platform';
 import { ApiClient, type ApiSchemas } from '../api/apiClient';
-import type { ApiError } from '../api/ApiError';
+import { hasErrorCode, type ApiError } from '../api/ApiError';
 import { reportUnexpectedError } from '../api/reportError';
 import type { Database } from '../database/database';
 import { readStoredValue, writeStoredValue } from '../database/storedValues';
 import { createStateStore, type StateStore } from '../stateStore';
-import { countPendingMutations } from '../sync/outbox';
+import { queueFullUpload } from '../sync/fullUpload';
 import { clearAccountData, DATA_OWNER, type Account } from './accountData';
 import { readToken, removeToken, writeToken, type StoredToken } from './tokenStorage';
 
 const RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
 const LOGOUT_TIMEOUT_MS = 3000;
+/** A 401 to a sign-in concerns the account that it names, not the current session. */
+const WITHOUT_TOKEN = { token: null };
 
-/** An `expired` session keeps its data and pending edits, and syncs again after a sign-in. */
+/**
+ * An `expired` session keeps its data and pending edits, and syncs again after a sign-in. With
+ * `isAccountMissing` the server has neither the account nor a record of its deletion, so the local
+ * data may be the only copy, and the next sign-in uploads it to whichever account it names.
+ */
 export type SessionState =
   | { status: 'signedOut'; wasAccountDeleted: boolean }
-  | ({ status: 'signedIn' | 'expired' } & Account);
+  | ({ status: 'signedIn' } & Account)
+  | ({ status: 'expired'; isAccountMissing: boolean } & Account);
+
+export function isAccountMissing(state: SessionState): boolean {
+  return state.status === 'expired' && state.isAccountMissing;
+}
 
 type SessionResponse = ApiSchemas['SessionResponse'];
 
@@ -58,7 +69,11 @@ export class Session {
     }
     const storedToken = await readToken(secureStore).catch(this.recordError);
     this.storedToken = storedToken?.userId === owner.userId ? storedToken : null;
-    this.store.setState({ status: this.storedToken ? 'signedIn' : 'expired', ...owner });
+    this.store.setState(
+      this.storedToken
+        ? { status: 'signedIn', ...owner }
+        : { status: 'expired', isAccountMissing: false, ...owner },
+    );
   }
 
   /** Returns null unless the state is `signedIn`. */
@@ -68,20 +83,32 @@ export class Session {
 
   signUp(body: ApiSchemas['SignUpRequest']): Promise<void> {
     return this.authenticate(() =>
-      this.api.request(client => client.POST('/auth/signup', { body })),
+      this.api.request(client => client.POST('/auth/signup', { body }), WITHOUT_TOKEN),
     );
   }
 
   logIn(body: ApiSchemas['LogInRequest']): Promise<void> {
     return this.authenticate(() =>
-      this.api.request(client => client.POST('/auth/login', { body })),
+      this.api.request(client => client.POST('/auth/login', { body }), WITHOUT_TOKEN),
     );
   }
 
   logInWithApple(body: AppleCredential): Promise<void> {
     return this.authenticate(() =>
-      this.api.request(client => client.POST('/auth/apple', { body })),
+      this.api.request(client => client.POST('/auth/apple', { body }), WITHOUT_TOKEN),
     );
+  }
+
+  /** Replaces a missing account. It signs in instead when another device already did that. */
+  async recreateAccount(body: ApiSchemas['SignUpRequest']): Promise<void> {
+    try {
+      await this.signUp(body);
+    } catch (error) {
+      if (!hasErrorCode(error, 'email_taken')) {
+        throw error;
+      }
+      await this.logIn({ email: body.email, password: body.password });
+    }
   }
 
   /** Signs the other devices out and keeps this one signed in. */
@@ -132,9 +159,11 @@ export class Session {
         email: response.email,
         hasPassword: response.hasPassword,
       };
-      await this.releaseOtherAccount(response);
+      const isTransfer = await this.checkDataTransfer(response);
       await this.database.transaction(async tx => {
-        if ((await readStoredValue(tx, DATA_OWNER))?.userId !== account.userId) {
+        if (isTransfer) {
+          await queueFullUpload(tx);
+        } else if ((await readStoredValue(tx, DATA_OWNER))?.userId !== account.userId) {
           await clearAccountData(tx);
         }
         await writeStoredValue(tx, DATA_OWNER, account);
@@ -144,20 +173,23 @@ export class Session {
     });
   }
 
-  /** Signs a different account out before `response` takes over, unless that would lose edits. */
-  private async releaseOtherAccount(response: SessionResponse): Promise<void> {
+  /**
+   * Returns true when the data of a missing account passes to the account of `response`. Any other
+   * change of account throws: only a sign-out or a deletion may discard the local data.
+   */
+  private async checkDataTransfer(response: SessionResponse): Promise<boolean> {
     const state = this.store.getState();
     if (state.status === 'signedOut' || state.userId === response.userId) {
-      return;
+      return false;
     }
-    if ((await countPendingMutations(this.database.reader)) > 0) {
-      await this.revokeToken(response.token);
-      throw new UserError(
-        'This phone has unsynced changes from another account. ' +
-          'Sign in to that account to keep them, or sign out to discard them.',
-      );
+    if (isAccountMissing(state)) {
+      return true;
     }
-    await this.endSession(false);
+    await this.revokeToken(response.token);
+    throw new UserError(
+      'The cards on this phone belong to another account. ' +
+        'Sign in to that account, or export them and sign out first.',
+    );
   }
 
   private async saveToken({ token, userId }: SessionResponse): Promise<void> {
@@ -174,8 +206,12 @@ export class Session {
     }
     if (error.code === 'account_deleted') {
       await this.endSession(true);
-    } else if (error.code === 'session_expired') {
-      this.store.setState({ ...state, status: 'expired' });
+    } else if (error.code === 'session_expired' || error.code === 'account_missing') {
+      this.store.setState({
+        ...state,
+        status: 'expired',
+        isAccountMissing: error.code === 'account_missing',
+      });
     }
   }
 

@@ -1,9 +1,12 @@
 import type { EntryDetails, MutationDraft } from '../../domain/sync/mutations';
+import { asEntry } from '../../domain/sync/mutationRules';
 import { getEntryId } from '../../domain/sync/rowIds';
 import type { FieldsByTable } from '../../domain/sync/syncedRows';
-import type { EntryKey } from '../../domain/types/collection';
+import { MAX_ENTRY_QUANTITY, type EntryKey } from '../../domain/types/collection';
 import type { Transaction } from '../database/database';
 import { commitMutations } from '../sync/commitMutations';
+import { readRows } from '../sync/syncedTables';
+import { isFirstPullComplete } from '../sync/syncValues';
 
 // Each function returns the drafts that undo it. A whole `Entry` may be passed as a key.
 
@@ -63,12 +66,20 @@ export function moveCopies(tx: Transaction, moves: readonly CopyMove[]): Promise
   return commitMutations(tx, moves.map(buildMove));
 }
 
-export function setEntryQuantity(
+/**
+ * Before the first pull is complete, the account may hold copies that the device has not shown.
+ * Only the difference is sent then, so that those copies remain.
+ */
+export async function setEntryQuantity(
   tx: Transaction,
   key: EntryKey,
   quantity: number,
 ): Promise<MutationDraft[]> {
-  return commitMutations(tx, [buildUpsert(key, { quantity })]);
+  if (await isFirstPullComplete(tx)) {
+    return commitMutations(tx, [buildUpsert(key, { quantity })]);
+  }
+  const [row] = await readRows(tx, 'entries', [getEntryId(key)]);
+  return commitMutations(tx, [buildIncrement(key, quantity - (asEntry(row)?.quantity ?? 0))]);
 }
 
 export function updateEntryDetails(
@@ -79,12 +90,13 @@ export function updateEntryDetails(
   return commitMutations(tx, [buildUpsert(key, details)]);
 }
 
-export function deleteEntries(
+/** Before the first pull is complete, it removes only the copies that the device has. */
+export async function deleteEntries(
   tx: Transaction,
   keys: readonly EntryKey[],
 ): Promise<MutationDraft[]> {
-  return commitMutations(
-    tx,
-    keys.map(key => buildUpsert(key, { quantity: 0 })),
-  );
+  const drafts = (await isFirstPullComplete(tx))
+    ? keys.map(key => buildUpsert(key, { quantity: 0 }))
+    : keys.map(key => buildIncrement(key, -MAX_ENTRY_QUANTITY));
+  return commitMutations(tx, drafts);
 }

@@ -63,7 +63,7 @@ export class SyncEngine {
       apiBaseUrl: platform.apiBaseUrl,
       transport: platform.transport,
       getToken: () => session.getToken(),
-      onVersion: version => void this.syncIfBehind(version).catch(this.recordError),
+      onVersion: version => void this.syncIfVersionDiffers(version).catch(this.recordError),
       // The response to the sync tells the session whether it expired or was deleted.
       onUnauthorized: () => this.scheduleSync(0),
     });
@@ -161,9 +161,10 @@ export class SyncEngine {
     }
   }
 
-  private async syncIfBehind(version: number): Promise<void> {
+  private async syncIfVersionDiffers(version: number): Promise<void> {
     await this.lastRun;
-    if (version > (await readStoredValue(this.database.reader, SYNC_CURSOR))) {
+    // The version is below the cursor after the server was restored from a backup.
+    if (version !== (await readStoredValue(this.database.reader, SYNC_CURSOR))) {
       this.scheduleSync(0);
     }
   }

@@ -1,10 +1,11 @@
 import type { ApiClient } from '../api/apiClient';
-import { createAbortError } from '../api/ApiError';
+import { createAbortError, hasErrorCode } from '../api/ApiError';
 import type { Database, Transaction } from '../database/database';
 import { readStoredValue, writeStoredValue } from '../database/storedValues';
+import { queueFullUpload } from './fullUpload';
 import { readOutboxBatch } from './outbox';
 import { storePullResponse, storePushResponse, updateClockOffset } from './storeResponses';
-import { LAST_SYNCED_AT, SYNC_CURSOR } from './syncValues';
+import { KNOWN_VERSION, LAST_SYNCED_AT, SYNC_CURSOR } from './syncValues';
 
 const REQUEST_TIMEOUT_MS = 25_000;
 
@@ -28,16 +29,18 @@ function writeUnlessAborted<Result>(
 }
 
 /** Sends one request and stores its response in one transaction. */
-async function exchange<Response extends { serverTime: number }>(
+async function exchange<Response extends { version: number; serverTime: number }>(
   context: SyncContext,
-  request: () => Promise<Response>,
+  request: (knownVersion: number) => Promise<Response>,
   store: (tx: Transaction, response: Response) => Promise<void>,
 ): Promise<Response> {
+  const knownVersion = await readStoredValue(context.database.reader, KNOWN_VERSION);
   const sentAt = context.getTime();
-  const response = await request();
+  const response = await request(knownVersion);
   const receivedAt = context.getTime();
   await writeUnlessAborted(context, async tx => {
     await store(tx, response);
+    await writeStoredValue(tx, KNOWN_VERSION, response.version);
     await updateClockOffset(tx, response.serverTime, { sentAt, receivedAt });
   });
   return response;
@@ -52,7 +55,11 @@ async function pushBatch(context: SyncContext): Promise<boolean> {
     const options = { signal, timeoutMs: REQUEST_TIMEOUT_MS };
     await exchange(
       context,
-      () => api.request(client => client.POST('/sync', { body }), options),
+      knownVersion =>
+        api.request(
+          client => client.POST('/sync', { body, params: { query: { knownVersion } } }),
+          options,
+        ),
       (tx, response) => storePushResponse(tx, batch, response),
     );
   }
@@ -66,22 +73,37 @@ async function pullPage(context: SyncContext): Promise<boolean> {
   const options = { signal, timeoutMs: REQUEST_TIMEOUT_MS };
   const response = await exchange(
     context,
-    () => api.request(client => client.GET('/sync', { params: { query } }), options),
+    knownVersion =>
+      api.request(
+        client => client.GET('/sync', { params: { query: { ...query, knownVersion } } }),
+        options,
+      ),
     storePullResponse,
   );
   return response.hasMore;
 }
 
-async function repeatWhileTrue(step: () => Promise<boolean>): Promise<void> {
-  for (let hasMore = true; hasMore;) {
-    hasMore = await step();
+/**
+ * Sends one request, and returns true while more are needed. A push always goes first, so that an
+ * edit does not wait for the end of a long pull.
+ */
+async function runSyncStep(context: SyncContext): Promise<boolean> {
+  try {
+    return (await pushBatch(context)) || (await pullPage(context));
+  } catch (error) {
+    if (!hasErrorCode(error, 'version_lost')) {
+      throw error;
+    }
+    await writeUnlessAborted(context, queueFullUpload);
+    return true;
   }
 }
 
-/** Pushes the whole outbox, then pulls every change. Returns the device time of completion. */
+/** Pushes the whole outbox and pulls every change. Returns the device time of completion. */
 export async function runSync(context: SyncContext): Promise<number> {
-  await repeatWhileTrue(() => pushBatch(context));
-  await repeatWhileTrue(() => pullPage(context));
+  for (let hasMore = true; hasMore;) {
+    hasMore = await runSyncStep(context);
+  }
   return writeUnlessAborted(context, async tx => {
     await writeStoredValue(tx, LAST_SYNCED_AT, tx.startedAt);
     return tx.startedAt;

@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from typing import Annotated
 
-from fastapi import BackgroundTasks, Depends
+from fastapi import Depends
 from sqlmodel import Session, col, delete
 
 from ninepocket.account.schemas import AccountDeletionRequest
@@ -14,18 +14,19 @@ from ninepocket.auth.apple_accounts import (
 from ninepocket.auth.credentials import InvalidCredentialsError, confirm_password
 from ninepocket.auth.email_tokens import create_email_token
 from ninepocket.auth.models import EmailTokenPurpose, User
+from ninepocket.auth.sessions import record_deletion
 from ninepocket.database import DatabaseSession
 from ninepocket.mail.messages import create_account_deletion_mail
 from ninepocket.mail.senders import Mail
-from ninepocket.settings import ApiSettings
+from ninepocket.settings import ApiSettings, CurrentSettings
 from ninepocket.sync.notifications import notify_after_commit
 
 
 @dataclass
 class AccountDeleter:
     session: DatabaseSession
+    settings: CurrentSettings
     apple_client: OptionalAppleClient
-    background_tasks: BackgroundTasks
 
     def delete_user(self, user: User) -> None:
         """Delete the user, and through ON DELETE CASCADE every row that they own.
@@ -35,6 +36,7 @@ class AccountDeleter:
         if self.apple_client and user.apple_client_id and user.apple_refresh_token:
             self.apple_client.revoke_token(user.apple_client_id, user.apple_refresh_token)
         self.session.exec(delete(User).where(col(User.id) == user.id))
+        record_deletion(self.session, self.settings, user.id)
         notify_after_commit(self.session, user.id)
 
 

@@ -33,6 +33,15 @@ class AuthSession(SQLModel, table=True):
     expires_at: datetime = Field(sa_type=DateTime(timezone=True))
 
 
+class DeletionRecord(SQLModel, table=True):
+    """The evidence on which a device erases its data. Without the secret key it names no user."""
+
+    __tablename__ = "deletion_records"
+
+    digest: bytes = Field(primary_key=True)
+    expires_at: datetime = Field(sa_type=DateTime(timezone=True))
+
+
 class EmailTokenPurpose(StrEnum):
     PASSWORD_RESET = "password_reset"
     ACCOUNT_DELETION = "account_deletion"

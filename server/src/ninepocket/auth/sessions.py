@@ -1,5 +1,6 @@
 """Bearer tokens: a signed JWT that names a user and a revocable `AuthSession` row."""
 
+import hmac
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
@@ -7,7 +8,7 @@ from uuid import UUID
 import jwt
 from sqlmodel import Session, and_, col, delete, select
 
-from ninepocket.auth.models import AuthSession, User
+from ninepocket.auth.models import AuthSession, DeletionRecord, User
 from ninepocket.auth.schemas import SessionResponse
 from ninepocket.clock import get_current_time, to_epoch_milliseconds
 from ninepocket.errors import ApiError
@@ -27,10 +28,20 @@ class SessionExpiredError(ApiError):
 
 
 class AccountDeletedError(ApiError):
-    """We signed the token, and its user no longer exists."""
+    """The token's user deleted the account. The device erases its data."""
 
     def __init__(self) -> None:
         super().__init__(401, "account_deleted", "This account was deleted.", BEARER_CHALLENGE)
+
+
+class AccountMissingError(ApiError):
+    """The token's user is absent without a `DeletionRecord`, as after the restore of a backup.
+
+    The device may hold the only copy of the data, and keeps it.
+    """
+
+    def __init__(self) -> None:
+        super().__init__(401, "account_missing", "We can't find this account.", BEARER_CHALLENGE)
 
 
 @dataclass(frozen=True)
@@ -67,10 +78,20 @@ def issue_token(settings: ApiSettings, authentication: Authentication) -> Sessio
     )
 
 
+def hash_user_id(settings: ApiSettings, user_id: UUID) -> bytes:
+    return hmac.digest(settings.secret_key.get_secret_value().encode(), user_id.bytes, "sha256")
+
+
+def record_deletion(session: Session, settings: ApiSettings, user_id: UUID) -> None:
+    """The record lasts until every token of the user has expired."""
+    expires_at = get_current_time() + SESSION_LIFETIME
+    session.merge(DeletionRecord(digest=hash_user_id(settings, user_id), expires_at=expires_at))
+
+
 def authenticate_token(session: Session, settings: ApiSettings, token: str) -> Authentication:
-    """Raise `AccountDeletedError` or `SessionExpiredError` unless `token` is valid."""
+    """Raise an `ApiError` with status 401 unless `token` is valid."""
     try:
-        # Expiry is checked last, so that a long-idle device still learns of a deletion.
+        # Expiry is checked last, so that a long-idle device still learns that its account is gone.
         claims = jwt.decode(
             token,
             load_signing_key(settings),
@@ -80,14 +101,14 @@ def authenticate_token(session: Session, settings: ApiSettings, token: str) -> A
     except jwt.InvalidTokenError as error:
         raise SessionExpiredError from error
 
+    user_id = UUID(claims["sub"])
     is_token_session = and_(AuthSession.user_id == User.id, AuthSession.id == UUID(claims["sid"]))
     row = session.exec(
-        select(User, AuthSession)
-        .outerjoin(AuthSession, is_token_session)
-        .where(User.id == UUID(claims["sub"]))
+        select(User, AuthSession).outerjoin(AuthSession, is_token_session).where(User.id == user_id)
     ).first()
     if row is None:
-        raise AccountDeletedError
+        deletion_record = session.get(DeletionRecord, hash_user_id(settings, user_id))
+        raise AccountDeletedError if deletion_record else AccountMissingError
     user, auth_session = row
     if auth_session is None or claims["exp"] <= get_current_time().timestamp():
         raise SessionExpiredError

@@ -86,6 +86,15 @@ class UserSettings(SyncedModel, table=True):
     display_name: str
 
 
+class PastVersion(SQLModel, table=True):
+    """A former value of `User.sync_version`."""
+
+    __tablename__ = "past_versions"
+
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", primary_key=True)
+    version: int = Field(sa_type=BigInteger, primary_key=True)
+
+
 class MutationRecord(SQLModel, table=True):
     """The result of a processed mutation, which a retry receives again."""
 

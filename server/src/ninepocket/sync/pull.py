@@ -23,5 +23,6 @@ def pull_rows(session: Session, user: User, since: int, page_size: int) -> PullR
         rows=SyncedRows.model_validate(rows),
         cursor=until,
         has_more=until < user.sync_version,
+        version=user.sync_version,
         server_time=to_epoch_milliseconds(get_current_time()),
     )

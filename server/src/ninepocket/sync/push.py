@@ -9,6 +9,7 @@ from sqlmodel import Session, col, select, update
 from ninepocket.auth.models import User
 from ninepocket.auth.sessions import AccountDeletedError
 from ninepocket.clock import get_current_time, to_epoch_milliseconds
+from ninepocket.sync.models import PastVersion
 from ninepocket.sync.mutations import InvalidMutation, Mutation
 from ninepocket.sync.notifications import notify_after_commit
 from ninepocket.sync.rows import ID_PATTERN, Row, TableName
@@ -80,6 +81,7 @@ def write_changes(
     for table, rows in changes:
         table.write(session, user_id, rows, version)
         version += len(rows)
+    session.add(PastVersion(user_id=user_id, version=previous_version))
     session.exec(update(User).where(col(User.id) == user_id).values(sync_version=version))
     notify_after_commit(session, user_id)
     return version

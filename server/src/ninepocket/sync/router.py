@@ -1,10 +1,11 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response, WebSocket
+from fastapi import APIRouter, Depends, Query, Response, WebSocket
 
 from ninepocket.auth.dependencies import CurrentUser
 from ninepocket.database import DatabaseSession
 from ninepocket.settings import CurrentSettings
+from ninepocket.sync.data_loss import verify_known_version
 from ninepocket.sync.live_updates import serve_live_updates
 from ninepocket.sync.mutations import MAX_TIMESTAMP
 from ninepocket.sync.pull import pull_rows
@@ -14,7 +15,7 @@ from ninepocket.sync.schemas import MAX_PAGE_SIZE, PullResponse, PushRequest, Pu
 router = APIRouter(prefix="/sync", tags=["sync"])
 
 
-@router.get("")
+@router.get("", dependencies=[Depends(verify_known_version)])
 def pull_changes(
     user: CurrentUser,
     session: DatabaseSession,
@@ -27,7 +28,7 @@ def pull_changes(
     return pull_rows(session, user, since, limit)
 
 
-@router.post("")
+@router.post("", dependencies=[Depends(verify_known_version)])
 def push_changes(body: PushRequest, user: CurrentUser, session: DatabaseSession) -> PushResponse:
     return push_mutations(session, user.id, body.mutations)
 

@@ -51,4 +51,5 @@ class PullResponse(ApiModel):
     rows: SyncedRows
     cursor: int = Field(description="The `since` of the next request.")
     has_more: bool
+    version: int = Field(description="The account's current version.")
     server_time: int
