@@ -1,6 +1,11 @@
 import { useId, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, useCompetingGestures, usePanGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 import { formatCents } from '../../domain/formatting';
 import { formatDay, type HistoryPoint } from '../../domain/valuation/history';
@@ -10,7 +15,11 @@ import { buildChartGeometry, findNearestIndex } from './chartGeometry';
 export const CHART_HEIGHT = 64;
 /** The first direction in which a touch moves this far decides between scrubbing and scrolling. */
 const DIRECTION_THRESHOLD = 8;
-const LONG_PRESS_DURATION_MS = 200;
+const HORIZONTAL_DRAG_ACTIVATION: PanGestureConfig = {
+  activeOffsetX: [-DIRECTION_THRESHOLD, DIRECTION_THRESHOLD],
+  failOffsetY: [-DIRECTION_THRESHOLD, DIRECTION_THRESHOLD],
+};
+const LONG_PRESS_ACTIVATION: PanGestureConfig = { activateAfterLongPress: 200 };
 
 interface LineChartProps {
   /** What the chart shows, for screen readers: "Foil price". */
@@ -47,19 +56,17 @@ export function LineChart({
   );
 
   const selectNearest = ({ x }: { x: number }): void => onSelect(findNearestIndex(coordinates, x));
-  const scrubHandlers = {
+  // The worklets Babel plugin rejects a spread in a gesture hook's argument, so a call builds it.
+  const buildScrubConfig = (activation: PanGestureConfig): PanGestureConfig => ({
+    ...activation,
     disableReanimated: true,
     onActivate: selectNearest,
     onUpdate: selectNearest,
     onDeactivate: () => onSelect(null),
-  };
+  });
   const gesture = useCompetingGestures(
-    usePanGesture({
-      ...scrubHandlers,
-      activeOffsetX: [-DIRECTION_THRESHOLD, DIRECTION_THRESHOLD],
-      failOffsetY: [-DIRECTION_THRESHOLD, DIRECTION_THRESHOLD],
-    }),
-    usePanGesture({ ...scrubHandlers, activateAfterLongPress: LONG_PRESS_DURATION_MS }),
+    usePanGesture(buildScrubConfig(HORIZONTAL_DRAG_ACTIVATION)),
+    usePanGesture(buildScrubConfig(LONG_PRESS_ACTIVATION)),
   );
   const [cursorX, cursorY] = (selectedIndex !== null && coordinates[selectedIndex]) || [];
 
