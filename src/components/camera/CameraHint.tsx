@@ -10,13 +10,8 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ProgressBar } from '../ProgressBar';
 
-interface CameraHintProps {
-  phase: RecognitionPhase;
-  onSearch(): void;
-}
-
-/** Says what the scanner is waiting for. It is absent while a recognized card is in view. */
-export function CameraHint({ phase, onSearch }: CameraHintProps): ReactElement | null {
+/** Says what the scanner is waiting for. It is absent while a card is in view or the search has timed out. */
+export function CameraHint({ phase }: { phase: RecognitionPhase }): ReactElement | null {
   const { catalogue, scanner } = useServices();
   const { isComplete } = useStore(catalogue.state);
   const { index, hasIndexingFailed } = useStore(scanner.state);
@@ -38,14 +33,20 @@ export function CameraHint({ phase, onSearch }: CameraHintProps): ReactElement |
       <HintPanel title="Getting ready…" />
     );
   }
-  if (phase === 'timedOut') {
-    return (
-      <HintPanel title="Not recognised, hold steady or search">
-        <Button label="Search" icon="magnify" variant="tonal" onPress={onSearch} />
-      </HintPanel>
-    );
-  }
   return phase === 'searching' ? <HintPanel title="Hold a card in the frame" /> : null;
+}
+
+/** A slim bar below the guide, which leaves the card visible while the user holds it steady. */
+export function NotRecognizedHint({ onSearch }: { onSearch(): void }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-live="polite" style={styles.bar}>
+      <AppText variant="name" style={styles.barText}>
+        Not recognised, hold steady or search
+      </AppText>
+      <Button label="Search" variant="tonal" onPress={onSearch} />
+    </View>
+  );
 }
 
 function DownloadHint(): ReactElement {
@@ -122,4 +123,14 @@ const useStyles = makeStyles(colors => ({
   },
   passivePanel: { paddingVertical: SPACING.sm, pointerEvents: 'none' },
   text: { textAlign: 'center' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+    paddingLeft: SPACING.md,
+    borderRadius: RADIUS.medium,
+    backgroundColor: colors.cameraOverlay,
+  },
+  barText: { flex: 1 },
 }));

@@ -14,7 +14,7 @@ import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { LightStatusBar } from '../LightStatusBar';
 import { CameraChip, CameraChipRow } from './CameraChip';
-import { CameraHint } from './CameraHint';
+import { CameraHint, NotRecognizedHint } from './CameraHint';
 import { CameraDenied, CameraFailed } from './CameraUnavailable';
 import { CardGuide } from './CardGuide';
 
@@ -115,8 +115,16 @@ export function CardCamera({
           />
           {secondaryControls}
         </CameraChipRow>
-        <CardGuide isLocked={phase === 'locked'} toast={toast}>
-          <CameraHint phase={phase} onSearch={onSearch} />
+        <CardGuide
+          isLocked={phase === 'locked'}
+          footer={
+            <>
+              {phase === 'timedOut' && <NotRecognizedHint onSearch={onSearch} />}
+              {toast}
+            </>
+          }
+        >
+          <CameraHint phase={phase} />
         </CardGuide>
       </>
     );

@@ -16,11 +16,12 @@ interface CardGuideProps {
   isLocked: boolean;
   /** Centered on the guide. */
   children: ReactNode;
-  toast: ReactNode;
+  /** Stacked below the guide. */
+  footer: ReactNode;
 }
 
 /** Fills the free space with a card's outline. Touches pass through to the camera, which focuses on tap. */
-export function CardGuide({ isLocked, children, toast }: CardGuideProps): ReactElement {
+export function CardGuide({ isLocked, children, footer }: CardGuideProps): ReactElement {
   const { colors } = useAppTheme();
   const [area, setArea] = useState({ width: 0, height: 0 });
   const height = Math.min(
@@ -39,7 +40,7 @@ export function CardGuide({ isLocked, children, toast }: CardGuideProps): ReactE
         ))}
       </View>
       <View style={[styles.overlay, styles.hint, { height }]}>{children}</View>
-      <View style={[styles.overlay, styles.toast]}>{toast}</View>
+      <View style={[styles.overlay, styles.footer]}>{footer}</View>
     </View>
   );
 }
@@ -56,7 +57,7 @@ const styles = StyleSheet.create({
   guide: { pointerEvents: 'none' },
   overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   hint: { top: 0, alignItems: 'center', justifyContent: 'center' },
-  toast: { bottom: 0 },
+  footer: { bottom: 0, gap: SPACING.xs },
   corner: { position: 'absolute', width: CORNER_SIZE, height: CORNER_SIZE },
   topLeft: {
     top: 0,

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge, FinishBadge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -15,6 +15,9 @@ import {
 } from '../../services/scanner/scanSessionWrites';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 
+/** Below this window width, at the default text size, the set code replaces the set name. */
+const MIN_SET_NAME_WINDOW_WIDTH = 360;
+
 export interface ScanItemViewProps {
   item: ScanItem;
   onChoosePrinting(item: ScanItem): void;
@@ -26,6 +29,11 @@ export interface ScanItemViewProps {
 export function ScanItemView({ item, onChoosePrinting, badges }: ScanItemViewProps): ReactElement {
   const write = useWrite();
   const { id, printing, finish, quantity, unitPriceCents } = item;
+  const { width, fontScale } = useWindowDimensions();
+  const printingText =
+    width / fontScale >= MIN_SET_NAME_WINDOW_WIDTH
+      ? `${printing.setName} #${printing.collectorNumber}`
+      : undefined;
   const { finishes } = printing;
   const nextFinish = finishes[(finishes.indexOf(finish) + 1) % finishes.length] ?? finish;
   const finishLabel = FINISH_LABELS[finish === 'nonfoil' ? nextFinish : finish];
@@ -36,7 +44,7 @@ export function ScanItemView({ item, onChoosePrinting, badges }: ScanItemViewPro
         value={formatCents(unitPriceCents === null ? null : unitPriceCents * quantity)}
         valueCaption={quantity > 1 ? `${quantity} × ${formatCents(unitPriceCents)}` : undefined}
       >
-        <PrintingLine printing={printing} text={`${printing.setName} #${printing.collectorNumber}`}>
+        <PrintingLine printing={printing} text={printingText}>
           {badges}
           {!item.isPrintingCertain && <Badge label="Check printing" tone="warning" />}
           {finishes.length === 1 && <FinishBadge finish={finish} />}

@@ -26,9 +26,7 @@ interface ScanTrayProps {
 /** The session's latest cards and running total. */
 export function ScanTray({ mode, summary, onReview, onFinish }: ScanTrayProps): ReactElement {
   const styles = useStyles();
-
   const { copyCount = 0, valueCents = 0, uncertainCount = 0, latestItems = [] } = summary ?? {};
-
   const countText = formatCount(copyCount, 'card');
   const isPriceCheck = mode === 'priceCheck';
   return (
@@ -112,6 +110,5 @@ const useStyles = makeStyles(colors => ({
   },
   totals: { flexGrow: 1, flexShrink: 0 },
   valueRow: { flexDirection: 'row', alignItems: 'center' },
-
   finish: { minWidth: 84 },
 }));

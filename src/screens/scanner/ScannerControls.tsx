@@ -21,10 +21,10 @@ interface ControlsProps {
   onOpenSheet(name: SettingSheetName): void;
 }
 
-/** What the next cards are: their set, finish and condition. */
-export function CardControls({ settings, onOpenSheet }: ControlsProps): ReactElement {
+/** The top row, which has room for two chips on a small phone: the set and the finish. */
+export function PrimaryControls({ settings, onOpenSheet }: ControlsProps): ReactElement {
   const updateSettings = useUpdateScannerSettings();
-  const { setCodeFilter, isFoil, condition } = settings;
+  const { setCodeFilter, isFoil } = settings;
   const setLabel = setCodeFilter?.toUpperCase() ?? 'Any set';
   return (
     <>
@@ -41,26 +41,27 @@ export function CardControls({ settings, onOpenSheet }: ControlsProps): ReactEle
         isSelected={isFoil}
         onPress={() => updateSettings({ isFoil: !isFoil })}
       />
+    </>
+  );
+}
+
+/** The second row, which scrolls: the condition, price check and the location. */
+export function SecondaryControls({ settings, onOpenSheet }: ControlsProps): ReactElement {
+  const updateSettings = useUpdateScannerSettings();
+  const location = useLocations().data?.find(
+    ({ id, isDeleted }) => id === settings.locationId && !isDeleted,
+  );
+  const locationName = location?.name ?? NO_LOCATION_LABEL;
+  const { condition } = settings;
+  const isPriceCheck = settings.mode === 'priceCheck';
+  return (
+    <>
       <CameraChip
         label={condition}
         accessibilityLabel={`Condition: ${CONDITION_LABELS[condition]}`}
         isSelected={condition !== 'NM'}
         onPress={() => onOpenSheet('condition')}
       />
-    </>
-  );
-}
-
-/** Where the next cards go: into a location, or nowhere for a price check. */
-export function SessionControls({ settings, onOpenSheet }: ControlsProps): ReactElement {
-  const updateSettings = useUpdateScannerSettings();
-  const location = useLocations().data?.find(
-    ({ id, isDeleted }) => id === settings.locationId && !isDeleted,
-  );
-  const locationName = location?.name ?? NO_LOCATION_LABEL;
-  const isPriceCheck = settings.mode === 'priceCheck';
-  return (
-    <>
       <CameraChip
         icon="tag-outline"
         label="Price check"

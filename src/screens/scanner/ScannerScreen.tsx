@@ -14,8 +14,8 @@ import { endScanSession, selectScanPrinting } from '../../services/scanner/scanS
 import { queueUnmatchedScan } from '../../services/scanner/unmatchedScans';
 import { DARK_THEME } from '../../theme/theme';
 import {
-  CardControls,
-  SessionControls,
+  PrimaryControls,
+  SecondaryControls,
   SettingSheets,
   type SettingSheetName,
 } from './ScannerControls';
@@ -61,8 +61,8 @@ export function ScannerScreen(): ReactElement {
           {...recorder}
           isPaused={isSheetOpen}
           setCodeFilter={settings.setCodeFilter}
-          primaryControls={<CardControls settings={settings} onOpenSheet={setSheetName} />}
-          secondaryControls={<SessionControls settings={settings} onOpenSheet={setSheetName} />}
+          primaryControls={<PrimaryControls settings={settings} onOpenSheet={setSheetName} />}
+          secondaryControls={<SecondaryControls settings={settings} onOpenSheet={setSheetName} />}
           toast={toastItem && <ScanToast item={toastItem} onChoosePrinting={setPickerItem} />}
           onSearch={() => openSearch()}
           onUnmatchedText={(title, frame) => {
