@@ -130,7 +130,7 @@ const useStyles = makeStyles(colors => ({
     padding: SPACING.sm,
     paddingLeft: SPACING.md,
     borderRadius: RADIUS.medium,
-    backgroundColor: colors.cameraOverlay,
+    backgroundColor: colors.surface,
   },
   barText: { flex: 1 },
 }));
