@@ -1,6 +1,8 @@
+import { startWithCards } from '../support/CollectionPage';
 import { test } from '../support/fixtures';
 import { captureScreen, captureState } from '../support/screenshots';
 import { scanIntoTrade, searchIntoTrade } from '../support/trade';
+import { captureQueryStates } from './queryStates';
 
 test('trade', async ({ app, page }) => {
   await app.start('lived-in');
@@ -27,4 +29,11 @@ test('trade', async ({ app, page }) => {
   await app.getButton('Apply to collection').click();
   await app.getText('Trade applied to your collection.').waitFor();
   await captureState(page, 'trade-applied');
+});
+
+test('error and loading', async ({ app }) => {
+  await startWithCards(app);
+  await captureQueryStates(app, 'trade', 'from "entries" left join "locations"', () =>
+    app.getButton('Trade').click(),
+  );
 });

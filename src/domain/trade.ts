@@ -1,4 +1,5 @@
 import sortBy from 'lodash-es/sortBy';
+import sumBy from 'lodash-es/sumBy';
 import { getEntryId } from './sync/rowIds';
 import type { Entry, EntryKey } from './types/collection';
 
@@ -23,9 +24,26 @@ export interface Removal<Source extends Entry> {
   quantity: number;
 }
 
+function hasSamePrintingAndFinish(first: EntryKey, second: EntryKey): boolean {
+  return first.cardId === second.cardId && first.finish === second.finish;
+}
+
+/** Whether `items` already give every owned copy of the printing and finish of `key`. */
+export function isFullyGiven(
+  key: EntryKey,
+  items: readonly TradeItem[],
+  entries: readonly Entry[],
+): boolean {
+  const givenItems = items.filter(
+    item => item.side === 'give' && hasSamePrintingAndFinish(item.key, key),
+  );
+  const sources = entries.filter(entry => hasSamePrintingAndFinish(entry, key));
+  return sumBy(givenItems, 'quantity') >= sumBy(sources, 'quantity');
+}
+
 /**
  * Assigns the given copies to entries of the same printing and finish: the item's own entry first,
- * then those in its condition. Copies that no entry holds get no removal.
+ * then those in its language, then those in its condition. Copies that no entry holds get no removal.
  */
 export function planRemovals<Source extends Entry>(
   items: readonly TradeItem[],
@@ -35,8 +53,12 @@ export function planRemovals<Source extends Entry>(
   const removals: Removal<Source>[] = [];
   for (const { id, key, quantity } of items.filter(item => item.side === 'give')) {
     const sources = sortBy(
-      entries.filter(entry => entry.cardId === key.cardId && entry.finish === key.finish),
-      [entry => entry.id !== getEntryId(key), entry => entry.condition !== key.condition],
+      entries.filter(entry => hasSamePrintingAndFinish(entry, key)),
+      [
+        entry => entry.id !== getEntryId(key),
+        entry => entry.language !== key.language,
+        entry => entry.condition !== key.condition,
+      ],
     );
     let unassignedQuantity = quantity;
     for (const entry of sources) {

@@ -1,11 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useContext } from 'react';
+import { useContext, useMemo } from 'react';
 import { usePlatform } from '../context/PlatformContext';
 import { ScreenFocusContext } from '../context/ScreenFocusContext';
 import { useServices } from '../context/ServicesContext';
 import type { Finish } from '../domain/types/catalogue';
 import {
   applyCurrentValue,
+  findStaleEndDay,
   listPricePoints,
   selectPeriod,
   toDay,
@@ -97,8 +98,27 @@ function usePriceDay(): string | null {
   return pricesAsOf === null ? null : toDay(pricesAsOf);
 }
 
+/** `data` keeps its identity between renders, so that scrubbing does not rebuild the chart's path. */
+export interface HistoryQuery<Point> extends CachedQuery<Point[]> {
+  /** The last day of a chart that is older than the device's prices and could not be refreshed. */
+  staleEndDay: string | null;
+}
+
+function buildHistoryQuery<Point extends HistoryPoint>(
+  query: CachedQuery<unknown>,
+  points: Point[] | undefined,
+  priceDay: string | null,
+): HistoryQuery<Point> {
+  const hasRefreshFailed = query.status === 'offline' || query.status === 'failed';
+  return {
+    ...query,
+    data: points,
+    staleEndDay: points && hasRefreshFailed ? findStaleEndDay(points, priceDay) : null,
+  };
+}
+
 /** The collection's daily values in `period`. The last one is `totalCents`, the device's total. */
-export function useValueHistory(period: Period, totalCents: number): CachedQuery<ValuePoint[]> {
+export function useValueHistory(period: Period, totalCents: number): HistoryQuery<ValuePoint> {
   const { catalogue, sync } = useServices();
   const { isComplete } = useStore(catalogue.state);
   const { isFirstPullComplete } = useStore(sync.state);
@@ -106,28 +126,30 @@ export function useValueHistory(period: Period, totalCents: number): CachedQuery
   const query = useCachedQuery(VALUE_HISTORY_REQUEST, db =>
     readCachedResponse(db, VALUE_HISTORY_REQUEST),
   );
-  const points = query.data && selectPeriod(query.data.points, period, day);
-  return {
-    ...query,
-    data:
-      points && day !== null && isComplete && isFirstPullComplete
-        ? applyCurrentValue(points, { day, valueCents: totalCents })
-        : points,
-  };
+  const history = query.data;
+  const points = useMemo(() => {
+    const recordedPoints = history && selectPeriod(history.points, period, day);
+    return recordedPoints && day !== null && isComplete && isFirstPullComplete
+      ? applyCurrentValue(recordedPoints, { day, valueCents: totalCents })
+      : recordedPoints;
+  }, [history, period, day, isComplete, isFirstPullComplete, totalCents]);
+  return buildHistoryQuery(query, points, day);
 }
 
 export function usePriceHistory(
   cardId: string,
   finish: Finish,
   period: Period,
-): CachedQuery<HistoryPoint[]> {
+): HistoryQuery<HistoryPoint> {
   const day = usePriceDay();
   const request = buildPriceHistoryRequest(cardId);
   const query = useCachedQuery(request, db => readCachedResponse(db, request));
-  return {
-    ...query,
-    data: query.data && selectPeriod(listPricePoints(query.data, finish), period, day),
-  };
+  const history = query.data;
+  const points = useMemo(
+    () => history && selectPeriod(listPricePoints(history, finish), period, day),
+    [history, finish, period, day],
+  );
+  return buildHistoryQuery(query, points, day);
 }
 
 export function usePriceChanges(period: Period): CachedQuery<PriceChanges> {

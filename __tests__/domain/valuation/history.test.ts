@@ -1,6 +1,7 @@
 import { describeChange, formatSignedCents } from '../../../src/domain/valuation/changeText';
 import {
   applyCurrentValue,
+  findStaleEndDay,
   getPriceChange,
   listPricePoints,
   selectPeriod,
@@ -41,6 +42,17 @@ test('the current value replaces the point of its day and keeps its price moveme
     buildPoint(1),
     buildPoint(2, 500, 20),
   ]);
+});
+
+test.each([
+  [[1, 2], '2026-03-05', '2026-03-02'],
+  [[1, 5], '2026-03-05', null],
+  [[1], '2026-03-05', null],
+  [[1, 2], null, null],
+])('days %j with prices of %s have the stale end day %s', (days, priceDay, expectedDay) => {
+  const points = days.map(day => buildPoint(day));
+
+  expect(findStaleEndDay(points, priceDay)).toBe(expectedDay);
 });
 
 test("added cards are not a gain, and the first point's movement is outside the period", () => {

@@ -14,8 +14,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
-// The price chart requests its history from the server, which these tests do not provide.
-jest.mock('../../../src/screens/card/PricePanel', () => ({ PricePanel: () => null }));
 
 configure({ asyncUtilTimeout: 10_000 });
 

@@ -2,7 +2,7 @@ import type { TradeSide } from '../../../src/domain/trade';
 import type { EntryKey } from '../../../src/domain/types/collection';
 import { buildDefaultEntryKey } from '../../../src/services/card/entryEdits';
 import { listEntriesOfCards } from '../../../src/services/collection/entryQueries';
-import { addCopies } from '../../../src/services/collection/entryWrites';
+import { addCopies, moveCopies } from '../../../src/services/collection/entryWrites';
 import { getTrade } from '../../../src/services/trade/tradeQueries';
 import { addTradeCard, applyTrade, undoTrade } from '../../../src/services/trade/tradeWrites';
 import { addWantedItem } from '../../../src/services/wanted/wantedWrites';
@@ -71,6 +71,34 @@ test('given copies come from several entries, and the rest count as unowned', as
   ]);
 });
 
+test('a second given copy takes another finish when the first finish has no copy left', async () => {
+  const { opt, addOwned, addToTrade, readTrade } = await createScenario();
+  await addOwned(opt, 1);
+  await addOwned(opt, 1, { finish: 'foil' });
+
+  await addToTrade('give', opt);
+  await addToTrade('give', opt);
+
+  expect((await readTrade()).lines).toMatchObject([
+    { key: { finish: 'nonfoil' }, unownedQuantity: 0 },
+    { key: { finish: 'foil' }, unownedQuantity: 0 },
+  ]);
+});
+
+test('further given copies come from an entry in the same language first', async () => {
+  const { opt, addOwned, addToTrade, readTrade } = await createScenario();
+  await addOwned(opt, 1, {}, { addedAt: 1 });
+  await addOwned(opt, 1, { language: 'ja' }, { addedAt: 2 });
+  await addOwned(opt, 1, { condition: 'LP' }, { addedAt: 3 });
+
+  await addToTrade('give', opt);
+  await addToTrade('give', opt);
+
+  expect((await readTrade()).lines).toMatchObject([
+    { removals: [{ entry: { language: 'en' } }, { entry: { language: 'en' } }] },
+  ]);
+});
+
 test('a wanted card is marked', async () => {
   const { database, shock, addToTrade, readTrade } = await createScenario();
   await database.transaction(tx =>
@@ -121,6 +149,33 @@ test('undo restores a given entry with its note and removes the received copy', 
     [{ quantity: 1, note: 'Signed' }],
     [],
   ]);
+});
+
+test('undo keeps the copies that were added after the trade', async () => {
+  const { database, shock, addOwned, addToTrade, listEntries } = await createScenario();
+  await addToTrade('get', shock);
+  await database.transaction(applyTrade);
+  await addOwned(shock, 2);
+
+  await database.transaction(undoTrade);
+
+  expect(await listEntries(shock)).toMatchObject([{ quantity: 2 }]);
+});
+
+test('undo is refused after a received copy moved to another entry', async () => {
+  const { database, opt, shock, addOwned, addToTrade, listEntries } = await createScenario();
+  await addOwned(opt, 1);
+  await addToTrade('give', opt);
+  await addToTrade('get', shock);
+  await database.transaction(applyTrade);
+  const key = buildDefaultEntryKey(shock);
+  await database.transaction(tx =>
+    moveCopies(tx, [{ key, targetKey: { ...key, condition: 'LP' }, quantity: 1 }]),
+  );
+
+  await expect(database.transaction(undoTrade)).rejects.toThrow("Couldn't undo the trade");
+
+  expect(await listEntries(opt)).toEqual([]);
 });
 
 test('a second tap on Apply keeps the trade undoable', async () => {

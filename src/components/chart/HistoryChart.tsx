@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { HistoryPoint } from '../../domain/valuation/history';
-import type { CachedQuery } from '../../hooks/valuation';
+import { formatDay, type HistoryPoint } from '../../domain/valuation/history';
+import type { HistoryQuery } from '../../hooks/valuation';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -11,7 +11,7 @@ import { CHART_HEIGHT, LineChart } from './LineChart';
 
 interface HistoryChartProps {
   label: string;
-  query: CachedQuery<readonly HistoryPoint[]>;
+  query: HistoryQuery<HistoryPoint>;
   selectedIndex: number | null;
   onSelect(index: number | null): void;
 }
@@ -22,7 +22,14 @@ export function HistoryChart({ query, ...chartProps }: HistoryChartProps): React
     return query.data.length < 2 ? (
       <ChartNotice icon="chart-line" message="Not enough history for a chart yet." />
     ) : (
-      <LineChart points={query.data} {...chartProps} />
+      <>
+        <LineChart points={query.data} {...chartProps} />
+        {query.staleEndDay !== null && (
+          <AppText variant="caption" style={styles.staleNotice}>
+            Chart last updated {formatDay(query.staleEndDay)}
+          </AppText>
+        )}
+      </>
     );
   }
   switch (query.status) {
@@ -76,4 +83,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   message: { flex: 1 },
+  staleNotice: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -12,7 +12,7 @@ import { formatDay, type HistoryPoint } from '../../domain/valuation/history';
 import { useAppTheme } from '../../theme/theme';
 import { buildChartGeometry, findNearestIndex } from './chartGeometry';
 
-export const CHART_HEIGHT = 64;
+export const CHART_HEIGHT = 56;
 /** The first direction in which a touch moves this far decides between scrubbing and scrolling. */
 const DIRECTION_THRESHOLD = 8;
 const HORIZONTAL_DRAG_ACTIVATION: PanGestureConfig = {

@@ -84,6 +84,15 @@ export function applyCurrentValue(
   return points.map(point => (point.day === current.day ? { ...point, ...current } : point));
 }
 
+/** Returns the last day of a chart that ends before `priceDay`, else null. */
+export function findStaleEndDay(
+  points: readonly HistoryPoint[],
+  priceDay: string | null,
+): string | null {
+  const endDay = points.length < 2 ? undefined : points.at(-1)?.day;
+  return endDay !== undefined && priceDay !== null && endDay < priceDay ? endDay : null;
+}
+
 /** Returns the change from the first point to the last. */
 export function getPriceChange(points: readonly HistoryPoint[]): Change {
   const startCents = points[0]?.valueCents ?? 0;

@@ -65,7 +65,7 @@ function TotalSkeleton(): ReactElement {
   );
 }
 
-/** While the chart is scrubbed, the figures are those of the day under the finger. */
+/** While the chart is scrubbed, the figures are those of the selected day, and today's caption is hidden. */
 function TotalWithHistory({ totals }: { totals: CollectionTotals }): ReactElement {
   const [period, setPeriod] = useState(DEFAULT_PERIOD);
   // Scrubbed totals differ in width, and rewrapping the row would move the chart under the finger.
@@ -91,7 +91,9 @@ function TotalWithHistory({ totals }: { totals: CollectionTotals }): ReactElemen
             {change && <ChangeText testID="total-change" change={change.priceChange} />}
           </ChangeSlot>
         </View>
-        <TotalCaption totals={totals} />
+        <View style={selectedPoint && styles.hidden}>
+          <TotalCaption totals={totals} />
+        </View>
       </View>
       <HistoryChart label="Total value" query={historyQuery} {...selectionProps} />
       <ChangeBreakdown change={change} />
@@ -108,11 +110,11 @@ function TotalFigure({ valueCents }: { valueCents: number }): ReactElement {
 }
 
 function formatBreakdown({ priceChange, holdingsChangeCents }: ValueChange): string {
-  const holdingsLabel = holdingsChangeCents < 0 ? 'Cards removed' : 'Cards added';
-  return `Prices ${formatSignedCents(priceChange.cents)} · ${holdingsLabel} ${formatSignedCents(holdingsChangeCents)}`;
+  const holdingsLabel = holdingsChangeCents < 0 ? 'Cards\u00A0removed' : 'Cards\u00A0added';
+  return `Prices ${formatSignedCents(priceChange.cents)} · ${holdingsLabel}\u00A0${formatSignedCents(holdingsChangeCents)}`;
 }
 
-/** Always one line high, so that the list below does not move when the history arrives. */
+/** Reserves one line, so that the list below does not move when the history arrives. */
 function ChangeBreakdown({ change }: { change: ValueChange | null }): ReactElement {
   return (
     <AppText
@@ -120,8 +122,6 @@ function ChangeBreakdown({ change }: { change: ValueChange | null }): ReactEleme
       aria-hidden={change === null}
       variant="caption"
       isNumeric
-      numberOfLines={1}
-      adjustsFontSizeToFit
       style={styles.breakdown}
     >
       {change ? formatBreakdown(change) : '\u00A0'}
@@ -167,9 +167,10 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     marginBottom: -SPACING.sm,
   },
+  hidden: { opacity: 0 },
   shrinkable: { flexShrink: 1 },
   totalRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   skeleton: { gap: SPACING.sm, paddingTop: SPACING.xs },
   caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
-  breakdown: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  breakdown: { marginTop: -SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 });

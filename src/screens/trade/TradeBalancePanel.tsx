@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
+import { Skeleton } from '../../components/Skeleton';
 import { usePlatform } from '../../context/PlatformContext';
 import { useServices } from '../../context/ServicesContext';
 import { formatCents, formatCount, formatTimestamp } from '../../domain/formatting';
@@ -64,6 +65,27 @@ export function TradeBalancePanel({ totals }: Pick<Trade, 'totals'>): ReactEleme
   );
 }
 
+export function TradeBalanceSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Panel style={styles.panel}>
+      <View style={styles.sides}>
+        {TRADE_SIDES.map(side => (
+          <View key={side} style={[styles.side, styles.skeletonLines]}>
+            <AppText variant="meta">{TRADE_SIDE_LABELS[side]}</AppText>
+            <Skeleton width={100} height={24} />
+            <Skeleton width={56} height={12} />
+          </View>
+        ))}
+      </View>
+      <View style={[styles.summary, styles.skeletonLines]}>
+        <Skeleton width={180} height={18} />
+        <Skeleton width={130} height={14} />
+      </View>
+    </Panel>
+  );
+}
+
 const useStyles = makeStyles(colors => ({
   panel: { gap: SPACING.md },
   sides: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
@@ -74,6 +96,7 @@ const useStyles = makeStyles(colors => ({
     borderTopWidth: 1,
     borderTopColor: colors.outlineVariant,
   },
+  skeletonLines: { gap: SPACING.sm },
   difference: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   differenceText: { flexShrink: 1 },
 }));

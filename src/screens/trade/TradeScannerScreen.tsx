@@ -35,6 +35,8 @@ export function TradeScannerScreen({
   const { valueCents = 0, copyCount = 0 } = trade?.totals[side] ?? {};
 
   const { mutate: addScan } = useDatabaseMutation(async (tx, card: TradeCard) => {
+    // If the addition is refused, its corrections must not replace the previous card.
+    correctableScan.current = null;
     correctableScan.current = { side, lineId: await addTradeCard(tx, side, card) };
     setLastLineId(correctableScan.current.lineId);
     triggerHaptic('light');

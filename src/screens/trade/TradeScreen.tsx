@@ -8,10 +8,11 @@ import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
+import { SectionTitle } from '../../components/SectionTitle';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useConfirm } from '../../context/ConfirmContext';
 import { formatCount } from '../../domain/formatting';
-import { TRADE_SIDES, type TradeSide } from '../../domain/trade';
+import { TRADE_SIDE_LABELS, TRADE_SIDES, type TradeSide } from '../../domain/trade';
 import { useTrade } from '../../hooks/trade';
 import { useWrite } from '../../hooks/useDatabaseMutation';
 import { useStoredValue } from '../../hooks/useStoredValue';
@@ -19,7 +20,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { APPLIED_TRADE } from '../../services/trade/tradeValues';
 import { applyTrade, clearTrade, undoTrade } from '../../services/trade/tradeWrites';
 import { SPACING } from '../../theme/tokens';
-import { TradeBalancePanel } from './TradeBalancePanel';
+import { TradeBalancePanel, TradeBalanceSkeleton } from './TradeBalancePanel';
 import { TradeLineSheet } from './TradeLineSheet';
 import { TradeSearchSheet } from './TradeSearchSheet';
 import { TradeSideSection } from './TradeSideSection';
@@ -84,7 +85,13 @@ export function TradeScreen({ navigation }: StackScreenProps<'Trade'>): ReactEle
         <QueryView
           query={tradeQuery}
           errorTitle="Couldn't load this trade"
-          skeleton={<SkeletonRows />}
+          skeleton={
+            <>
+              <TradeBalanceSkeleton />
+              <SectionTitle title={TRADE_SIDE_LABELS.give} />
+              <SkeletonRows rowCount={3} />
+            </>
+          }
         >
           {trade => (
             <>

@@ -1,13 +1,20 @@
+import groupBy from 'lodash-es/groupBy';
 import maxBy from 'lodash-es/maxBy';
 import sortBy from 'lodash-es/sortBy';
+import sumBy from 'lodash-es/sumBy';
 import { getEntryId } from '../../domain/sync/rowIds';
 import { buildEntryKey } from '../../domain/sync/rowKeys';
-import { MAX_TRADE_QUANTITY, type TradeItem, type TradeSide } from '../../domain/trade';
+import {
+  isFullyGiven,
+  MAX_TRADE_QUANTITY,
+  type TradeItem,
+  type TradeSide,
+} from '../../domain/trade';
 import type { EntryKey, Language } from '../../domain/types/collection';
 import { UserError } from '../../domain/UserError';
 import { buildDefaultEntryKey } from '../card/entryEdits';
 import { getPrinting } from '../catalogue/printingQueries';
-import { listEntriesOfCards } from '../collection/entryQueries';
+import { getEntry, listEntriesOfCards } from '../collection/entryQueries';
 import { addCopies, removeCopies } from '../collection/entryWrites';
 import type { Transaction } from '../database/database';
 import { readStoredValue, writeStoredValue } from '../database/storedValues';
@@ -22,8 +29,16 @@ export interface TradeCard {
   language?: Language;
 }
 
-/** A given card takes the key of an owned copy; of another printing only when its own is a guess. */
-async function resolveKey(tx: Transaction, side: TradeSide, card: TradeCard): Promise<EntryKey> {
+/**
+ * A given card takes the key of an owned copy, preferably one that `items` do not give yet.
+ * It takes another printing only when its own is a guess.
+ */
+async function resolveKey(
+  tx: Transaction,
+  side: TradeSide,
+  card: TradeCard,
+  items: readonly TradeItem[],
+): Promise<EntryKey> {
   const printing = await getPrinting(tx, card.cardId);
   if (!printing) {
     throw new UserError("This card hasn't been downloaded yet. Try again in a moment.");
@@ -33,6 +48,7 @@ async function resolveKey(tx: Transaction, side: TradeSide, card: TradeCard): Pr
   const [ownedEntry] = sortBy(
     entries.filter(entry => entry.cardId === card.cardId || !card.isPrintingCertain),
     [
+      entry => isFullyGiven(entry, items, entries),
       entry => entry.cardId !== card.cardId,
       entry => entry.finish !== defaultKey.finish,
       entry => entry.language !== defaultKey.language,
@@ -67,8 +83,8 @@ export async function addTradeCard(
   card: TradeCard,
 ): Promise<number> {
   const { isPrintingCertain } = card;
-  const key = await resolveKey(tx, side, card);
   const items = await readStoredValue(tx, TRADE_ITEMS);
+  const key = await resolveKey(tx, side, card, items);
   const equalItem = items.find(
     item =>
       item.side === side &&
@@ -120,10 +136,28 @@ export async function applyTrade(tx: Transaction): Promise<void> {
   await clearTrade(tx);
 }
 
+/** Without this check, an undo would restore the given copies and keep moved received ones. */
+async function assertReceivedCopiesRemain(
+  tx: Transaction,
+  items: readonly TradeItem[],
+): Promise<void> {
+  const receivedItems = items.filter(item => item.side === 'get');
+  const itemsByEntryId = groupBy(receivedItems, item => getEntryId(item.key));
+  for (const [entryId, entryItems] of Object.entries(itemsByEntryId)) {
+    const ownedQuantity = (await getEntry(tx, entryId))?.quantity ?? 0;
+    if (ownedQuantity < sumBy(entryItems, 'quantity')) {
+      throw new UserError(
+        "Couldn't undo the trade, because a card that you got has since been moved, changed or removed.",
+      );
+    }
+  }
+}
+
 /** Reverses the last applied trade and puts its cards back on the trade screen. */
 export async function undoTrade(tx: Transaction): Promise<void> {
   const appliedTrade = await readStoredValue(tx, APPLIED_TRADE);
   if (appliedTrade) {
+    await assertReceivedCopiesRemain(tx, appliedTrade.items);
     await commitMutations(tx, appliedTrade.undoDrafts);
     await writeStoredValue(tx, TRADE_ITEMS, appliedTrade.items);
     await writeStoredValue(tx, APPLIED_TRADE, null);
