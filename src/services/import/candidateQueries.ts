@@ -1,6 +1,7 @@
 import { isNotNull, like, or, sql, type SQL } from 'drizzle-orm';
 import type { SetIdentity } from '../../domain/import/SetResolver';
 import type { CandidatePrinting } from '../../domain/import/types';
+import type { Finish } from '../../domain/types/catalogue';
 import type { Queryable } from '../database/database';
 import { buildInListSql } from '../database/printingSql';
 import { cards, printings, sets } from '../database/schema/catalogue';
@@ -12,21 +13,52 @@ export interface AlternativeName {
   cardId: string | null;
 }
 
+type CandidateTuple = [
+  cardId: string,
+  oracleId: string,
+  name: string,
+  setCode: string,
+  collectorNumber: string,
+  finishes: Finish[],
+  language: CandidatePrinting['language'],
+  isRegular: number,
+  isPlayable: number,
+  tcgplayerId: number | null,
+  nonfoilCents: number | null,
+  foilCents: number | null,
+  etchedCents: number | null,
+];
+
+function convertTuple(tuple: CandidateTuple): CandidatePrinting {
+  return {
+    cardId: tuple[0],
+    oracleId: tuple[1],
+    name: tuple[2],
+    setCode: tuple[3],
+    collectorNumber: tuple[4],
+    finishes: tuple[5],
+    language: tuple[6],
+    isRegular: tuple[7] === 1,
+    isPlayable: tuple[8] === 1,
+    tcgplayerId: tuple[9],
+    nonfoilCents: tuple[10],
+    foilCents: tuple[11],
+    etchedCents: tuple[12],
+  };
+}
+
 /** One JSON text for all rows is several times faster to read than a result row for each. */
 async function listCandidates(db: Queryable, condition: SQL): Promise<CandidatePrinting[]> {
   const [[json] = ['[]']] = await db.values<[string]>(sql`
-    SELECT json_group_array(json_object(
-      'cardId', ${printings.cardId}, 'oracleId', ${printings.oracleId}, 'name', ${cards.name},
-      'setCode', ${printings.setCode}, 'collectorNumber', ${printings.collectorNumber},
-      'finishes', json(${printings.finishes}), 'language', ${printings.language},
-      'isRegular', json(iif(${printings.isRegular}, 'true', 'false')),
-      'isPlayable', json(iif(${cards.isPlayable}, 'true', 'false')),
-      'tcgplayerId', ${printings.tcgplayerId}, 'nonfoilCents', ${printings.nonfoilCents},
-      'foilCents', ${printings.foilCents}, 'etchedCents', ${printings.etchedCents}
+    SELECT json_group_array(json_array(
+      ${printings.cardId}, ${printings.oracleId}, ${cards.name}, ${printings.setCode},
+      ${printings.collectorNumber}, json(${printings.finishes}), ${printings.language},
+      ${printings.isRegular}, ${cards.isPlayable}, ${printings.tcgplayerId},
+      ${printings.nonfoilCents}, ${printings.foilCents}, ${printings.etchedCents}
     ))
     FROM ${printings} JOIN ${cards} ON ${cards.oracleId} = ${printings.oracleId}
     WHERE ${condition}`);
-  return JSON.parse(json) as CandidatePrinting[];
+  return (JSON.parse(json) as CandidateTuple[]).map(convertTuple);
 }
 
 export function listCandidatesByCardId(

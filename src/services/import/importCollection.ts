@@ -1,5 +1,6 @@
 import { count, gt } from 'drizzle-orm';
 import maxBy from 'lodash-es/maxBy';
+import sortBy from 'lodash-es/sortBy';
 import { v4 as uuidV4 } from 'uuid';
 import { sumQuantities } from '../../domain/decks/deckLine';
 import { formatInteger } from '../../domain/formatting';
@@ -121,9 +122,7 @@ export async function importCollection(
   const { locationIds, undoDrafts } = await ensureLocations(tx, rows);
   await storeUndoBatch(undoDrafts);
   // In the order of the printing indexes, each batch touches few of their pages.
-  const mergedRows = mergeRows(rows).sort((left, right) =>
-    left.printing.cardId < right.printing.cardId ? -1 : 1,
-  );
+  const mergedRows = sortBy(mergeRows(rows), row => row.printing.cardId);
   await assertQuantityLimits(tx, mergedRows, locationIds);
   const writeEntries = (): Promise<void> =>
     forEachBatch(mergedRows, onProgress, async batch => {

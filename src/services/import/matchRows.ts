@@ -27,11 +27,25 @@ import { NameLookup } from './NameLookup';
 
 type CandidateGetter = (query: PrintingQuery) => CandidatePrinting[];
 
-async function loadByCardId(db: Queryable, queries: PrintingQuery[]): Promise<CandidateGetter> {
-  const cardIds = queries.map(query => query.reference.cardId).filter(Boolean);
-  const printings = await listCandidatesByCardId(db, cardIds);
-  const printingsById = new Map(printings.map(printing => [printing.cardId, [printing]]));
-  return query => printingsById.get(query.reference.cardId) ?? [];
+/** What the batches of one file share. */
+interface MatchContext {
+  setResolver: SetResolver;
+  nameLookup: NameLookup;
+  printingsById: Map<string, CandidatePrinting>;
+}
+
+/** Adds the printings that `queries` name by id and that `printingsById` lacks. */
+async function loadByCardId(
+  db: Queryable,
+  queries: PrintingQuery[],
+  printingsById: MatchContext['printingsById'],
+): Promise<void> {
+  const cardIds = queries
+    .map(query => query.reference.cardId)
+    .filter(cardId => cardId !== '' && !printingsById.has(cardId));
+  for (const printing of await listCandidatesByCardId(db, cardIds)) {
+    printingsById.set(printing.cardId, printing);
+  }
 }
 
 async function loadByTcgplayerId(
@@ -66,8 +80,7 @@ async function loadByNumber(db: Queryable, queries: PrintingQuery[]): Promise<Ca
 async function matchBatch(
   db: Queryable,
   queries: PrintingQuery[],
-  setResolver: SetResolver,
-  nameLookup: NameLookup,
+  { setResolver, nameLookup, printingsById }: MatchContext,
 ): Promise<(PrintingMatch | null)[]> {
   const matches = new Map<PrintingQuery, PrintingMatch>();
   let pendingQueries = queries;
@@ -81,9 +94,9 @@ async function matchBatch(
     });
   };
 
-  const getByCardId = await loadByCardId(db, pendingQueries);
+  await loadByCardId(db, pendingQueries, printingsById);
   matchPending(query => {
-    const [printing] = getByCardId(query);
+    const printing = printingsById.get(query.reference.cardId);
     return printing ? { printing, isCertain: true } : null;
   });
 
@@ -112,11 +125,15 @@ export async function matchRows(
   onProgress: ProgressCallback,
 ): Promise<ImportRow[]> {
   const setResolver = new SetResolver(await listSetIdentities(db));
-  const nameLookup = new NameLookup(db);
+  const context: MatchContext = {
+    setResolver,
+    nameLookup: new NameLookup(db),
+    printingsById: new Map(),
+  };
   const rows: ImportRow[] = [];
   await forEachBatch(sourceRows, onProgress, async batch => {
     const queries = batch.map(row => buildQuery(row, setResolver));
-    const matches = await matchBatch(db, queries, setResolver, nameLookup);
+    const matches = await matchBatch(db, queries, context);
     batch.forEach((row, index) =>
       rows.push(buildImportRow(row, matches[index] ?? null, rows.length)),
     );
