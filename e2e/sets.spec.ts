@@ -17,6 +17,10 @@ async function openSet(app: AppDriver) {
   await app.getButton(/^Bloomburrow/).click();
 }
 
+function getFirstMissingTile(app: AppDriver) {
+  return app.getButton(/, missing$/).first();
+}
+
 test('acceptance 7: 10 printings of a 250-card set are 4%', async ({ app }) => {
   await openSets(app);
 
@@ -35,10 +39,7 @@ test('the search finds a set by its code', async ({ app, page }) => {
 test('a tap on a missing printing adds it to the wanted list', async ({ app }) => {
   await openSet(app);
 
-  await app
-    .getButton(/, missing$/)
-    .first()
-    .click();
+  await getFirstMissingTile(app).click();
 
   await expect(app.getButton(/on your wanted list$/)).toHaveCount(1);
   await app.openTab('Wanted');
@@ -56,10 +57,7 @@ test('a set stays open while another tab is shown', async ({ app }) => {
 
 test('Undo removes a printing that a tap added to the wanted list', async ({ app }) => {
   await openSet(app);
-  await app
-    .getButton(/, missing$/)
-    .first()
-    .click();
+  await getFirstMissingTile(app).click();
   await expect(app.getButton(/on your wanted list$/)).toHaveCount(1);
 
   await app.getButton('Undo').click();
@@ -70,10 +68,7 @@ test('Undo removes a printing that a tap added to the wanted list', async ({ app
 test('a long press opens Card Detail', async ({ app }) => {
   await openSet(app);
 
-  await app
-    .getButton(/, missing$/)
-    .first()
-    .click({ delay: 1000 });
+  await getFirstMissingTile(app).click({ delay: 1000 });
 
   await expect(app.getButton('Add to deck')).toBeVisible();
 });

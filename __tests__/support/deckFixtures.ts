@@ -1,3 +1,4 @@
+import { buildEntryKey } from '../../src/domain/sync/rowKeys';
 import type { EntryKey } from '../../src/domain/types/collection';
 import type { DeckFormat, DeckSection } from '../../src/domain/types/deck';
 import { setEntryQuantity } from '../../src/services/collection/entryWrites';
@@ -31,12 +32,6 @@ export function setOwnedQuantity(
   quantity: number,
   keyOverrides: Partial<EntryKey> = {},
 ) {
-  const key = {
-    cardId,
-    finish: 'nonfoil',
-    condition: 'NM',
-    language: 'en',
-    locationId: null,
-  } as const;
-  return database.transaction(tx => setEntryQuantity(tx, { ...key, ...keyOverrides }, quantity));
+  const key = buildEntryKey({ cardId, finish: 'nonfoil', ...keyOverrides });
+  return database.transaction(tx => setEntryQuantity(tx, key, quantity));
 }

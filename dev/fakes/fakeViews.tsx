@@ -10,7 +10,7 @@ import { fakeSettings } from './fakeSettings';
 const cachedImageUrls = new Set<string>();
 
 /** While offline, shows only the images that loaded before, like the phone's disk cache. */
-export function FakeRemoteImage({ url, onLoad, onError }: RemoteImageProps): ReactElement | null {
+export function FakeRemoteImage({ url, onLoad }: RemoteImageProps): ReactElement | null {
   if (!fakeNetwork.isOnline() && !cachedImageUrls.has(url)) {
     return null;
   }
@@ -25,7 +25,6 @@ export function FakeRemoteImage({ url, onLoad, onError }: RemoteImageProps): Rea
       }}
       onError={event => {
         event.currentTarget.hidden = true;
-        onError?.();
       }}
     />
   );

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { MutationDraft } from '../../src/domain/sync/mutations';
 import { getRowIds } from '../../src/domain/sync/rowIds';
+import { buildEntryKey } from '../../src/domain/sync/rowKeys';
 import type { DeckFormat, DeckSection } from '../../src/domain/types/deck';
 import { ApiClient } from '../../src/services/api/apiClient';
 import { fetchSearchResults } from '../../src/services/catalogue/catalogueApi';
@@ -50,7 +51,7 @@ export class AccountSeeder {
       printings.map(({ cardId }) => ({
         type: 'upsert',
         table: 'entries',
-        key: { cardId, finish: 'nonfoil', condition: 'NM', language: 'en', locationId: null },
+        key: buildEntryKey({ cardId, finish: 'nonfoil' }),
         fields: { quantity },
       })),
     );

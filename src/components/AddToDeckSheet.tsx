@@ -9,7 +9,7 @@ import { useDeckList } from '../hooks/decks';
 import { useEdit, type Edit } from '../hooks/useDatabaseMutation';
 import { addDeckCards, createDeck } from '../services/decks/deckWrites';
 import { SPACING } from '../theme/tokens';
-import { AppText } from './AppText';
+import { CopiesRow } from './CopiesRow';
 import { DeckFormFields } from './DeckFormFields';
 import { ListRow } from './ListRow';
 import { buildOptions } from './OptionSheet';
@@ -17,7 +17,6 @@ import { QueryView } from './QueryView';
 import { SegmentedControl } from './SegmentedControl';
 import { Sheet } from './Sheet';
 import { SkeletonRows } from './Skeleton';
-import { Stepper } from './Stepper';
 import { ColorSymbols } from './symbols/ManaCost';
 
 type CardCopies = readonly { cardId: string; quantity: number }[];
@@ -73,16 +72,11 @@ function DeckPickerSheet({
     >
       <View style={styles.block}>
         {isSingleCard && (
-          <View style={styles.quantity}>
-            <AppText variant="name">Copies</AppText>
-            <Stepper
-              label="copies"
-              value={copyCount}
-              minimum={1}
-              maximum={MAX_DECK_CARD_QUANTITY}
-              onStep={delta => setCopyCount(count => count + delta)}
-            />
-          </View>
+          <CopiesRow
+            value={copyCount}
+            maximum={MAX_DECK_CARD_QUANTITY}
+            onStep={delta => setCopyCount(count => count + delta)}
+          />
         )}
         <SegmentedControl<DeckSection>
           label="Section"
@@ -135,5 +129,4 @@ function DeckPickerSheet({
 
 const styles = StyleSheet.create({
   block: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  quantity: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

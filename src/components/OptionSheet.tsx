@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Icon } from './Icon';
-import { ListRow, type ListRowProps } from './ListRow';
+import type { ListRowProps } from './ListRow';
+import { OptionRow } from './OptionRow';
 import { Sheet, type SheetProps } from './Sheet';
 
 export interface Option<Value> extends Pick<ListRowProps, 'subtitle' | 'icon' | 'leading'> {
@@ -32,12 +32,10 @@ export function OptionSheet<Value extends string | number | null>({
   return (
     <Sheet isPadded={false} {...sheetProps}>
       {options.map(({ value, label, ...rowProps }) => (
-        <ListRow
+        <OptionRow
           key={String(value)}
-          role="radio"
-          aria-checked={value === selectedValue}
+          isSelected={value === selectedValue}
           title={label}
-          trailing={value === selectedValue && <Icon name="check" color="primary" />}
           onPress={() => {
             sheetProps.onDismiss();
             onSelect(value);

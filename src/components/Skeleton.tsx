@@ -1,6 +1,6 @@
 import range from 'lodash-es/range';
 import type { ReactElement } from 'react';
-import { View, type DimensionValue } from 'react-native';
+import { View, type DimensionValue, type ViewProps } from 'react-native';
 import { makeStyles } from '../theme/makeStyles';
 import { SPACING } from '../theme/tokens';
 import { PanelItem } from './Panel';
@@ -10,11 +10,16 @@ export function Skeleton(size: { width: DimensionValue; height: number }): React
   return <View style={[useStyles().block, size]} />;
 }
 
+/** Presents the skeletons inside it to screen readers as one loading indicator. */
+export function SkeletonGroup(props: Pick<ViewProps, 'style' | 'children'>): ReactElement {
+  return <View accessible role="progressbar" aria-label="Loading" {...props} />;
+}
+
 /** The loading state of a list of `PrintingRow`s. */
 export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label="Loading">
+    <SkeletonGroup>
       {range(rowCount).map(index => (
         <PanelItem
           key={index}
@@ -30,7 +35,7 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }): ReactElem
           <Skeleton width={52} height={14} />
         </PanelItem>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

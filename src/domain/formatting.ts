@@ -19,6 +19,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** Formats the number of copies that a total leaves out: "3 cards unpriced". */
+export function formatUnpricedCount(copyCount: number): string {
+  return `${formatCount(copyCount, 'card')} unpriced`;
+}
+
 /** Formats `timestamp` with the precision that its distance from `currentTime` requires. */
 export function formatTimestamp(timestamp: number, currentTime: number): string {
   if (isSameDay(timestamp, currentTime)) {

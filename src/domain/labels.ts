@@ -1,4 +1,5 @@
-import type { Color, Finish, Rarity } from './types/catalogue';
+import type { ColorCategory } from './collectionFilter';
+import type { Finish, Rarity } from './types/catalogue';
 import type { Condition, Language } from './types/collection';
 import type { DeckFormat, DeckSection } from './types/deck';
 
@@ -24,12 +25,14 @@ export const RARITY_LABELS: Record<Rarity, string> = {
   special: 'Special',
 };
 
-export const COLOR_LABELS: Record<Color, string> = {
+export const COLOR_LABELS: Record<ColorCategory, string> = {
   W: 'White',
   U: 'Blue',
   B: 'Black',
   R: 'Red',
   G: 'Green',
+  multicolor: 'Multicoloured',
+  colorless: 'Colourless',
 };
 
 export const LANGUAGE_LABELS: Record<Language, string> = {

@@ -6,6 +6,11 @@ export function getUnitPriceCents(prices: Prices, finish: Finish): number | null
   return prices[PRICE_FIELDS[finish]];
 }
 
+/** Returns the value of `quantity` copies, or null when they have no price. */
+export function getLineValueCents(unitPriceCents: number | null, quantity: number): number | null {
+  return unitPriceCents === null ? null : unitPriceCents * quantity;
+}
+
 /** Returns nonfoil, or the first available finish of a printing that has no nonfoil version. */
 export function getDefaultFinish(finishes: readonly Finish[]): Finish {
   return FINISHES.find(finish => finishes.includes(finish)) ?? 'nonfoil';

@@ -14,13 +14,13 @@ import { useIsOnline } from './useIsOnline';
 import { useStore } from './useStore';
 import { useStoredValue } from './useStoredValue';
 
-export type SharingObstacle = 'offline' | 'sessionExpired' | 'requestFailed';
+export type SharingUnavailableReason = 'offline' | 'sessionExpired' | 'requestFailed';
 
 interface Sharing {
   /** The last status that the server confirmed; null when there is none yet. */
   status: ShareStatus | null;
   /** Why `status` may be out of date and cannot be changed. */
-  obstacle: SharingObstacle | null;
+  unavailableReason: SharingUnavailableReason | null;
   isRequestPending: boolean;
   setSharing(isEnabled: boolean): void;
   refreshStatus(): void;
@@ -32,36 +32,36 @@ export function useSharing(): Sharing {
   const isOnline = useIsOnline();
   const isSignedIn = useStore(services.session.state).status === 'signedIn';
   const handleError = useErrorHandler("Couldn't change sharing. Try again.");
-  const refresh = useQuery({
+  const statusQuery = useQuery({
     queryKey: ['shareStatus'],
     queryFn: () => refreshShareStatus(services),
     enabled: isOnline && isSignedIn,
   });
-  const change = useMutation({
+  const sharingMutation = useMutation({
     mutationFn: (isEnabled: boolean) =>
       isEnabled ? enableSharing(services, createShareId(getRandomBytes)) : disableSharing(services),
     onError: error => {
       handleError(error);
       // The server may have applied a request whose response was lost.
-      void refresh.refetch();
+      void statusQuery.refetch();
     },
   });
 
-  function getObstacle(): SharingObstacle | null {
+  function getUnavailableReason(): SharingUnavailableReason | null {
     if (!isOnline) {
       return 'offline';
     }
     if (!isSignedIn) {
       return 'sessionExpired';
     }
-    return refresh.isError ? 'requestFailed' : null;
+    return statusQuery.isError ? 'requestFailed' : null;
   }
 
   return {
     status: useStoredValue(SHARE_STATUS) ?? null,
-    obstacle: getObstacle(),
-    isRequestPending: refresh.isFetching || change.isPending,
-    setSharing: change.mutate,
-    refreshStatus: () => void refresh.refetch(),
+    unavailableReason: getUnavailableReason(),
+    isRequestPending: statusQuery.isFetching || sharingMutation.isPending,
+    setSharing: sharingMutation.mutate,
+    refreshStatus: () => void statusQuery.refetch(),
   };
 }

@@ -13,7 +13,7 @@ export interface CrashReporter {
   recordError(error: unknown): void;
 }
 
-export type HapticEffect = 'selection' | 'light' | 'strong';
+export type HapticEffect = 'light' | 'strong';
 
 export interface TextFile {
   fileName: string;

@@ -3,7 +3,6 @@ import type { ComponentType } from 'react';
 export interface RemoteImageProps {
   url: string;
   onLoad?(): void;
-  onError?(): void;
 }
 
 /** A disk-cached image that covers its parent. */

@@ -66,7 +66,9 @@ test('a database from a newer app version is refused', async () => {
 test('the test driver rejects duplicate result column names', async () => {
   const database = await createTestDatabase();
 
-  await expect(database.reader.values(sql`SELECT 1 AS name, 2 AS name`)).rejects.toThrow();
+  await expect(database.reader.values(sql`SELECT 1 AS name, 2 AS name`)).rejects.toMatchObject({
+    cause: { message: expect.stringContaining('Duplicate result column') },
+  });
 });
 
 test('the default price of a foil-only printing is its foil price', async () => {

@@ -23,7 +23,7 @@ def add_printing(session):
         CardSet(set_code="tst", name="Test", set_type="core", released_at=RELEASE_DATE, version=1)
     )
 
-    def add(name, collector_number="1", **fields):
+    def insert_printing(name, collector_number="1", **fields):
         card = Card(
             oracle_id=uuid4(),
             name=name,
@@ -60,12 +60,12 @@ def add_printing(session):
         session.commit()
         return printing
 
-    return add
+    return insert_printing
 
 
 @pytest.fixture
 def add_entry(session, user):
-    def add(printing, **fields):
+    def insert_entry(printing, **fields):
         defaults = {
             "user_id": user.id,
             "finish": "nonfoil",
@@ -79,4 +79,4 @@ def add_entry(session, user):
         session.add(Entry(id=uuid4(), card_id=printing.card_id, version=1, **defaults | fields))
         session.commit()
 
-    return add
+    return insert_entry

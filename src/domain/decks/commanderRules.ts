@@ -11,7 +11,7 @@ import {
   isValidCommanderPair,
 } from './commanders';
 import { filterBySection, sumQuantities, type DeckLine } from './deckLine';
-import { warnAboutLines, type DeckWarning } from './deckWarning';
+import { buildLineWarnings, type DeckWarning } from './deckWarning';
 
 export const COMMANDER_DECK_SIZE = 100;
 
@@ -37,7 +37,7 @@ function checkDeckSize(lines: readonly DeckLine[]): DeckWarning[] {
 function checkSideboard(lines: readonly DeckLine[]): DeckWarning[] {
   const sideLines = filterBySection(lines, 'side');
   const companionLine = sideLines.find(line => isCompanion(line.card));
-  return warnAboutLines(
+  return buildLineWarnings(
     sideLines.filter(line => line !== companionLine),
     {
       rule: 'sideboardSize',
@@ -60,7 +60,7 @@ function checkCommanders(commanderLines: readonly DeckLine[]): DeckWarning[] {
     ];
   }
   if (third) {
-    return warnAboutLines(commanderLines, {
+    return buildLineWarnings(commanderLines, {
       rule: 'commanderCount',
       title: 'Too many commanders',
       fix: 'Keep one, or two that can be paired. Move the rest to the main deck.',
@@ -71,7 +71,7 @@ function checkCommanders(commanderLines: readonly DeckLine[]): DeckWarning[] {
   }
   const ineligibleLines = commanderLines.filter(line => !canBeCommander(line.card));
   if (ineligibleLines.length > 0) {
-    return warnAboutLines(ineligibleLines, {
+    return buildLineWarnings(ineligibleLines, {
       rule: 'commanderEligibility',
       title: "Can't be your commander",
       fix: ineligibleLines.every(line => isBackground(line.card))
@@ -79,7 +79,7 @@ function checkCommanders(commanderLines: readonly DeckLine[]): DeckWarning[] {
         : 'Choose a legendary creature or Vehicle, or a card that says it can be your commander.',
     });
   }
-  return warnAboutLines(second ? commanderLines : [], {
+  return buildLineWarnings(second ? commanderLines : [], {
     rule: 'commanderPair',
     title: "These commanders can't be paired",
     fix: 'Move one to the main deck, or choose two whose partner abilities match.',
@@ -106,7 +106,7 @@ function checkColorIdentity(lines: readonly DeckLine[]): DeckWarning[] {
   const allowedColors = getAllowedColors(commanders, lines);
   const forbiddenColors = COLORS.filter(color => !allowedColors.includes(color));
   const colorNames = allowedColors.map(color => COLOR_LABELS[color].toLowerCase()).join(', ');
-  return warnAboutLines(
+  return buildLineWarnings(
     lines.filter(line => forbiddenColors.some(color => line.card.colorIdentity.includes(color))),
     {
       rule: 'colorIdentity',

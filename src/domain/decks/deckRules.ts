@@ -7,7 +7,7 @@ import type { DeckFormat } from '../types/deck';
 import { checkCommanderRules } from './commanderRules';
 import { getCopyLimit } from './copyLimit';
 import { filterBySection, sumQuantities, type DeckLine } from './deckLine';
-import { warnAboutLines, type DeckWarning } from './deckWarning';
+import { buildLineWarnings, type DeckWarning } from './deckWarning';
 
 export const MIN_MAIN_DECK_SIZE = 60;
 export const MAX_SIDEBOARD_SIZE = 15;
@@ -34,7 +34,7 @@ function checkConstructedRules(lines: readonly DeckLine[], format: DeckFormat): 
   }
   return [
     ...warnings,
-    ...warnAboutLines(filterBySection(lines, 'commander'), {
+    ...buildLineWarnings(filterBySection(lines, 'commander'), {
       rule: 'commanderSection',
       title: `${DECK_FORMAT_LABELS[format]} has no commander`,
       fix: 'Move to the main deck, or change the format to Commander.',
@@ -51,17 +51,17 @@ function checkLegality(lines: readonly DeckLine[], format: DeckFormat): DeckWarn
   const linesByLegality = groupBy(lines, line => line.card.legalities[format] ?? 'not_legal');
   const fix = 'Remove from the deck, or change the format.';
   return [
-    ...warnAboutLines(linesByLegality.banned ?? [], {
+    ...buildLineWarnings(linesByLegality.banned ?? [], {
       rule: 'banned',
       title: `Banned in ${DECK_FORMAT_LABELS[format]}`,
       fix,
     }),
-    ...warnAboutLines(linesByLegality.not_legal ?? [], {
+    ...buildLineWarnings(linesByLegality.not_legal ?? [], {
       rule: 'notLegal',
       title: `Not legal in ${DECK_FORMAT_LABELS[format]}`,
       fix,
     }),
-    ...warnAboutLines(
+    ...buildLineWarnings(
       lines.filter(line => isMeldResult(line.card)),
       {
         rule: 'meldResult',
@@ -85,7 +85,7 @@ function checkCopyLimits(lines: readonly DeckLine[], format: DeckFormat): DeckWa
       : fix;
   });
   return Object.entries(linesByFix).flatMap(([fix, offendingLines]) =>
-    warnAboutLines(offendingLines, { rule: 'copyLimit', title: 'Too many copies', fix }),
+    buildLineWarnings(offendingLines, { rule: 'copyLimit', title: 'Too many copies', fix }),
   );
 }
 

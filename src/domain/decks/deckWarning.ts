@@ -24,7 +24,7 @@ export interface DeckWarning {
 }
 
 /** Returns `warning` with the names of `offendingLines`, or no warning when there are none. */
-export function warnAboutLines(
+export function buildLineWarnings(
   offendingLines: readonly DeckLine[],
   warning: Omit<DeckWarning, 'cardNames'>,
 ): DeckWarning[] {

@@ -2,7 +2,6 @@ import { HapticFeedbackTypes, trigger } from 'react-native-haptic-feedback';
 import type { HapticEffect } from '../device';
 
 const FEEDBACK_TYPES: Record<HapticEffect, HapticFeedbackTypes> = {
-  selection: HapticFeedbackTypes.selection,
   light: HapticFeedbackTypes.impactLight,
   strong: HapticFeedbackTypes.impactHeavy,
 };

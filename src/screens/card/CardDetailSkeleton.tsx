@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Skeleton } from '../../components/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { CARD_ASPECT_RATIO, SPACING } from '../../theme/tokens';
 import { HERO_CARD_WIDTH } from './CardHero';
 
 export function CardDetailSkeleton(): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
+    <SkeletonGroup style={styles.skeleton}>
       <View style={styles.centered}>
         <Skeleton width={HERO_CARD_WIDTH} height={HERO_CARD_WIDTH / CARD_ASPECT_RATIO} />
       </View>
@@ -14,7 +14,7 @@ export function CardDetailSkeleton(): ReactElement {
       <Skeleton width="75%" height={14} />
       <Skeleton width="100%" height={96} />
       <Skeleton width="100%" height={160} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

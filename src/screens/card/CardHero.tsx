@@ -18,7 +18,7 @@ interface CardHeroProps extends Pick<CardDetail, 'card' | 'printing'> {
 
 /** The card on a gradient of its color. A tap enlarges it to the width of the screen. */
 export function CardHero({ card, printing, isFlipped }: CardHeroProps): ReactElement {
-  const { colors, dark } = useAppTheme();
+  const { colors, dark: isDark } = useAppTheme();
   const { top } = useSafeAreaInsets();
   const [containerWidth, setContainerWidth] = useState(HERO_CARD_WIDTH);
   const [isEnlarged, setIsEnlarged] = useState(false);
@@ -34,7 +34,7 @@ export function CardHero({ card, printing, isFlipped }: CardHeroProps): ReactEle
       style={[styles.hero, { paddingTop: top + SPACING.xl + (isEnlarged ? MIN_TOUCH_SIZE : 0) }]}
       onLayout={event => setContainerWidth(event.nativeEvent.layout.width)}
     >
-      <Gradient colors={[dark ? tint.dark : tint.light, colors.background]} />
+      <Gradient colors={[isDark ? tint.dark : tint.light, colors.background]} />
       <Touchable
         aria-label={`${isEnlarged ? 'Shrink' : 'Enlarge'} picture of ${shownFace.name}`}
         onPress={() => setIsEnlarged(!isEnlarged)}

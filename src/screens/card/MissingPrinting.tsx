@@ -14,9 +14,9 @@ interface MissingPrintingProps {
 /** Downloads a printing that the device lacks. Card Detail replaces this once it is stored. */
 export function MissingPrinting({ cardId, entryId }: MissingPrintingProps): ReactElement {
   const isOnline = useIsOnline();
-  const download = usePrintingDownload(cardId);
+  const downloadQuery = usePrintingDownload(cardId);
   const entry = useEntry(entryId).data;
-  if (download.isFetching || download.isSuccess) {
+  if (downloadQuery.isFetching || downloadQuery.isSuccess) {
     return <CardDetailSkeleton />;
   }
   const sentences = [
@@ -32,7 +32,12 @@ export function MissingPrinting({ cardId, entryId }: MissingPrintingProps): Reac
       message={sentences.filter(Boolean).join(' ')}
     >
       {isOnline && (
-        <Button label="Retry" icon="refresh" variant="tonal" onPress={() => download.refetch()} />
+        <Button
+          label="Retry"
+          icon="refresh"
+          variant="tonal"
+          onPress={() => downloadQuery.refetch()}
+        />
       )}
     </EmptyState>
   );

@@ -90,7 +90,7 @@ function CollectionPicker({
         {[...COLORS, 'colorless' as const].map(color => (
           <Chip
             key={color}
-            label={color === 'colorless' ? 'Colourless' : COLOR_LABELS[color]}
+            label={COLOR_LABELS[color]}
             isSelected={colors.includes(color)}
             onPress={() => setColors(xor(colors, [color]))}
           />

@@ -34,7 +34,7 @@ export function DeckEditorHeader({ deck, isOpaque }: DeckEditorHeaderProps): Rea
   const navigation = useNavigation();
   const runEdit = useEdit();
   const showSnackbar = useSnackbar();
-  const duplication = useDatabaseMutation(duplicateDeck);
+  const duplicateMutation = useDatabaseMutation(duplicateDeck);
   const [visibleSheet, setVisibleSheet] = useState<'menu' | 'form' | 'export' | null>(null);
   const hideSheet = (): void => setVisibleSheet(null);
 
@@ -45,7 +45,7 @@ export function DeckEditorHeader({ deck, isOpaque }: DeckEditorHeaderProps): Rea
   }
 
   function openDuplicate(): void {
-    duplication.mutate(deck.id, {
+    duplicateMutation.mutate(deck.id, {
       onSuccess: ({ deckId }) => {
         showSnackbar(`Duplicated ${deck.name}`);
         navigation.navigate('DeckEditor', { deckId });

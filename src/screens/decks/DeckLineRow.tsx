@@ -5,6 +5,7 @@ import { CardImage } from '../../components/CardImage';
 import { ManaCost } from '../../components/symbols/ManaCost';
 import { Touchable } from '../../components/Touchable';
 import { formatCents } from '../../domain/formatting';
+import { getLineValueCents } from '../../domain/pricing';
 import type { DeckDetailLine } from '../../services/decks/deckQueries';
 import { SPACING } from '../../theme/tokens';
 import { describeContention, describeQuantities } from './deckLabels';
@@ -60,7 +61,7 @@ export const DeckLineRow = memo(function DeckLineRow({
         <View style={styles.values}>
           <ManaCost manaCost={printing.manaCost} size={16} />
           <AppText variant="meta" isNumeric>
-            {formatCents(unitPriceCents === null ? null : quantity * unitPriceCents)}
+            {formatCents(getLineValueCents(unitPriceCents, quantity))}
           </AppText>
         </View>
       </View>

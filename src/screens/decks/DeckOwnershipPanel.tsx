@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Panel } from '../../components/Panel';
 import { computeDeckStatistics } from '../../domain/decks/deckStatistics';
-import { formatCents, formatCount } from '../../domain/formatting';
+import { formatCents, formatUnpricedCount } from '../../domain/formatting';
 import { useEdit } from '../../hooks/useDatabaseMutation';
 import type { DeckDetail } from '../../services/decks/deckQueries';
 import { addMissingDeckCards } from '../../services/wanted/wantedWrites';
@@ -20,7 +20,7 @@ export function DeckOwnershipPanel({ detail }: { detail: DeckDetail }): ReactEle
     missingCount > 0 &&
       `${missingCount} missing · ${formatCents(completionCost.valueCents)} to finish`,
     contendedCount > 0 && `${contendedCount} also needed by other decks`,
-    unpricedCopyCount > 0 && `${formatCount(unpricedCopyCount, 'card')} unpriced`,
+    unpricedCopyCount > 0 && formatUnpricedCount(unpricedCopyCount),
   ].filter(note => note !== false);
   return (
     <Panel style={styles.panel}>

@@ -70,7 +70,7 @@ export function DeckStats({ detail }: { detail: DeckDetail }): ReactElement {
     detail.lines,
   );
   const colorBars = colorCounts.map(({ color, count }) => ({
-    label: color ? COLOR_LABELS[color] : 'Colourless',
+    label: COLOR_LABELS[color ?? 'colorless'],
     count,
     symbol: <ColorSymbols colors={color ?? ''} />,
     fillColor: getCardTint(color ?? '').frame,

@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
-import { Skeleton } from '../../components/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { StatusBanners } from '../../components/StatusBanners';
 import type { DeckForm } from '../../domain/decks/deckForm';
 import { useDeckList } from '../../hooks/decks';
@@ -24,11 +24,11 @@ import { DeckListCard } from './DeckListCard';
 
 export function DecksScreen({ navigation }: TabScreenProps<'Decks'>): ReactElement {
   const decksQuery = useDeckList();
-  const creation = useDatabaseMutation((tx, form: DeckForm) => createDeck(tx, form));
+  const createMutation = useDatabaseMutation((tx, form: DeckForm) => createDeck(tx, form));
   const [isFormVisible, setIsFormVisible] = useState(false);
 
   function submitNewDeck(form: DeckForm): void {
-    creation.mutate(form, {
+    createMutation.mutate(form, {
       onSuccess: ({ deckId }) => {
         setIsFormVisible(false);
         navigation.navigate('DeckEditor', { deckId });
@@ -99,7 +99,7 @@ export function DecksScreen({ navigation }: TabScreenProps<'Decks'>): ReactEleme
         <DeckFormSheet
           title="New deck"
           submitLabel="Create deck"
-          isSaving={creation.isPending}
+          isSaving={createMutation.isPending}
           onSubmit={submitNewDeck}
           onDismiss={() => setIsFormVisible(false)}
         />
@@ -110,11 +110,11 @@ export function DecksScreen({ navigation }: TabScreenProps<'Decks'>): ReactEleme
 
 function DeckListSkeleton(): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={[styles.list, styles.skeleton]}>
+    <SkeletonGroup style={[styles.list, styles.skeleton]}>
       {range(3).map(index => (
         <Skeleton key={index} width="100%" height={170} />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -1,3 +1,4 @@
+import { NO_LOCATION_LABEL } from '../../components/locationKinds';
 import type { DeckOverview } from '../../domain/decks/deckOverview';
 import type { DeckDetailLine, NamedQuantity } from '../../services/decks/deckQueries';
 
@@ -15,7 +16,9 @@ export function describeOwnedShare({
 
 /** Returns "Red box ×3, No location ×1". */
 export function describeQuantities(quantities: readonly NamedQuantity[]): string {
-  return quantities.map(({ name, quantity }) => `${name ?? 'No location'} ×${quantity}`).join(', ');
+  return quantities
+    .map(({ name, quantity }) => `${name ?? NO_LOCATION_LABEL} ×${quantity}`)
+    .join(', ');
 }
 
 export function describeContention({ contendedQuantity, otherDecks }: DeckDetailLine): string {

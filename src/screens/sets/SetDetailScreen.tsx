@@ -9,7 +9,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
-import { Skeleton } from '../../components/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import {
   EMPTY_SET_FILTER,
@@ -197,13 +197,13 @@ function EmptyGrid({ hasPrintings, filter, onClear }: EmptyGridProps): ReactElem
 
 function GridSkeleton(): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
+    <SkeletonGroup style={styles.skeleton}>
       <Skeleton width="100%" height={88} />
       <Skeleton width="100%" height={34} />
       {range(9).map(index => (
         <Skeleton key={index} width="31%" height={156} />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -4,7 +4,12 @@ import { AppText } from '../../components/AppText';
 import { Panel } from '../../components/Panel';
 import { ProgressBar } from '../../components/ProgressBar';
 import { SetSymbol } from '../../components/symbols/SetSymbol';
-import { formatCents, formatCount, formatInteger } from '../../domain/formatting';
+import {
+  formatCents,
+  formatCount,
+  formatInteger,
+  formatUnpricedCount,
+} from '../../domain/formatting';
 import { sumSetCompletionCost, type SetPrinting } from '../../domain/sets/setPrintings';
 import { getCompletionPercent } from '../../domain/sets/setProgress';
 import type { CardSet } from '../../domain/types/catalogue';
@@ -38,7 +43,7 @@ export function SetSummaryPanel({ set, printings, ownership }: SetSummaryPanelPr
             {isComplete ? 'Complete' : `${formatCents(cost.valueCents)} to finish`}
           </AppText>
           {cost.unpricedCopyCount > 0 && (
-            <AppText variant="meta">{formatCount(cost.unpricedCopyCount, 'card')} unpriced</AppText>
+            <AppText variant="meta">{formatUnpricedCount(cost.unpricedCopyCount)}</AppText>
           )}
         </View>
         <AppText

@@ -1,29 +1,25 @@
 import type { ReactElement } from 'react';
 import { ListRow } from '../../components/ListRow';
-import { usePlatform } from '../../context/PlatformContext';
 import { useServices } from '../../context/ServicesContext';
-import { formatTimestamp } from '../../domain/formatting';
+import { useFormattedPriceTime } from '../../hooks/catalogue';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStore } from '../../hooks/useStore';
 import type { CatalogueState } from '../../services/catalogue/catalogueService';
 import { RefreshButton } from './SettingsSection';
 
-function describeCatalogue(state: CatalogueState, currentTime: number): string {
+function describeCatalogue(state: CatalogueState, priceTime: string | null): string {
   if (!state.isComplete) {
     return `${state.isRefreshing ? 'Downloading' : 'Download paused'} · ${Math.floor(state.downloadProgress * 100)}%`;
   }
-  const date =
-    state.pricesAsOf === null
-      ? 'No prices yet'
-      : `Prices as of ${formatTimestamp(state.pricesAsOf, currentTime)}`;
+  const priceStatus = priceTime === null ? 'No prices yet' : `Prices as of ${priceTime}`;
   if (state.isRefreshing) {
-    return `${date} · Updating…`;
+    return `${priceStatus} · Updating…`;
   }
-  return state.hasRefreshFailed ? `${date} · Couldn't update` : date;
+  return state.hasRefreshFailed ? `${priceStatus} · Couldn't update` : priceStatus;
 }
 
 export function CatalogueRow(): ReactElement {
-  const { getTime } = usePlatform();
+  const priceTime = useFormattedPriceTime();
   const { catalogue } = useServices();
   const state = useStore(catalogue.state);
   const isOnline = useIsOnline();
@@ -31,7 +27,7 @@ export function CatalogueRow(): ReactElement {
     <ListRow
       icon="cards-outline"
       title="Card catalogue"
-      subtitle={describeCatalogue(state, getTime())}
+      subtitle={describeCatalogue(state, priceTime)}
       trailing={
         <RefreshButton
           label="Update catalogue"

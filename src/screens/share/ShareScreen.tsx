@@ -10,25 +10,27 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { useServices } from '../../context/ServicesContext';
 import { formatCount } from '../../domain/formatting';
-import { useSharing, type SharingObstacle } from '../../hooks/share';
+import { useSharing, type SharingUnavailableReason } from '../../hooks/share';
 import { useStore } from '../../hooks/useStore';
 import { SPACING } from '../../theme/tokens';
 import { LinkPanel } from './LinkPanel';
 import { SharingSwitch } from './SharingSwitch';
 
 export function ShareScreen(): ReactElement {
-  const { status, obstacle, isRequestPending, setSharing, refreshStatus } = useSharing();
+  const { status, unavailableReason, isRequestPending, setSharing, refreshStatus } = useSharing();
   const { pendingCount } = useStore(useServices().sync.state);
   return (
     <Screen>
       <StackHeader title="Share your binder" />
       <ScreenScrollView contentContainerStyle={styles.content}>
-        {obstacle && <ObstacleBanner obstacle={obstacle} onRetry={refreshStatus} />}
+        {unavailableReason && (
+          <UnavailableBanner unavailableReason={unavailableReason} onRetry={refreshStatus} />
+        )}
         <Panel isPadded={false}>
           <SharingSwitch
             status={status}
             isPending={isRequestPending}
-            isDisabled={obstacle !== null}
+            isDisabled={unavailableReason !== null}
             onChange={setSharing}
           />
         </Panel>
@@ -54,7 +56,7 @@ export function ShareScreen(): ReactElement {
             <Button
               label="Create a link"
               icon="link-variant"
-              isDisabled={obstacle !== null || isRequestPending}
+              isDisabled={unavailableReason !== null || isRequestPending}
               onPress={() => setSharing(true)}
             />
           </EmptyState>
@@ -64,15 +66,15 @@ export function ShareScreen(): ReactElement {
   );
 }
 
-function ObstacleBanner({
-  obstacle,
+function UnavailableBanner({
+  unavailableReason,
   onRetry,
 }: {
-  obstacle: SharingObstacle;
+  unavailableReason: SharingUnavailableReason;
   onRetry(): void;
 }): ReactElement {
   const navigation = useNavigation();
-  switch (obstacle) {
+  switch (unavailableReason) {
     case 'offline':
       return (
         <Banner icon="cloud-off-outline" message="You're offline. Connect to change sharing." />

@@ -3,22 +3,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Panel } from '../../components/Panel';
-import { usePlatform } from '../../context/PlatformContext';
-import { useServices } from '../../context/ServicesContext';
-import { formatCents, formatCount, formatTimestamp } from '../../domain/formatting';
+import { formatCents, formatCount, formatUnpricedCount } from '../../domain/formatting';
 import { getRemainingQuantity, sumRemainingCost } from '../../domain/wanted/wantedStatus';
-import { useStore } from '../../hooks/useStore';
+import { useFormattedPriceTime } from '../../hooks/catalogue';
 import type { WantedListItem } from '../../services/wanted/wantedQueries';
 import { SPACING } from '../../theme/tokens';
 
 export function WantedSummaryPanel({ items }: { items: readonly WantedListItem[] }): ReactElement {
-  const { getTime } = usePlatform();
-  const { pricesAsOf } = useStore(useServices().catalogue.state);
+  const priceTime = useFormattedPriceTime();
   const { valueCents, unpricedCopyCount } = sumRemainingCost(items);
   const notes = [
     `${formatCount(sumBy(items, getRemainingQuantity), 'card')} to find`,
-    unpricedCopyCount > 0 && `${formatCount(unpricedCopyCount, 'card')} unpriced`,
-    pricesAsOf !== null && `as of ${formatTimestamp(pricesAsOf, getTime())}`,
+    unpricedCopyCount > 0 && formatUnpricedCount(unpricedCopyCount),
+    priceTime !== null && `as of ${priceTime}`,
   ];
   return (
     <Panel style={styles.panel}>

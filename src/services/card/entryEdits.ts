@@ -1,6 +1,7 @@
 import type { EntryDetailsForm } from '../../domain/entryDetailsForm';
 import { getDefaultFinish } from '../../domain/pricing';
 import type { MutationDraft } from '../../domain/sync/mutations';
+import { buildEntryKey } from '../../domain/sync/rowKeys';
 import type { PrintingSummary } from '../../domain/types/catalogue';
 import type { Entry, EntryKey } from '../../domain/types/collection';
 import { UserError } from '../../domain/UserError';
@@ -15,13 +16,7 @@ export function buildDefaultEntryKey({
   cardId,
   finishes,
 }: Pick<PrintingSummary, 'cardId' | 'finishes'>): EntryKey {
-  return {
-    cardId,
-    finish: getDefaultFinish(finishes),
-    condition: 'NM',
-    language: 'en',
-    locationId: null,
-  };
+  return buildEntryKey({ cardId, finish: getDefaultFinish(finishes) });
 }
 
 async function getExistingEntry(tx: Transaction, entryId: string): Promise<Entry> {

@@ -1,5 +1,5 @@
 import type { ApiClient } from '../api/apiClient';
-import { ApiError } from '../api/ApiError';
+import { hasErrorCode } from '../api/ApiError';
 import type { Database, Transaction } from '../database/database';
 import { deviceValues } from '../database/schema/storedValues';
 import { readStoredValue, writeStoredValue, type StoredValue } from '../database/storedValues';
@@ -78,7 +78,7 @@ async function storePendingPages(
   try {
     await storePages(options, cursor, manifest, storedPageCount);
   } catch (error) {
-    if (error instanceof ApiError && error.code === 'version_not_found') {
+    if (hasErrorCode(error, 'version_not_found')) {
       // The manifest's version was lost in a restore, and so were the keys of its stored pages.
       return { ...cursor, version: 0, pendingDownload: null };
     }

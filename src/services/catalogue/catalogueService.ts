@@ -1,7 +1,7 @@
 import debounce from 'lodash-es/debounce';
 import { normalizeName } from '../../domain/normalizeName';
 import type { ServicePlatform } from '../../platform/platform';
-import { ApiError } from '../api/ApiError';
+import { reportUnexpectedError } from '../api/reportError';
 import type { Session } from '../auth/session';
 import type { Database } from '../database/database';
 import { readStoredValue } from '../database/storedValues';
@@ -221,8 +221,6 @@ export class CatalogueService {
   }
 
   private readonly recordError = (error: unknown): void => {
-    if (!(error instanceof ApiError)) {
-      this.platform.crashReporter.recordError(error);
-    }
+    reportUnexpectedError(this.platform.crashReporter, error);
   };
 }

@@ -36,7 +36,7 @@ function buildContainsSql(text: string): SQL {
 }
 
 /** `instr` is several times slower with a leading space, so most rows are rejected without it. */
-function buildFilterSql(text: string): SQL {
+function buildPrefilteredContainsSql(text: string): SQL {
   return sql`(${buildContainsSql(text.trimStart())} AND ${buildContainsSql(text)})`;
 }
 
@@ -51,7 +51,7 @@ function buildNamePrefixSql(query: string): SQL {
  */
 function findWordMatches(db: Queryable, query: string): Promise<Match[]> {
   const longestWordsFirst = sortBy(query.split(' '), word => -word.length);
-  const wordFilters = longestWordsFirst.map(word => buildFilterSql(` ${word}`));
+  const wordFilters = longestWordsFirst.map(word => buildPrefilteredContainsSql(` ${word}`));
   return db
     .select(matchColumns)
     .from(cards)
@@ -74,7 +74,7 @@ async function findTypoMatches(db: Queryable, query: string): Promise<Match[]> {
   const candidates = await db
     .select(matchColumns)
     .from(cards)
-    .where(or(...typoQuery.segments.map(buildFilterSql)))
+    .where(or(...typoQuery.segments.map(buildPrefilteredContainsSql)))
     .orderBy(
       desc(sql.join(typoQuery.fragments.map(buildContainsSql), sql` + `)),
       desc(cards.printingCount),
