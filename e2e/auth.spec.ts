@@ -4,6 +4,7 @@ import {
   expireSessions,
   getField,
   NEW_PASSWORD,
+  openAccountRecovery,
   openSettings,
   signOut,
   submitSignUp,
@@ -89,6 +90,25 @@ test('signing in after an expired session uploads the pending edit', async ({
   await secondDevice.signIn({ ...account, password: NEW_PASSWORD });
   await openSettings(secondDevice);
   await expect(secondDevice.getText('Edited offline')).toBeVisible();
+});
+
+test('a missing account is set up again with the data on the phone', async ({ app, page }) => {
+  const account = await app.start();
+  await openSettings(app);
+  await editDisplayName(app, 'Only on this phone');
+  await openAccountRecovery(app);
+  const login = await page.request.post(`${app.apiUrl}/auth/login`, { data: account });
+  await page.request.delete(`${app.apiUrl}/account`, {
+    headers: { Authorization: `Bearer ${(await login.json()).token}` },
+    data: { password: account.password },
+  });
+
+  await getField(app, 'Password').fill(NEW_PASSWORD);
+  await app.getButton('Set up my account').click();
+
+  await openSettings(app);
+  await expect(app.getText('Everything is synced')).toBeVisible();
+  await expect(app.getText('Only on this phone')).toBeVisible();
 });
 
 test("a second account on the same phone receives none of the first's data", async ({ app }) => {

@@ -6,6 +6,7 @@ import {
   expireSessions,
   getField,
   getSharingSwitch,
+  openAccountRecovery,
   openSettings,
   openShare,
   submitDeletion,
@@ -84,11 +85,7 @@ test('expired session', async ({ app, page }) => {
 test('missing account', async ({ app, page }) => {
   await app.start('lived-in');
   await openSettings(app);
-  await page.route('**/sync?*', route =>
-    route.fulfill({ status: 401, json: { code: 'account_missing', message: '' } }),
-  );
-  await app.getButton('Sync now').click();
-  await app.getButton(/^Sign in again to sync/).click();
+  await openAccountRecovery(app);
   await captureScreen(page, 'account-recovery');
   await app.getButton('Sign out').click();
   await captureState(page, 'account-recovery-sign-out');

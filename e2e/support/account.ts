@@ -66,6 +66,17 @@ export async function expireSessions(app: AppDriver, account: Account) {
   await expect(response).toBeOK();
 }
 
+/** From Settings, makes one sync answer that the account is missing, and opens the recovery screen. */
+export async function openAccountRecovery(app: AppDriver) {
+  await expect(app.getText('Everything is synced')).toBeVisible();
+  await app.page.route('**/sync?*', route =>
+    route.fulfill({ status: 401, json: { code: 'account_missing', message: '' } }),
+  );
+  await app.getButton('Sync now').click();
+  await app.getButton(/^Sign in again to sync/).click();
+  await app.page.unroute('**/sync?*');
+}
+
 export async function signOut(app: AppDriver) {
   await app.getButton('Sign out').click();
   await app

@@ -5,10 +5,11 @@ import path from 'node:path';
 import { runDatabaseCommand } from '../../../dev/server/databaseCommands';
 import { createLogin, type Login } from '../../../dev/simulation/accounts';
 import type { SimulatedDevice } from '../../../dev/simulation/simulatedDevice';
-import { SETTINGS_ID } from '../../../src/domain/sync/rowIds';
 import type { MutationDraft } from '../../../src/domain/sync/mutations';
+import { SETTINGS_ID } from '../../../src/domain/sync/rowIds';
 import { deleteEntries } from '../../../src/services/collection/entryWrites';
 import { commitMutations } from '../../../src/services/sync/commitMutations';
+import { listRejectedEdits } from '../../../src/services/sync/rejectedEdits';
 import {
   addCard,
   countCopies,
@@ -98,6 +99,21 @@ describe('an account that is in the backup', () => {
     expect([await countCopies(phone), await countCopies(tablet)]).toEqual([4, 4]);
   });
 
+  test('accepts a pending edit of a lost deck', async () => {
+    const upsert = { type: 'upsert', table: 'decks', key: { id: randomUUID() } } as const;
+    await write(phone, tx =>
+      commitMutations(tx, [{ ...upsert, fields: { name: 'Burn', format: 'modern' } }]),
+    );
+    await syncInOrder(phone);
+    await restoreBackup();
+    await write(phone, tx => commitMutations(tx, [{ ...upsert, fields: { name: 'Boros' } }]));
+
+    await syncInOrder(phone);
+
+    expect((await readServerRows(phone)).decks).toMatchObject([{ name: 'Boros' }]);
+    expect(await listRejectedEdits(phone.services.database.reader)).toEqual([]);
+  });
+
   test('does not get a deleted entry back', async () => {
     await write(phone, tx => deleteEntries(tx, [key]));
     await syncInOrder(phone);
@@ -123,7 +139,9 @@ describe('an account that is newer than the backup', () => {
     }
   });
 
-  test('keeps its cards on the device', async () => {
+  test('keeps its cards on the device, also after a restart', async () => {
+    await phone.restart();
+
     expect(getSessionState(phone)).toMatchObject({ status: 'expired', isAccountMissing: true });
     expect(await countCopies(phone)).toBe(3);
   });

@@ -16,10 +16,7 @@ import { AppleSignInButton } from './AppleSignInButton';
 
 const DEFAULT_DISPLAY_NAME = 'Collector';
 
-/**
- * Uploads the data of an account that the server no longer has to a new account, or exports it.
- * The change of account remounts the navigator, which closes this screen.
- */
+/** Uploads the data of an account that the server no longer has to a new account, or exports it. */
 export function AccountRecovery({ account }: { account: Account }): ReactElement {
   const signOut = useSignOut();
   const [isExporting, setIsExporting] = useState(false);

@@ -5,15 +5,10 @@ import { usePlatform } from '../../context/PlatformContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAccountRequest } from '../../hooks/account';
 
-interface AppleSignInButtonProps extends Pick<ComponentProps<typeof AppleButton>, 'title'> {
-  onSignedIn?(): void;
-}
+type AppleSignInButtonProps = Pick<ComponentProps<typeof AppleButton>, 'title'>;
 
 /** Signs in with Apple, which creates the account on first use. Absent where Apple is unavailable. */
-export function AppleSignInButton({
-  title,
-  onSignedIn,
-}: AppleSignInButtonProps): ReactElement | null {
+export function AppleSignInButton({ title }: AppleSignInButtonProps): ReactElement | null {
   const { appleSignIn } = usePlatform();
   const { session } = useServices();
   const request = useAccountRequest(
@@ -23,10 +18,7 @@ export function AppleSignInButton({
         await session.logInWithApple(credential);
       }
     },
-    {
-      failureMessage: "Couldn't sign in with Apple. Try again.",
-      onSuccess: () => session.state.getState().status === 'signedIn' && onSignedIn?.(),
-    },
+    { failureMessage: "Couldn't sign in with Apple. Try again." },
   );
   if (!appleSignIn.isAvailable) {
     return null;

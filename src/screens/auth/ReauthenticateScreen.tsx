@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccountFormScreen } from '../../components/AccountFormScreen';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
@@ -22,14 +22,17 @@ export function ReauthenticateScreen({
   const { pendingCount } = useStore(sync.state);
   const signOut = useSignOut();
   const email = account?.email ?? '';
-  const closeScreen = (): void => navigation.goBack();
   const request = useAccountRequest(
     ({ password }: { password: string }) => session.logIn({ email, password }),
-    {
-      failureMessage: "Couldn't sign in. Try again.",
-      onSuccess: closeScreen,
-    },
+    { failureMessage: "Couldn't sign in. Try again." },
   );
+
+  const isSignedIn = account?.status === 'signedIn';
+  useEffect(() => {
+    if (isSignedIn) {
+      navigation.goBack();
+    }
+  }, [isSignedIn, navigation]);
 
   if (account && isAccountMissing(account)) {
     return <AccountRecovery account={account} />;
@@ -58,7 +61,7 @@ export function ReauthenticateScreen({
           />
         </>
       ) : (
-        <AppleSignInButton title="Sign in with Apple" onSignedIn={closeScreen} />
+        <AppleSignInButton title="Sign in with Apple" />
       )}
       <Button label="Sign out" variant="destructiveText" onPress={signOut} />
     </AccountFormScreen>

@@ -19,6 +19,13 @@ export const DATA_OWNER: StoredValue<Account | null> = {
   defaultValue: null,
 };
 
+/** Stored, so that a sign-out after an offline restart still warns about the only copy. */
+export const IS_OWNER_MISSING: StoredValue<boolean> = {
+  table: accountValues,
+  key: 'isOwnerMissing',
+  defaultValue: false,
+};
+
 const DEVICE_TABLE_NAMES = [...Object.values(catalogueSchema), deviceValues]
   .filter(value => is(value, Table))
   .map(table => getTableName(table));

@@ -8,7 +8,7 @@ import type { Database } from '../database/database';
 import { readStoredValue, writeStoredValue } from '../database/storedValues';
 import { createStateStore, type StateStore } from '../stateStore';
 import { queueFullUpload } from '../sync/fullUpload';
-import { clearAccountData, DATA_OWNER, type Account } from './accountData';
+import { clearAccountData, DATA_OWNER, IS_OWNER_MISSING, type Account } from './accountData';
 import { readToken, removeToken, writeToken, type StoredToken } from './tokenStorage';
 
 const RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
@@ -69,10 +69,11 @@ export class Session {
     }
     const storedToken = await readToken(secureStore).catch(this.recordError);
     this.storedToken = storedToken?.userId === owner.userId ? storedToken : null;
+    const isOwnerMissing = await readStoredValue(this.database.reader, IS_OWNER_MISSING);
     this.store.setState(
-      this.storedToken
+      this.storedToken && !isOwnerMissing
         ? { status: 'signedIn', ...owner }
-        : { status: 'expired', isAccountMissing: false, ...owner },
+        : { status: 'expired', isAccountMissing: isOwnerMissing, ...owner },
     );
   }
 
@@ -167,6 +168,7 @@ export class Session {
           await clearAccountData(tx);
         }
         await writeStoredValue(tx, DATA_OWNER, account);
+        await writeStoredValue(tx, IS_OWNER_MISSING, false);
       });
       await this.saveToken(response);
       this.store.setState({ status: 'signedIn', ...account });
@@ -206,12 +208,11 @@ export class Session {
     }
     if (error.code === 'account_deleted') {
       await this.endSession(true);
-    } else if (error.code === 'session_expired' || error.code === 'account_missing') {
-      this.store.setState({
-        ...state,
-        status: 'expired',
-        isAccountMissing: error.code === 'account_missing',
-      });
+    } else if (error.code === 'account_missing') {
+      this.store.setState({ ...state, status: 'expired', isAccountMissing: true });
+      await this.database.transaction(tx => writeStoredValue(tx, IS_OWNER_MISSING, true));
+    } else if (error.code === 'session_expired') {
+      this.store.setState({ ...state, status: 'expired', isAccountMissing: false });
     }
   }
 

@@ -6,6 +6,7 @@ import type { Mutation } from '../../domain/sync/mutations';
 import { buildRowUpsert } from '../../domain/sync/rowUpsert';
 import { TABLE_NAMES, type SyncedRow, type TableName } from '../../domain/sync/syncedRows';
 import type { Transaction } from '../database/database';
+import { outbox } from '../database/schema/outbox';
 import { writeStoredValue } from '../database/storedValues';
 import { appendToOutbox } from './outbox';
 import { readRows } from './syncedTables';
@@ -29,6 +30,8 @@ function buildUpload(tableName: TableName, row: SyncedRow): Mutation {
  * the pull. The uploads follow the pending mutations, whose effect the rows already include.
  */
 export async function queueFullUpload(tx: Transaction): Promise<void> {
+  // The uploads replace the pending upserts, which the server would reject for a row that it lacks.
+  await tx.delete(outbox).where(sql`${outbox.mutation} ->> 'type' = 'upsert'`);
   for (const tableName of TABLE_NAMES) {
     const table = sql.identifier(snakeCase(tableName));
     const rowIds = (await tx.values<[string]>(sql`SELECT id FROM ${table}`)).flat();
