@@ -3,8 +3,10 @@ from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import text
 
-from ninepocket.sync.schemas import MAX_BATCH_SIZE
+from ninepocket.sync.push import push_mutations
+from ninepocket.sync.schemas import MAX_BATCH_SIZE, PushRequest
 from ninepocket.sync.tables import TABLES
 from tests.support.sync import build_deck_upsert, build_increment, build_mutation, pull, push
 
@@ -109,6 +111,30 @@ def test_an_oversized_batch_is_refused(client, user):
 
     assert response.status_code == 422
     assert str(MAX_BATCH_SIZE) in response.json()["message"]
+
+
+def push_new_entries(session, user, entry_count):
+    body = PushRequest(mutations=[build_increment() for _ in range(entry_count)])
+    push_mutations(session, user.id, body.mutations)
+
+
+def count_rows_read(session):
+    query = "SELECT sum(seq_tup_read + coalesce(idx_tup_fetch, 0)) FROM pg_stat_xact_user_tables"
+    return session.scalar(text(query))
+
+
+def test_a_plan_cached_for_small_tables_does_not_scan_them_for_each_mutation(session, user):
+    push_new_entries(session, user, 20)
+    session.exec(text("ANALYZE entries, mutation_records"))
+    # By default psycopg prepares a statement at its sixth use; five more uses cache its plan.
+    for _ in range(12):
+        push_new_entries(session, user, 5)
+    push_new_entries(session, user, 1000)
+    initial_count = count_rows_read(session)
+
+    push_new_entries(session, user, 1000)
+
+    assert count_rows_read(session) - initial_count < 20_000
 
 
 def test_the_row_limit_rejects_only_new_rows(client, user, monkeypatch):
