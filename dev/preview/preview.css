@@ -34,6 +34,11 @@ body {
   visibility: hidden;
 }
 
+/* An inactive tab stays laid out behind the active one. */
+[aria-hidden='true'][style*='z-index: -1'] {
+  visibility: hidden;
+}
+
 /* A browser scrolls an overflow: hidden box to reveal a focused child, which displaces a sheet. */
 [role='dialog'] > div > div {
   overflow: clip !important;

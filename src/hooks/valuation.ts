@@ -128,10 +128,12 @@ export function useValueHistory(period: Period, totalCents: number): HistoryQuer
   );
   const history = query.data;
   const points = useMemo(() => {
-    const recordedPoints = history && selectPeriod(history.points, period, day);
-    return recordedPoints && day !== null && isComplete && isFirstPullComplete
-      ? applyCurrentValue(recordedPoints, { day, valueCents: totalCents })
-      : recordedPoints;
+    // Until both downloads have ended the total is partial, and no change relates to it.
+    if (!history || day === null || !isComplete || !isFirstPullComplete) {
+      return undefined;
+    }
+    const recordedPoints = selectPeriod(history.points, period, day);
+    return applyCurrentValue(recordedPoints, { day, valueCents: totalCents });
   }, [history, period, day, isComplete, isFirstPullComplete, totalCents]);
   return buildHistoryQuery(query, points, day);
 }

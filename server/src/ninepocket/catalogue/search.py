@@ -9,7 +9,7 @@ from ninepocket.catalogue.schemas import SearchResponse
 Row = dict[str, object]
 
 MAX_CARD_COUNT = 20
-MAX_PRINTINGS_PER_CARD = 10
+MAX_PRINTINGS_PER_CARD = 5
 MIN_FUZZY_QUERY_LENGTH = 4
 
 SELECT_WORD_MATCHES = text("""
