@@ -1,10 +1,10 @@
 import type { Page, Request } from '@playwright/test';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { AppDriver } from './support/AppDriver';
 import { CollectionPage, startWithCards } from './support/CollectionPage';
 import { expect, test } from './support/fixtures';
 
 const PRICE_FAILURE_MESSAGE = 'Prices unavailable, showing last known';
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Returns a list that receives each later request for prices. */
 function recordRefreshRequests(page: Page) {
@@ -30,8 +30,8 @@ test('opening Collection refreshes prices only when they are 24 hours old', asyn
   await startWithCards(app);
   const refreshRequests = recordRefreshRequests(page);
 
-  await reopenCollectionLater(app, DAY_MS - 600_000);
-  await reopenCollectionLater(app, DAY_MS + 1000);
+  await reopenCollectionLater(app, millisecondsInDay - 600_000);
+  await reopenCollectionLater(app, millisecondsInDay + 1000);
 
   await expect.poll(() => refreshRequests.length).toBeGreaterThan(0);
   await app.waitUntilLoaded();
@@ -47,7 +47,7 @@ for (const mode of ['429', '500'] as const) {
     await app.setCatalogueFault(mode);
     const refreshRequests = recordRefreshRequests(page);
 
-    await reopenCollectionLater(app, DAY_MS + 1000);
+    await reopenCollectionLater(app, millisecondsInDay + 1000);
 
     await expect(app.getText(PRICE_FAILURE_MESSAGE)).toBeVisible();
     await expect(collection.getTotal()).toHaveText('$190.38');
@@ -64,7 +64,7 @@ test('a timeout shows the failure message until a retry succeeds', async ({ app 
   await startWithCards(app);
   await app.setCatalogueFault('delay');
 
-  await reopenCollectionLater(app, DAY_MS + 1000);
+  await reopenCollectionLater(app, millisecondsInDay + 1000);
   await expect(app.getText(PRICE_FAILURE_MESSAGE)).toBeVisible();
   await app.setCatalogueFault('none');
 

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { expectAccessible } from './support/accessibility';
 import { AccountSeeder } from './support/AccountSeeder';
 import { CollectionPage } from './support/CollectionPage';
@@ -5,7 +6,6 @@ import { FeedServer, type Feed } from './support/FeedServer';
 import { expect, test } from './support/fixtures';
 import { getChart, mockValuationResponses, scrubChart, selectSegment } from './support/value';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const FEEDS: [Feed, Feed, Feed] = [
   { time: new Date('2026-03-01T09:00Z'), prices: { Opt: '10', Shock: '8', Duress: '30' } },
   { time: new Date('2026-03-02T09:00Z'), prices: { Opt: '12', Shock: '7', Duress: '25' } },
@@ -44,7 +44,7 @@ feedTest(
     await feedServer.importFeed(FEEDS[1]);
     await seeder.setOwnedQuantity([shock], 2);
     await feedServer.importFeed(FEEDS[2]);
-    await page.clock.setSystemTime(Date.now() + 2 * DAY_MS);
+    await page.clock.setSystemTime(Date.now() + 2 * millisecondsInDay);
     await app.restart();
 
     await test.step('the chart separates prices from the added card', async () => {

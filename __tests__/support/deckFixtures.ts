@@ -5,11 +5,7 @@ import { setEntryQuantity } from '../../src/services/collection/entryWrites';
 import type { Database } from '../../src/services/database/database';
 import { createDeck } from '../../src/services/decks/deckWrites';
 
-export type DeckCardFixture = [
-  quantity: number,
-  printing: { cardId: string },
-  section?: DeckSection,
-];
+type DeckCardFixture = [quantity: number, printing: { cardId: string }, section?: DeckSection];
 
 /** Creates a deck and returns its id. */
 export async function insertDeck(

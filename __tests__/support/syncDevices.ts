@@ -37,12 +37,15 @@ export function setUpServer(getOptions: () => Promise<ServerOptions> = async () 
   };
 }
 
-export function write<Result>(device: SimulatedDevice, task: (tx: Transaction) => Promise<Result>) {
+export function runTransaction<Result>(
+  device: SimulatedDevice,
+  task: (tx: Transaction) => Promise<Result>,
+) {
   return device.services.database.transaction(task);
 }
 
 export function addCard(device: SimulatedDevice, quantity = 1) {
-  return write(device, tx => addCopies(tx, [{ key, quantity }]));
+  return runTransaction(device, tx => addCopies(tx, [{ key, quantity }]));
 }
 
 export async function syncInOrder(...devices: SimulatedDevice[]) {
@@ -83,7 +86,7 @@ export function waitForCopies(device: SimulatedDevice, expectedCount: number) {
 }
 
 /** Reports the network as online and waits for the first automatic sync. */
-export async function connect(...devices: SimulatedDevice[]) {
+export async function connectDevices(...devices: SimulatedDevice[]) {
   for (const device of devices) {
     device.isOnline.setState(true);
     await waitUntil(() => expect(getSyncState(device).isFirstPullComplete).toBe(true));

@@ -7,7 +7,7 @@ const TEXT_LEFT_RATIO = 0.075;
 
 export const EMPTY_FRAME: TextFrame = { ...FRAME_SIZE, lines: [] };
 
-export interface CardText {
+interface CardText {
   title: string;
   typeLine: string;
   /** Omitted for a card whose collector line is unreadable. */

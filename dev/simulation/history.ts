@@ -1,5 +1,6 @@
 /** One seeded history of three devices on one account, with faults, checked against the oracle. */
 import assert from 'node:assert/strict';
+import { millisecondsInDay } from 'date-fns/constants';
 import sumBy from 'lodash-es/sumBy';
 import type { ApiSchemas } from '../../src/services/api/apiClient';
 import { decks, entries } from '../../src/services/database/schema/userData';
@@ -18,8 +19,7 @@ import { Random } from './random';
 import type { SimulatedDevice } from './simulatedDevice';
 
 const STEP_COUNT = 45;
-const DAY_MS = 24 * 60 * 60 * 1000;
-const CLOCK_SKEWS_MS = [-DAY_MS, 0, DAY_MS];
+const CLOCK_SKEWS_MS = [-millisecondsInDay, 0, millisecondsInDay];
 const FAULTS = [
   'lostRequest',
   'lostResponse',

@@ -9,7 +9,7 @@ export type UserEdit =
 
 export type Edit = UserEdit | { type: 'changeQuantity'; entry: string; delta: number };
 
-export interface EntryState {
+interface EntryState {
   quantity: number;
   note: string | null;
 }

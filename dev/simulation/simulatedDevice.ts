@@ -7,7 +7,7 @@ import { createServices, type Services } from '../../src/services/createServices
 import { createStateStore } from '../../src/services/stateStore';
 import { createSqlJsDriver } from '../fakes/sqlJsDriver';
 
-export type FetchHandler = (request: Request) => Promise<Response>;
+type FetchHandler = (request: Request) => Promise<Response>;
 
 function openSocket(url: string, handlers: SocketHandlers): Socket {
   const socket = new WebSocket(url);

@@ -1,9 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { AccountSeeder } from '../support/AccountSeeder';
 import { CollectionPage } from '../support/CollectionPage';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, captureState } from '../support/screenshots';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 test('collection', async ({ app, page }) => {
   await app.start('lived-in');
@@ -51,7 +50,7 @@ test('collection status', async ({ app, page }) => {
 
   await app.setCatalogueFault('500');
   await app.openTab('Decks');
-  await page.clock.setSystemTime(Date.now() + 2 * DAY_MS);
+  await page.clock.setSystemTime(Date.now() + 2 * millisecondsInDay);
   await app.openTab('Collection');
   await expect(app.getButton('Retry')).toBeVisible();
   await captureState(page, 'collection-prices-unavailable');

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { buildCardFrame } from '../../dev/fakes/buildCardFrame';
 import type { CardSelector } from '../../dev/preview/previewController';
 import type { AppDriver } from './AppDriver';
+import { CollectionPage } from './CollectionPage';
 
 export const DOWNLOAD_URL_PATTERN = '**/catalogue/download**';
 
@@ -59,4 +60,12 @@ export class ScannerPage {
     await this.app.getButton('Close').click();
     await expect(this.app.getSheet()).toBeHidden();
   }
+}
+
+/** Signs in to an empty account and opens the Scanner tab. */
+export async function openScanner(app: AppDriver) {
+  const account = await app.start();
+  const scanner = new ScannerPage(app);
+  await scanner.open();
+  return { account, scanner, collection: new CollectionPage(app) };
 }

@@ -11,7 +11,7 @@ import { ManaCost } from './symbols/ManaCost';
 const MAX_THUMBNAIL_WIDTH = 72;
 const CORNER_RADIUS_RATIO = 0.05;
 
-export interface CardImageSource {
+interface CardImageSource {
   name: string;
   manaCost: string;
   colors: string;

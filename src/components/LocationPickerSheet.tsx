@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 import { LocationFormSheet } from './LocationFormSheet';
 import { LOCATION_KIND_ICONS, NO_LOCATION_ICON, NO_LOCATION_LABEL } from './locationKinds';
+import { OptionRow } from './OptionRow';
 import { QueryView } from './QueryView';
 import { Sheet } from './Sheet';
 import { SkeletonRows } from './Skeleton';
@@ -42,13 +43,10 @@ function VisiblePicker({
   }
 
   function renderOption(locationId: string | null, rowProps: ListRowProps): ReactElement {
-    const isSelected = locationId === selectedLocationId;
     return (
-      <ListRow
+      <OptionRow
         key={locationId}
-        role="radio"
-        aria-checked={isSelected}
-        trailing={isSelected && <Icon name="check" color="primary" />}
+        isSelected={locationId === selectedLocationId}
         onPress={() => selectLocation(locationId)}
         {...rowProps}
       />

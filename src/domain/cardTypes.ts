@@ -1,3 +1,5 @@
+import { FACE_SEPARATOR } from './types/catalogue';
+
 /** Card types in display order. */
 export const CARD_TYPES = [
   'creature',
@@ -24,7 +26,7 @@ export const CARD_TYPE_PLURAL_LABELS: Record<CardType, string> = {
   other: 'Other',
 };
 
-export interface ParsedTypeLine {
+interface ParsedTypeLine {
   /** Lower-case supertypes and card types: ["legendary", "creature"]. */
   types: string[];
   /** Lower-case words after the dash: ["time", "lord", "doctor"]. */
@@ -33,7 +35,7 @@ export interface ParsedTypeLine {
 
 /** Parses the front face of `typeLine`, which determines a card's types while it is in a deck. */
 export function parseTypeLine(typeLine: string): ParsedTypeLine {
-  const [frontTypeLine = ''] = typeLine.toLowerCase().split(' // ');
+  const [frontTypeLine = ''] = typeLine.toLowerCase().split(FACE_SEPARATOR);
   const [types = [], subtypes = []] = frontTypeLine.split('—').map(text => text.trim().split(' '));
   return { types, subtypes };
 }

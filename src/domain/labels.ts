@@ -3,6 +3,8 @@ import type { Finish, Rarity } from './types/catalogue';
 import type { Condition, Language } from './types/collection';
 import type { DeckFormat, DeckSection } from './types/deck';
 
+export const UNCERTAIN_PRINTING_LABEL = 'Check printing';
+
 export const FINISH_LABELS: Record<Finish, string> = {
   nonfoil: 'Normal',
   foil: 'Foil',

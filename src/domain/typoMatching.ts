@@ -7,7 +7,7 @@ const LONG_QUERY_LENGTH = 8;
 /** The beginning of a title identifies it, and the limit bounds the cost. */
 const MAX_COMPARED_LENGTH = 24;
 
-export interface TypoQuery {
+interface TypoQuery {
   text: string;
   maxTypoCount: number;
   /** Nearly every title within `maxTypoCount` contains one of these. */

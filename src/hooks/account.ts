@@ -3,10 +3,11 @@ import { useConfirm, type ConfirmOptions } from '../context/ConfirmContext';
 import { usePlatform } from '../context/PlatformContext';
 import { useServices } from '../context/ServicesContext';
 import { formatCount } from '../domain/formatting';
-import { getUserMessage, UserError } from '../domain/UserError';
+import { getUserMessage } from '../domain/UserError';
 import { isAccountMissing, type SessionState } from '../services/auth/session';
 import { settings } from '../services/database/schema/userData';
 import { rejectedMutations } from '../services/database/schema/outbox';
+import { reportUnexpectedError } from '../services/reportUnexpectedError';
 import { getDisplayName } from '../services/settings/displayName';
 import { countPendingMutations } from '../services/sync/outbox';
 import { listRejectedEdits, type RejectedEdit } from '../services/sync/rejectedEdits';
@@ -14,7 +15,7 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 import { useErrorHandler } from './useErrorHandler';
 import { useStore } from './useStore';
 
-export type ActiveSession = Exclude<SessionState, { status: 'signedOut' }>;
+type ActiveSession = Exclude<SessionState, { status: 'signedOut' }>;
 
 /** Returns null while signed out. */
 export function useActiveSession(): ActiveSession | null {
@@ -55,11 +56,7 @@ export function useAccountRequest<Values = void>(
     mutationFn: (values: Values) => sendRequest(values),
     // `values` can contain a password, which must not outlive the form in the mutation cache.
     gcTime: 0,
-    onError: failure => {
-      if (!(failure instanceof UserError)) {
-        crashReporter.recordError(failure);
-      }
-    },
+    onError: failure => reportUnexpectedError(crashReporter, failure),
   });
   return {
     submit: values => {

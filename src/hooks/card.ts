@@ -8,7 +8,7 @@ import {
   type CollectionEntry,
 } from '../services/collection/entryQueries';
 import { cards, printings } from '../services/database/schema/catalogue';
-import { getWantedItemsByPrinting, WANTED_SOURCE_TABLES } from '../services/wanted/wantedQueries';
+import { isPrintingWanted, WANTED_SOURCE_TABLES } from '../services/wanted/wantedQueries';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useIsOnline } from './useIsOnline';
 
@@ -53,7 +53,6 @@ export function useEntriesOfCard(oracleId: string): UseQueryResult<CollectionEnt
   });
 }
 
-/** Whether a copy of the printing counts towards a wanted item that is not acquired yet. */
 export function useIsPrintingWanted({
   cardId,
   oracleId,
@@ -64,10 +63,7 @@ export function useIsPrintingWanted({
   const { data } = useDatabaseQuery({
     queryKey: ['isPrintingWanted', cardId],
     tables: WANTED_SOURCE_TABLES,
-    async queryFn(db) {
-      const item = (await getWantedItemsByPrinting(db, [{ cardId, oracleId }])).get(cardId);
-      return item !== undefined && item.status !== 'acquired';
-    },
+    queryFn: db => isPrintingWanted(db, { cardId, oracleId }),
   });
   return data ?? false;
 }

@@ -34,7 +34,7 @@ export interface ImportDraft extends ImportSource, ImportPreview {
   isEdited: boolean;
 }
 
-export interface ImportDraftControls {
+interface ImportDraftControls {
   draft: ImportDraft | null;
   task: ProgressTask;
   readFile(): Promise<void>;

@@ -13,7 +13,7 @@ import {
 } from '../services/sets/setQueries';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-export interface SetContents {
+interface SetContents {
   set: CardSet | null;
   printings: SetPrinting[];
 }

@@ -10,7 +10,7 @@ import { getTableName, type Table } from 'drizzle-orm';
 import { useContext } from 'react';
 import { ScreenFocusContext } from '../context/ScreenFocusContext';
 import { useServices } from '../context/ServicesContext';
-import type { Queryable } from '../services/database/database';
+import type { PageRange, Queryable } from '../services/database/database';
 
 const UNUSED_QUERY_LIFETIME_MS = 30_000;
 
@@ -61,11 +61,6 @@ export function useDatabaseQuery<Data>(
     ...useSharedOptions(options),
     queryFn: () => options.queryFn(database.reader),
   });
-}
-
-export interface PageRange {
-  offset: number;
-  limit: number;
 }
 
 function flattenPages<Row>({ pages }: { pages: Row[][] }): Row[] {

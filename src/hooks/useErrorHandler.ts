@@ -1,7 +1,8 @@
 import { useCallback } from 'react';
 import { usePlatform } from '../context/PlatformContext';
 import { useSnackbar } from '../context/SnackbarContext';
-import { getUserMessage, UserError } from '../domain/UserError';
+import { getUserMessage } from '../domain/UserError';
+import { reportUnexpectedError } from '../services/reportUnexpectedError';
 
 /** Returns a function that shows an error in the snackbar, and reports it unless it is a `UserError`. */
 export function useErrorHandler(fallbackMessage: string): (error: unknown) => void {
@@ -9,9 +10,7 @@ export function useErrorHandler(fallbackMessage: string): (error: unknown) => vo
   const showSnackbar = useSnackbar();
   return useCallback(
     error => {
-      if (!(error instanceof UserError)) {
-        crashReporter.recordError(error);
-      }
+      reportUnexpectedError(crashReporter, error);
       showSnackbar(getUserMessage(error, fallbackMessage));
     },
     [crashReporter, showSnackbar, fallbackMessage],

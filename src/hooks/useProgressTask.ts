@@ -1,7 +1,9 @@
 import { useRef, useState } from 'react';
 import { usePlatform } from '../context/PlatformContext';
 import type { ProgressCallback } from '../domain/import/types';
-import { getUserMessage, UserError } from '../domain/UserError';
+import { getUserMessage } from '../domain/UserError';
+import { reportUnexpectedError } from '../services/reportUnexpectedError';
+import { yieldToEventLoop } from '../services/yieldToEventLoop';
 
 export interface ProgressTask {
   /** From 0 to 1 while the task runs, else null. */
@@ -25,7 +27,7 @@ export function useProgressTask(fallbackMessage: string): ProgressTask {
 
   async function reportProgress(fraction: number): Promise<void> {
     setProgress(fraction);
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     if (status.current === 'cancelled') {
       throw new CancellationError();
     }
@@ -46,9 +48,7 @@ export function useProgressTask(fallbackMessage: string): ProgressTask {
       } catch (error) {
         if (!(error instanceof CancellationError)) {
           setErrorMessage(getUserMessage(error, fallbackMessage));
-          if (!(error instanceof UserError)) {
-            crashReporter.recordError(error);
-          }
+          reportUnexpectedError(crashReporter, error);
         }
         return null;
       } finally {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { Platform } from '../platform/platform';
 import { createServices, type Services } from '../services/createServices';
 
-export type ServiceStartup =
+type ServiceStartup =
   | { status: 'starting' }
   | { status: 'ready'; services: Services }
   | { status: 'failed'; error: unknown; retry(): void };

@@ -14,11 +14,11 @@ import {
   type Period,
   type ValuePoint,
 } from '../domain/valuation/history';
-import { reportUnexpectedError } from '../services/api/reportError';
 import type { Queryable } from '../services/database/database';
 import { printings, sets } from '../services/database/schema/catalogue';
 import { OWNED_ENTRY_SOURCE_TABLES } from '../services/database/schema/ownedEntries';
 import { valuationResponses } from '../services/database/schema/valuation';
+import { reportUnexpectedError } from '../services/reportUnexpectedError';
 import { getInsights, type Insights } from '../services/valuation/insights';
 import { readPriceChanges, type PriceChanges } from '../services/valuation/priceChanges';
 import {

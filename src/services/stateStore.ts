@@ -5,7 +5,7 @@ export interface StateStore<State> {
   subscribe(listener: () => void): () => void;
 }
 
-export interface WritableStateStore<State> extends StateStore<State> {
+interface WritableStateStore<State> extends StateStore<State> {
   setState(state: State): void;
 }
 

@@ -1,6 +1,6 @@
 import type { Color } from '../domain/types/catalogue';
 
-export interface CardTint {
+interface CardTint {
   /** The card frame, and chart segments. */
   frame: string;
   /** Mana symbols and light backdrops. */

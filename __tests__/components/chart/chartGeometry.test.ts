@@ -3,12 +3,12 @@ import { buildChartGeometry, findNearestIndex } from '../../../src/components/ch
 const points = ['2026-03-01', '2026-03-02', '2026-03-11'].map(day => ({ day, valueCents: 100 }));
 const { coordinates } = buildChartGeometry(points, 100, 57);
 
-test('a gap keeps its width, and a constant value is a level line', () => {
-  expect(coordinates).toEqual([
-    [0, 27],
-    [10, 27],
-    [100, 27],
-  ]);
+test('a gap keeps its width', () => {
+  expect(coordinates.map(([x]) => x)).toEqual([0, 10, 100]);
+});
+
+test('a constant value is a level line', () => {
+  expect(coordinates.map(([, y]) => y)).toEqual([27, 27, 27]);
 });
 
 test('a touch in a gap or outside the chart selects a recorded point', () => {

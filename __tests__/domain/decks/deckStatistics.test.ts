@@ -10,8 +10,12 @@ const lines = [
   buildLine(3, { name: 'Fog', colors: 'G' }, 'side'),
 ];
 
-test('the mana curve excludes lands and the sideboard, and caps the mana value at 7', () => {
-  expect(computeDeckStatistics(lines).manaCurve).toEqual([0, 4, 2, 0, 0, 0, 0, 2]);
+test('the mana curve excludes lands and the sideboard', () => {
+  expect(computeDeckStatistics(lines).manaCurve.slice(0, 3)).toEqual([0, 4, 2]);
+});
+
+test('the mana curve caps the mana value at 7', () => {
+  expect(computeDeckStatistics(lines).manaCurve.slice(3)).toEqual([0, 0, 0, 0, 2]);
 });
 
 test('the average mana value is weighted by quantity', () => {

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'drizzle-orm';
 import { runDatabaseCommand } from '../../../dev/server/databaseCommands';
 import { createLogin, type Login } from '../../../dev/simulation/accounts';
@@ -7,7 +8,7 @@ import { printings } from '../../../src/services/database/schema/catalogue';
 import { insertPrinting } from '../../support/catalogueFixtures';
 import {
   addCard,
-  connect,
+  connectDevices,
   countCopies,
   getSessionState,
   getSyncState,
@@ -16,8 +17,6 @@ import {
   waitForCopies,
   waitUntil,
 } from '../../support/syncDevices';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const { getServer, signInPair } = setUpServer(async () => ({ processCount: 2 }));
 
@@ -102,7 +101,7 @@ test('edits of a device that was offline past the end of its session sync after 
   await syncInOrder(phone);
   await addCard(phone, 2);
   await runDatabaseCommand(getServer(), 'psql', ['--command', 'DELETE FROM auth_sessions']);
-  phone.clockSkewMs = 120 * DAY_MS;
+  phone.clockSkewMs = 120 * millisecondsInDay;
   await phone.restart();
   await syncInOrder(phone);
   await waitForStatus(phone, 'expired');
@@ -116,7 +115,7 @@ test('edits of a device that was offline past the end of its session sync after 
 
 test('a sync renews a token that is a day old', async () => {
   const [storedToken] = phone.keychain.values();
-  phone.clockSkewMs = DAY_MS;
+  phone.clockSkewMs = millisecondsInDay;
 
   await syncInOrder(phone);
 
@@ -220,7 +219,7 @@ test("a deleted account's old device uploads nothing to a new one with the same 
 });
 
 describe('with devices connected to different API processes', () => {
-  beforeEach(() => connect(phone, tablet));
+  beforeEach(() => connectDevices(phone, tablet));
 
   test('an edit reaches the other device without any further action', async () => {
     await addCard(phone);

@@ -1,9 +1,6 @@
 import { eq, gt } from 'drizzle-orm';
 import fc from 'fast-check';
-import {
-  COLLECTION_LAYOUTS,
-  type CollectionLayout,
-} from '../../../src/domain/export/collectionCsv';
+import { CSV_LAYOUTS, type CsvLayout } from '../../../src/domain/export/collectionCsv';
 import { FINISHES } from '../../../src/domain/types/catalogue';
 import { CONDITIONS, LANGUAGES, LOCATION_KINDS } from '../../../src/domain/types/collection';
 import { getCollectionTotals } from '../../../src/services/collection/collectionQueries';
@@ -34,7 +31,7 @@ async function createAccount() {
   return { database, cardIds };
 }
 
-async function exportText(database: Database, layout: CollectionLayout, entryIds?: string[]) {
+async function exportText(database: Database, layout: CsvLayout, entryIds?: string[]) {
   const request = { layout, entryIds, currentTime: 0 };
   return (await exportCollection(database.reader, request, ignoreProgress)).text;
 }
@@ -53,7 +50,7 @@ async function listContents(database: Database) {
   return contents.sort((left, right) => JSON.stringify(left).localeCompare(JSON.stringify(right)));
 }
 
-async function reimport(database: Database, layout: CollectionLayout) {
+async function reimport(database: Database, layout: CsvLayout) {
   const emptyAccount = await createAccount();
   await importLines(emptyAccount.database, [await exportText(database, layout)]);
   return listContents(emptyAccount.database);
@@ -69,7 +66,7 @@ test('an etched card has the etched price and is etched again in the export', as
   expect(await exportText(database, 'manabox')).toContain('Demonic Tutor,STA,Set STA,27,etched');
 });
 
-test.each(COLLECTION_LAYOUTS)('the %s layout quotes a name and escapes a formula', async layout => {
+test.each(CSV_LAYOUTS)('the %s layout quotes a name and escapes a formula', async layout => {
   const { database } = await createAccount();
   await importLines(database, ['Name', 'Kongming, "Sleeping Dragon"', '+2 Mace']);
   const text = await exportText(database, layout);
@@ -77,7 +74,7 @@ test.each(COLLECTION_LAYOUTS)('the %s layout quotes a name and escapes a formula
   expect(text).toContain(`"'+2 Mace"`);
 });
 
-test.each(COLLECTION_LAYOUTS)('the %s layout keeps every condition and language', async layout => {
+test.each(CSV_LAYOUTS)('the %s layout keeps every condition and language', async layout => {
   const { database, cardIds } = await createAccount();
   const additions = LANGUAGES.map((language, index) => ({
     key: {

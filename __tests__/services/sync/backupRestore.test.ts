@@ -15,10 +15,10 @@ import {
   countCopies,
   getSessionState,
   key,
+  runTransaction,
   setUpServer,
   syncInOrder,
   waitUntil,
-  write,
 } from '../../support/syncDevices';
 
 const BACKUP_PATH = path.join(tmpdir(), `ninepocket-${randomUUID()}.dump`);
@@ -74,7 +74,7 @@ describe('an account that is in the backup', () => {
   });
 
   test('gets every lost row back from a device, column by column', async () => {
-    await write(phone, tx => commitMutations(tx, buildDrafts()));
+    await runTransaction(phone, tx => commitMutations(tx, buildDrafts()));
     await syncInOrder(phone);
     const expectedRows = await readServerRows(phone);
     await restoreBackup();
@@ -101,12 +101,14 @@ describe('an account that is in the backup', () => {
 
   test('accepts a pending edit of a lost deck', async () => {
     const upsert = { type: 'upsert', table: 'decks', key: { id: randomUUID() } } as const;
-    await write(phone, tx =>
+    await runTransaction(phone, tx =>
       commitMutations(tx, [{ ...upsert, fields: { name: 'Burn', format: 'modern' } }]),
     );
     await syncInOrder(phone);
     await restoreBackup();
-    await write(phone, tx => commitMutations(tx, [{ ...upsert, fields: { name: 'Boros' } }]));
+    await runTransaction(phone, tx =>
+      commitMutations(tx, [{ ...upsert, fields: { name: 'Boros' } }]),
+    );
 
     await syncInOrder(phone);
 
@@ -115,7 +117,7 @@ describe('an account that is in the backup', () => {
   });
 
   test('does not get a deleted entry back', async () => {
-    await write(phone, tx => deleteEntries(tx, [key]));
+    await runTransaction(phone, tx => deleteEntries(tx, [key]));
     await syncInOrder(phone);
     await restoreBackup();
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { millisecondsInDay } from 'date-fns/constants';
 import { runHistory } from '../../../dev/simulation/history';
 import type { SimulatedDevice } from '../../../dev/simulation/simulatedDevice';
 import type { FieldsByTable } from '../../../src/domain/sync/syncedRows';
@@ -19,12 +20,10 @@ import {
   getSyncState,
   key,
   listOwnedEntries,
+  runTransaction,
   setUpServer,
   syncInOrder,
-  write,
 } from '../../support/syncDevices';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const { getServer, signInPair } = setUpServer();
 
@@ -60,37 +59,37 @@ test('two offline devices that add the same card end with 2 copies', async () =>
 
 test.each([
   ['correct clocks', 0],
-  ['its clock a day behind', -DAY_MS],
+  ['its clock a day behind', -millisecondsInDay],
 ])('the later of two conflicting edits wins, with %s', async (_, clockSkewMs) => {
   phone.clockSkewMs = clockSkewMs;
   tablet.clockSkewMs = -clockSkewMs;
   const { waitOutClockError } = await shareCopies(1);
-  await write(tablet, tx => setEntryQuantity(tx, key, 7));
+  await runTransaction(tablet, tx => setEntryQuantity(tx, key, 7));
   await waitOutClockError();
-  await write(phone, tx => setEntryQuantity(tx, key, 3));
+  await runTransaction(phone, tx => setEntryQuantity(tx, key, 3));
 
   await expectEntriesOnBoth([{ quantity: 3 }]);
 });
 
 test('an earlier edit does not revive a deleted entry', async () => {
   const { waitOutClockError } = await shareCopies(1);
-  await write(tablet, tx => setEntryQuantity(tx, key, 7));
+  await runTransaction(tablet, tx => setEntryQuantity(tx, key, 7));
   await waitOutClockError();
-  await write(phone, tx => deleteEntries(tx, [key]));
+  await runTransaction(phone, tx => deleteEntries(tx, [key]));
 
   await expectEntriesOnBoth([]);
 });
 
 test('a second stepper tap while the first is in flight is never overwritten', async () => {
   await shareCopies(1);
-  await write(phone, tx => setEntryQuantity(tx, key, 2));
+  await runTransaction(phone, tx => setEntryQuantity(tx, key, 2));
   const shownQuantities = new Set<number>();
   phone.fetchSync = async request => {
     phone.fetchSync = async laterRequest => {
       shownQuantities.add(await countCopies(phone));
       return fetch(laterRequest);
     };
-    await write(phone, tx => setEntryQuantity(tx, key, 3));
+    await runTransaction(phone, tx => setEntryQuantity(tx, key, 3));
     return fetch(request);
   };
 
@@ -100,9 +99,9 @@ test('a second stepper tap while the first is in flight is never overwritten', a
 
 test('a note edited on a stale device leaves the quantity untouched', async () => {
   const { waitOutClockError } = await shareCopies(1);
-  await write(phone, tx => setEntryQuantity(tx, key, 4));
+  await runTransaction(phone, tx => setEntryQuantity(tx, key, 4));
   await waitOutClockError();
-  await write(tablet, tx => updateEntryDetails(tx, key, { note: 'Signed' }));
+  await runTransaction(tablet, tx => updateEntryDetails(tx, key, { note: 'Signed' }));
 
   await expectEntriesOnBoth([{ quantity: 4, note: 'Signed' }]);
 });
@@ -110,8 +109,8 @@ test('a note edited on a stale device leaves the quantity untouched', async () =
 test('moving the same copies to foil on both devices invents none', async () => {
   await shareCopies(2);
   const move = { key, targetKey: { ...key, finish: 'foil' as const }, quantity: 2 };
-  await write(phone, tx => moveCopies(tx, [move]));
-  await write(tablet, tx => moveCopies(tx, [move]));
+  await runTransaction(phone, tx => moveCopies(tx, [move]));
+  await runTransaction(tablet, tx => moveCopies(tx, [move]));
 
   await expectEntriesOnBoth([{ finish: 'foil', quantity: 2 }]);
 });
@@ -124,13 +123,13 @@ describe('before its first pull', () => {
   });
 
   test('a stepper tap on a new device keeps the copies that it has not shown', async () => {
-    await write(tablet, tx => setEntryQuantity(tx, key, 2));
+    await runTransaction(tablet, tx => setEntryQuantity(tx, key, 2));
 
     await expectEntriesOnBoth([{ quantity: 6 }]);
   });
 
   test('a deletion on a new device keeps the copies that it has not shown', async () => {
-    await write(tablet, tx => deleteEntries(tx, [key]));
+    await runTransaction(tablet, tx => deleteEntries(tx, [key]));
 
     await expectEntriesOnBoth([{ quantity: 4 }]);
   });
@@ -157,7 +156,7 @@ test('a scan during a pull is pushed before the next page', async () => {
 test('a deleted deck stays deleted when a device with an older copy syncs', async () => {
   const deckKey = { id: randomUUID() };
   const saveDeck = (fields: FieldsByTable['decks']) =>
-    write(phone, tx =>
+    runTransaction(phone, tx =>
       commitMutations(tx, [{ type: 'upsert', table: 'decks', key: deckKey, fields }]),
     );
   await saveDeck({ name: 'Burn', format: 'modern' });
@@ -186,7 +185,7 @@ test('a request that is sent twice counts once', async () => {
 test('an invalid mutation is taken back and reported while the rest apply', async () => {
   const invalidKey = { ...key, cardId: 'not-a-card' };
   const additions = [key, invalidKey, key].map(entryKey => ({ key: entryKey, quantity: 1 }));
-  await write(phone, tx => addCopies(tx, additions));
+  await runTransaction(phone, tx => addCopies(tx, additions));
 
   await expectEntriesOnBoth([{ ...key, quantity: 2 }]);
   expect(await listRejectedEdits(phone.services.database.reader)).toMatchObject([
@@ -201,7 +200,7 @@ test('an addition that passes 9,999 on the server is reported until it is dismis
   const { reader } = tablet.services.database;
   const [rejectedEdit] = await listRejectedEdits(reader);
 
-  await write(tablet, tx => dismissRejectedEdits(tx, [rejectedEdit!.id]));
+  await runTransaction(tablet, tx => dismissRejectedEdits(tx, [rejectedEdit!.id]));
 
   expect(rejectedEdit?.explanation).toContain('9,999');
   expect(await listRejectedEdits(reader)).toEqual([]);
@@ -212,7 +211,7 @@ test('more entries than one batch holds reach the other device', async () => {
     key: { ...key, cardId: randomUUID() },
     quantity: 1,
   }));
-  await write(phone, tx => addCopies(tx, additions));
+  await runTransaction(phone, tx => addCopies(tx, additions));
 
   await syncInOrder(phone, tablet);
 

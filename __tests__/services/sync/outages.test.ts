@@ -5,16 +5,16 @@ import type { SimulatedDevice } from '../../../dev/simulation/simulatedDevice';
 import { addCopies } from '../../../src/services/collection/entryWrites';
 import {
   addCard,
-  connect,
+  connectDevices,
   countCopies,
   getSessionState,
   getSyncState,
   key,
+  runTransaction,
   setUpServer,
   syncInOrder,
   waitForCopies,
   waitUntil,
-  write,
 } from '../../support/syncDevices';
 
 jest.setTimeout(120_000);
@@ -57,7 +57,7 @@ async function expectRecovery(expectedCount: number) {
 
 test('the API killed between a commit and its response loses and doubles nothing', async () => {
   const apiProcess = getServer().processes[0]!;
-  await connect(phone, tablet);
+  await connectDevices(phone, tablet);
   phone.fetchSync = async request => {
     phone.fetchSync = fetch;
     await fetch(request.clone());
@@ -74,7 +74,7 @@ test('the API killed between a commit and its response loses and doubles nothing
 });
 
 test('PostgreSQL lost in the middle of a push keeps the edit pending until it returns', async () => {
-  await connect(phone, tablet);
+  await connectDevices(phone, tablet);
   await addCard(phone);
   await waitForCopies(tablet, 1);
   postgresProxy.interruptOnText('INSERT INTO entries');
@@ -99,7 +99,7 @@ test('sign-in and sync work while Redis is down', async () => {
 });
 
 test('an edit made while Redis is down reaches a connected device', async () => {
-  await connect(phone, tablet);
+  await connectDevices(phone, tablet);
   redisProxy.interrupt();
   await addCard(phone);
   await syncInOrder(phone);
@@ -111,7 +111,7 @@ test('an edit made while Redis is down reaches a connected device', async () => 
 
 test('a hanging request times out, and the retry succeeds', async () => {
   jest.useFakeTimers({ advanceTimers: true, doNotFake: ['Date', 'nextTick', 'setImmediate'] });
-  await connect(phone, tablet);
+  await connectDevices(phone, tablet);
   const hangingRequest = new Promise<Request>(resolve => {
     phone.fetchSync = request => {
       phone.fetchSync = fetch;
@@ -129,7 +129,7 @@ test('a hanging request times out, and the retry succeeds', async () => {
 });
 
 test('a response that cannot be stored is fetched again, and the error is reported', async () => {
-  await connect(phone, tablet);
+  await connectDevices(phone, tablet);
   const diskError = new Error('database or disk is full');
   phone.beforeStatement = statement => {
     if (statement.startsWith('delete from "outbox"')) {
@@ -158,7 +158,7 @@ test('a failed local write rejects and leaves neither a row nor a mutation', asy
 });
 
 test('a batch that a proxy refuses as too large is sent in smaller ones', async () => {
-  await connect(phone, tablet);
+  await connectDevices(phone, tablet);
   phone.fetchSync = async request =>
     (await request.clone().text()).length > 250_000
       ? new Response('Too large', { status: 413 })
@@ -168,7 +168,7 @@ test('a batch that a proxy refuses as too large is sent in smaller ones', async 
     quantity: 1,
   }));
 
-  await write(phone, tx => addCopies(tx, additions));
+  await runTransaction(phone, tx => addCopies(tx, additions));
 
   await expectRecovery(1200);
 });

@@ -33,13 +33,13 @@ def build_deck_upsert(deck_id=None, **fields):
     return build_mutation("upsert", "decks", {"id": row_id}, row_id, fields=fields)
 
 
-def push(client, user, *mutations):
+def push_changes(client, user, *mutations):
     response = client.post("/sync", json={"mutations": mutations}, headers=user.headers)
     assert response.status_code == 200, response.text
     return response.json()
 
 
-def pull(client, user, **query):
+def pull_changes(client, user, **query):
     response = client.get("/sync", params=query, headers=user.headers)
     assert response.status_code == 200, response.text
     return response.json()

@@ -4,7 +4,7 @@ from datetime import UTC, date, datetime, time, timedelta
 
 from ninepocket.catalogue.importer import import_catalogue
 from tests.support.feeds import build_record, encode_lines, write_feed
-from tests.support.sync import build_increment, push
+from tests.support.sync import build_increment, push_changes
 
 FIRST_DAY = date(2026, 3, 1)
 
@@ -33,7 +33,7 @@ def import_prices(directory, day_index, **prices_by_name):
 
 
 def add_copies(client, user, name, quantity, **key):
-    push(client, user, build_increment(get_card_id(name), quantity, **key))
+    push_changes(client, user, build_increment(get_card_id(name), quantity, **key))
 
 
 def get_json(client, user, path, **query):

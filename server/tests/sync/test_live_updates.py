@@ -3,7 +3,7 @@ from fastapi import WebSocketDisconnect
 
 from ninepocket.sync.live_updates import UNAUTHORIZED_CLOSE_CODE
 from tests.support.accounts import PASSWORD
-from tests.support.sync import build_increment, push
+from tests.support.sync import build_increment, push_changes
 
 
 @pytest.fixture
@@ -28,9 +28,9 @@ def receive_close_code(socket):
 
 
 def test_a_push_reports_only_the_own_accounts_version(client, user, other_user, socket):
-    push(client, other_user, build_increment())
+    push_changes(client, other_user, build_increment())
 
-    version = push(client, user, build_increment())["version"]
+    version = push_changes(client, user, build_increment())["version"]
 
     assert receive_new_version(socket) == version
 

@@ -8,7 +8,13 @@ from sqlalchemy import text
 from ninepocket.sync.push import push_mutations
 from ninepocket.sync.schemas import MAX_BATCH_SIZE, PushRequest
 from ninepocket.sync.tables import TABLES
-from tests.support.sync import build_deck_upsert, build_increment, build_mutation, pull, push
+from tests.support.sync import (
+    build_deck_upsert,
+    build_increment,
+    build_mutation,
+    pull_changes,
+    push_changes,
+)
 
 CARD_ID = uuid4()
 
@@ -28,7 +34,7 @@ def test_push_requires_a_token(client):
 def test_a_repeated_batch_is_applied_once(client, user):
     mutations = [build_increment(CARD_ID, 9999), build_increment(CARD_ID)]
 
-    first, second = push(client, user, *mutations), push(client, user, *mutations)
+    first, second = push_changes(client, user, *mutations), push_changes(client, user, *mutations)
 
     assert list_results(first) == list_results(second) == ["applied", "quantityLimit"]
     assert list_quantities(second) == [9999]
@@ -38,16 +44,16 @@ def test_a_repeated_batch_is_applied_once(client, user):
 def test_a_mutation_repeated_within_a_batch_is_applied_once(client, user):
     mutation = build_increment()
 
-    assert list_quantities(push(client, user, mutation, mutation)) == [1]
+    assert list_quantities(push_changes(client, user, mutation, mutation)) == [1]
 
 
 def test_concurrent_pushes_each_count_once(client, user):
     mutations = [build_increment(CARD_ID) for _ in range(8)]
 
     with ThreadPoolExecutor(8) as executor:
-        list(executor.map(lambda mutation: push(client, user, mutation), mutations * 2))
+        list(executor.map(lambda mutation: push_changes(client, user, mutation), mutations * 2))
 
-    assert list_quantities(pull(client, user)) == [8]
+    assert list_quantities(pull_changes(client, user)) == [8]
 
 
 @pytest.mark.parametrize(
@@ -82,9 +88,9 @@ def test_an_invalid_mutation_is_rejected_alone(client, user, invalid_mutation):
 
 
 def test_the_row_that_an_invalid_mutation_names_is_returned(client, user):
-    push(client, user, build_increment(CARD_ID, 3))
+    push_changes(client, user, build_increment(CARD_ID, 3))
 
-    assert list_quantities(push(client, user, build_increment(CARD_ID, note="\x00"))) == [3]
+    assert list_quantities(push_changes(client, user, build_increment(CARD_ID, note="\x00"))) == [3]
 
 
 def test_a_second_settings_row_is_rejected(client, user):
@@ -93,15 +99,15 @@ def test_a_second_settings_row_is_rejected(client, user):
         "upsert", "settings", {"id": row_id}, row_id, fields={"displayName": "B"}
     )
 
-    assert list_results(push(client, user, upsert)) == ["invalid"]
+    assert list_results(push_changes(client, user, upsert)) == ["invalid"]
 
 
 def test_text_is_stored_verbatim(client, user):
     name = "<b>\"100%\"</b> 'x' \\u0000 :id 🃏"
 
-    push(client, user, build_deck_upsert(name=name, format="casual"))
+    push_changes(client, user, build_deck_upsert(name=name, format="casual"))
 
-    assert pull(client, user)["rows"]["decks"][0]["name"] == name
+    assert pull_changes(client, user)["rows"]["decks"][0]["name"] == name
 
 
 def test_an_oversized_batch_is_refused(client, user):
@@ -139,25 +145,29 @@ def test_a_plan_cached_for_small_tables_does_not_scan_them_for_each_mutation(ses
 
 def test_the_row_limit_rejects_only_new_rows(client, user, monkeypatch):
     monkeypatch.setattr(TABLES["entries"], "max_row_count", 2)
-    push(client, user, build_increment(CARD_ID))
+    push_changes(client, user, build_increment(CARD_ID))
 
-    response = push(client, user, build_increment(), build_increment(), build_increment(CARD_ID))
+    response = push_changes(
+        client, user, build_increment(), build_increment(), build_increment(CARD_ID)
+    )
 
     assert list_results(response) == ["applied", "rowLimit", "applied"]
 
 
 def test_another_users_row_id_does_not_reach_their_row(client, user, other_user):
     creation = build_deck_upsert(name="Burn", format="modern")
-    push(client, user, creation)
+    push_changes(client, user, creation)
 
-    response = push(client, other_user, build_deck_upsert(creation["rowId"], isDeleted=True))
+    response = push_changes(
+        client, other_user, build_deck_upsert(creation["rowId"], isDeleted=True)
+    )
 
     assert (list_results(response), response["rows"]["decks"]) == (["missingRow"], [])
-    assert pull(client, user)["rows"]["decks"][0]["isDeleted"] is False
+    assert pull_changes(client, user)["rows"]["decks"][0]["isDeleted"] is False
 
 
 def test_another_users_mutation_id_is_independent(client, user, other_user):
     mutation = build_increment()
-    push(client, user, mutation, build_increment(mutation["key"]["cardId"]))
+    push_changes(client, user, mutation, build_increment(mutation["key"]["cardId"]))
 
-    assert list_quantities(push(client, other_user, mutation)) == [1]
+    assert list_quantities(push_changes(client, other_user, mutation)) == [1]

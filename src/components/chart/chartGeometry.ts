@@ -4,9 +4,9 @@ import { countDaysBetween, type HistoryPoint } from '../../domain/valuation/hist
 const TOP_MARGIN = 7;
 const BOTTOM_MARGIN = 10;
 
-export type Coordinate = [x: number, y: number];
+type Coordinate = [x: number, y: number];
 
-export interface ChartGeometry {
+interface ChartGeometry {
   coordinates: Coordinate[];
   linePath: string;
   areaPath: string;

@@ -8,7 +8,7 @@ import { filterBySection, sumQuantities, type DeckLine } from './deckLine';
 /** The last bucket of the mana curve also holds every higher mana value. */
 export const MAX_CURVE_MANA_VALUE = 7;
 
-export interface DeckStatistics {
+interface DeckStatistics {
   /** Copies of nonland cards, indexed by mana value. */
   manaCurve: number[];
   /** Null for a deck without nonland cards. */
@@ -18,7 +18,7 @@ export interface DeckStatistics {
   typeCounts: { type: CardType; count: number }[];
 }
 
-export interface TypeGroup<Line> {
+interface TypeGroup<Line> {
   type: CardType;
   lines: Line[];
 }

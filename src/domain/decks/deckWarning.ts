@@ -1,7 +1,7 @@
 import uniq from 'lodash-es/uniq';
 import type { DeckLine } from './deckLine';
 
-export type DeckRule =
+type DeckRule =
   | 'deckSize'
   | 'sideboardSize'
   | 'banned'

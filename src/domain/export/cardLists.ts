@@ -1,14 +1,13 @@
 import groupBy from 'lodash-es/groupBy';
 import { filterBySection, sumQuantities, type DeckLine } from '../decks/deckLine';
-import type { Card, Printing } from '../types/catalogue';
+import { FACE_SEPARATOR, type Card, type Printing } from '../types/catalogue';
 
-export const DECKLIST_FORMATS = ['arena', 'mtgo'] as const;
-export type DecklistFormat = (typeof DECKLIST_FORMATS)[number];
+export type DecklistFormat = 'arena' | 'mtgo';
 
 type PrintingCode = Pick<Printing, 'setCode' | 'collectorNumber'>;
-export type ExportDeckLine = DeckLine & { printing: PrintingCode };
+type ExportDeckLine = DeckLine & { printing: PrintingCode };
 
-export interface ExportWantedItem {
+interface ExportWantedItem {
   quantity: number;
   name: string;
   /** Null when any printing will do. */
@@ -17,7 +16,7 @@ export interface ExportWantedItem {
 
 /** Both games name a split card by its halves and every other card by its front face. */
 function formatCardName({ name, layout }: Card, halfSeparator: string): string {
-  const faceNames = name.split(' // ');
+  const faceNames = name.split(FACE_SEPARATOR);
   return (layout === 'split' ? faceNames : faceNames.slice(0, 1)).join(halfSeparator);
 }
 

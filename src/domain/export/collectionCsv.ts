@@ -5,8 +5,8 @@ import { FINISH_LABELS, LANGUAGE_LABELS } from '../labels';
 import type { Finish } from '../types/catalogue';
 import type { Condition, Entry, Language, LocationKind } from '../types/collection';
 
-export const COLLECTION_LAYOUTS = ['ninepocket', 'manabox', 'moxfield'] as const;
-export type CollectionLayout = (typeof COLLECTION_LAYOUTS)[number];
+export const CSV_LAYOUTS = ['ninepocket', 'manabox', 'moxfield'] as const;
+export type CsvLayout = (typeof CSV_LAYOUTS)[number];
 
 /** The catalogue's fields are null for a printing that has not been downloaded yet. */
 export interface ExportEntry extends Omit<Entry, 'id' | 'locationId' | 'updatedAt'> {
@@ -50,7 +50,7 @@ function formatAddedAt({ addedAt }: ExportEntry): string {
   return new Date(addedAt).toISOString();
 }
 
-const COLUMNS: Record<CollectionLayout, Columns> = {
+const COLUMNS: Record<CsvLayout, Columns> = {
   ninepocket: {
     Quantity: entry => entry.quantity,
     Name: entry => entry.name,
@@ -106,19 +106,19 @@ const COLUMNS: Record<CollectionLayout, Columns> = {
   },
 };
 
-function formatLines(rows: string[][], layout: CollectionLayout): string {
+function formatLines(rows: string[][], layout: CsvLayout): string {
   const config = { quotes: layout === 'moxfield', escapeFormulae: FORMULA_PATTERN };
   return rows.length > 0 ? `${Papa.unparse(rows, config)}\r\n` : '';
 }
 
 /** Ninepocket's layout starts with a byte order mark, without which Excel damages accents. */
-export function formatCsvHeader(layout: CollectionLayout): string {
+export function formatCsvHeader(layout: CsvLayout): string {
   return (
     (layout === 'ninepocket' ? '\uFEFF' : '') + formatLines([Object.keys(COLUMNS[layout])], layout)
   );
 }
 
-export function formatCsvRows(entries: readonly ExportEntry[], layout: CollectionLayout): string {
+export function formatCsvRows(entries: readonly ExportEntry[], layout: CsvLayout): string {
   const getters = Object.values(COLUMNS[layout]);
   return formatLines(
     entries.map(entry => getters.map(getCell => String(getCell(entry) ?? ''))),

@@ -39,7 +39,7 @@ export function isPrintingGuessed(row: ImportRow): boolean {
 }
 
 /** Returns `finish`, or the closest finish that the printing exists in. */
-function resolveFinish(finish: Finish | null, { finishes }: RowPrinting): Finish {
+function findClosestFinish(finish: Finish | null, { finishes }: RowPrinting): Finish {
   if (finish && finishes.includes(finish)) {
     return finish;
   }
@@ -63,7 +63,7 @@ export function buildImportRow(
   index: number,
 ): ImportRow {
   const requestedFinish = source.reference.finish;
-  const finish = match ? resolveFinish(requestedFinish, match.printing) : requestedFinish;
+  const finish = match ? findClosestFinish(requestedFinish, match.printing) : requestedFinish;
   const exclusion = findExclusion(source, match);
   const isFoilChanged =
     !!requestedFinish && (requestedFinish === 'nonfoil') !== (finish === 'nonfoil');
@@ -130,7 +130,7 @@ export function enforceQuantityLimits(rows: readonly ImportRow[]): ImportRow[] {
 
 /** Returns `row` with a printing that the user chose, which is therefore certain. */
 export function changePrinting(row: ImportRow, printing: RowPrinting): ImportRow {
-  const finish = resolveFinish(row.reference.finish, printing);
+  const finish = findClosestFinish(row.reference.finish, printing);
   return { ...row, printing, finish, isPrintingCertain: true };
 }
 

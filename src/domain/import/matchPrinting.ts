@@ -54,7 +54,7 @@ function hasFinish({ finishes }: CandidatePrinting, finish: Finish): boolean {
 }
 
 /** Filters `items`, unless that would leave none. */
-function narrow<Item>(items: Item[], predicate: (item: Item) => boolean): Item[] {
+function narrowMatches<Item>(items: Item[], predicate: (item: Item) => boolean): Item[] {
   const matchingItems = items.filter(predicate);
   return matchingItems.length > 0 ? matchingItems : items;
 }
@@ -63,7 +63,7 @@ function narrowByFinish(
   printings: CandidatePrinting[],
   finish: Finish | null,
 ): CandidatePrinting[] {
-  return finish ? narrow(printings, printing => hasFinish(printing, finish)) : printings;
+  return finish ? narrowMatches(printings, printing => hasFinish(printing, finish)) : printings;
 }
 
 /** Returns the best of the printings that an id or a number found, if its name agrees. */
@@ -91,8 +91,11 @@ function narrowByNumber(candidates: NamedCandidate[], query: PrintingQuery): Nam
     return candidates;
   }
   const baseNumber = getBaseNumber(collectorNumber);
-  return narrow(
-    narrow(candidates, ({ printing }) => getBaseNumber(printing.collectorNumber) === baseNumber),
+  return narrowMatches(
+    narrowMatches(
+      candidates,
+      ({ printing }) => getBaseNumber(printing.collectorNumber) === baseNumber,
+    ),
     ({ printing }) => printing.collectorNumber.toLowerCase() === collectorNumber,
   );
 }

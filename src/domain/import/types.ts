@@ -20,7 +20,7 @@ export interface Exclusion {
   message: string;
 }
 
-export interface RowLocation {
+interface RowLocation {
   name: string;
   kind: LocationKind;
 }

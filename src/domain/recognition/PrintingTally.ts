@@ -66,13 +66,13 @@ function compareTiedPrintings(
 }
 
 function isCertain(choice: ScoredPrinting, pool: readonly ScoredPrinting[]): boolean {
-  const rivals = pool.filter(
+  const alternatives = pool.filter(
     ({ printing }) =>
       printing !== choice.printing &&
       !(printing.isVariant && hasSameCollectorLine(printing, choice.printing)),
   );
-  return rivals.every(
-    rival => isIdentified(choice) && choice.score - rival.score >= CERTAINTY_MARGIN,
+  return alternatives.every(
+    alternative => isIdentified(choice) && choice.score - alternative.score >= CERTAINTY_MARGIN,
   );
 }
 

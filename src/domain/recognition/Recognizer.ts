@@ -18,7 +18,7 @@ export const EMPTY_INDEX: RecognitionIndex = {
   sets: new SetDirectory([]),
 };
 
-export interface FrameResult {
+interface FrameResult {
   event: ScanEvent | null;
   /** True from a card's confirmation until it has left the view. */
   isCardInView: boolean;

@@ -1,9 +1,10 @@
+import { FACE_SEPARATOR } from '../types/catalogue';
 import { getSimilarity, toMatchKey } from './similarity';
 
 /** `front`: the name or its first face. `secondary`: another face. `alternative`: a printing's own title. */
-export type TitleKind = 'front' | 'secondary' | 'alternative';
+type TitleKind = 'front' | 'secondary' | 'alternative';
 
-export interface IndexedTitle {
+interface IndexedTitle {
   /** `toMatchKey` of the title. */
   key: string;
   /** `Card.normalizedName` of the cards that carry the title. */
@@ -15,8 +16,6 @@ export interface TitleMatch extends IndexedTitle {
   /** 0 to 1, where 1 is an equal key. */
   similarity: number;
 }
-
-export const FACE_SEPARATOR = ' // ';
 
 const MIN_SIMILARITY = 0.6;
 /** Nearly every shorter text is an edit or two from some title. */

@@ -1,8 +1,14 @@
 import difference from 'lodash-es/difference';
 import memoize from 'lodash-es/memoize';
-import type { Card, CardFace, CardSet, Prices, Printing } from '../types/catalogue';
+import {
+  FACE_SEPARATOR,
+  type Card,
+  type CardFace,
+  type CardSet,
+  type Prices,
+  type Printing,
+} from '../types/catalogue';
 import { toMatchKey } from './similarity';
-import { FACE_SEPARATOR } from './TitleIndex';
 import { listWordPairs } from './wordPairs';
 
 /** The catalogue columns that recognition reads for a printing. */

@@ -1,13 +1,13 @@
 import type { Language } from '../types/collection';
 import { getCoverage, toMatchKey } from './similarity';
 
-export interface SetLine {
+interface SetLine {
   /** `toMatchKey` of the printed set code. */
   setKey: string;
   language: Language | null;
 }
 
-export interface NumberReading {
+interface NumberReading {
   /** Without leading zeros. */
   number: string;
   /** The set size after the slash. */

@@ -3,7 +3,7 @@ import type { Candidate } from './candidate';
 import { scoreCard, type CardScore } from './cardEvidence';
 import type { Observation } from './Observation';
 
-export interface RankedCandidate extends CardScore {
+interface RankedCandidate extends CardScore {
   candidate: Candidate;
 }
 

@@ -17,7 +17,7 @@ export interface AffectedRows {
 }
 
 /** `changedRows` holds only the rows that the mutation wrote. */
-export type MutationOutcome =
+type MutationOutcome =
   | { status: 'applied'; changedRows: AffectedRows }
   | { status: 'superseded' }
   | { status: 'rejected'; reason: RejectionReason };

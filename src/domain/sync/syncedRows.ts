@@ -3,7 +3,7 @@ import type { Deck, DeckCard, DeckCardKey } from '../types/deck';
 import type { Settings } from '../types/settings';
 import type { WantedItem, WantedItemKey } from '../types/wanted';
 
-export interface RowByTable {
+interface RowByTable {
   entries: Entry;
   locations: Location;
   decks: Deck;

@@ -9,6 +9,9 @@ export type Color = (typeof COLORS)[number];
 
 export type Legality = 'legal' | 'not_legal' | 'banned' | 'restricted';
 
+/** Joins the faces in a name or a type line: "Fire // Ice". */
+export const FACE_SEPARATOR = ' // ';
+
 export interface CardFace {
   name: string;
   manaCost: string;

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import sumBy from 'lodash-es/sumBy';
@@ -5,10 +6,8 @@ import type { Finish } from '../types/catalogue';
 
 export type Period = 'week' | 'month' | 'year';
 
-export const PERIOD_DAY_COUNTS: Record<Period, number> = { week: 7, month: 30, year: 365 };
+const PERIOD_DAY_COUNTS: Record<Period, number> = { week: 7, month: 30, year: 365 };
 export const DEFAULT_PERIOD: Period = 'month';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export interface HistoryPoint {
   /** The UTC day of the feed, as "2026-03-01". */
@@ -45,7 +44,7 @@ export function formatDay(day: string): string {
 }
 
 export function countDaysBetween(startDay: string, endDay: string): number {
-  return (Date.parse(endDay) - Date.parse(startDay)) / DAY_MS;
+  return (Date.parse(endDay) - Date.parse(startDay)) / millisecondsInDay;
 }
 
 export function buildChange(cents: number, baseCents: number): Change {

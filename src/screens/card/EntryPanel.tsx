@@ -7,6 +7,7 @@ import { Panel } from '../../components/Panel';
 import { Stepper } from '../../components/Stepper';
 import { useConfirm } from '../../context/ConfirmContext';
 import { formatCents, formatCount } from '../../domain/formatting';
+import { UNCERTAIN_PRINTING_LABEL } from '../../domain/labels';
 import { getEntryId } from '../../domain/sync/rowIds';
 import type { PrintingSummary } from '../../domain/types/catalogue';
 import type { EntryKey } from '../../domain/types/collection';
@@ -103,7 +104,7 @@ export function EntryPanel({
           <Banner
             tone="warning"
             icon="help-circle-outline"
-            message="Check printing"
+            message={UNCERTAIN_PRINTING_LABEL}
             action={{ label: "It's right", onPress: confirmPrinting }}
           />
         )}

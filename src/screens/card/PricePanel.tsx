@@ -8,9 +8,7 @@ import { PeriodControl } from '../../components/chart/PeriodControl';
 import { useChartSelection } from '../../components/chart/useChartSelection';
 import { Panel } from '../../components/Panel';
 import { Touchable } from '../../components/Touchable';
-import { usePlatform } from '../../context/PlatformContext';
-import { useServices } from '../../context/ServicesContext';
-import { formatCents, formatTimestamp } from '../../domain/formatting';
+import { formatCents } from '../../domain/formatting';
 import { FINISH_LABELS } from '../../domain/labels';
 import { getUnitPriceCents, resolveFinish } from '../../domain/pricing';
 import type { Finish, PrintingSummary } from '../../domain/types/catalogue';
@@ -22,7 +20,7 @@ import {
   getPriceChange,
   type HistoryPoint,
 } from '../../domain/valuation/history';
-import { useStore } from '../../hooks/useStore';
+import { useFormattedPriceTime } from '../../hooks/catalogue';
 import { usePriceHistory } from '../../hooks/valuation';
 import { makeStyles } from '../../theme/makeStyles';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
@@ -35,14 +33,13 @@ interface PricePanelProps {
 
 export function PricePanel({ printing, entryFinish }: PricePanelProps): ReactElement {
   const styles = useStyles();
-  const { getTime } = usePlatform();
-  const { pricesAsOf } = useStore(useServices().catalogue.state);
+  const priceTime = useFormattedPriceTime();
   const [period, setPeriod] = useState(DEFAULT_PERIOD);
   const [selectedFinish, setSelectedFinish] = useState<Finish>();
   const chartFinish = resolveFinish(printing.finishes, selectedFinish ?? entryFinish ?? 'nonfoil');
   const historyQuery = usePriceHistory(printing.cardId, chartFinish, period);
   const { selectionProps, selectedPoint, measuredPoints } = useChartSelection(historyQuery.data);
-  const asOfText = pricesAsOf !== null && `as of ${formatTimestamp(pricesAsOf, getTime())}`;
+  const asOfText = priceTime !== null && `as of ${priceTime}`;
 
   return (
     <Panel isPadded={false} testID="price-panel">

@@ -6,7 +6,7 @@ import { Touchable } from '../../components/Touchable';
 import { makeStyles } from '../../theme/makeStyles';
 import { SPACING } from '../../theme/tokens';
 
-export interface BarAction {
+interface BarAction {
   label: string;
   icon: IconName;
   isDestructive?: boolean;

@@ -6,13 +6,13 @@ import { Badge, FinishBadge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { PrintingLine, PrintingRow } from '../../components/PrintingRow';
 import { formatCents } from '../../domain/formatting';
+import { UNCERTAIN_PRINTING_LABEL } from '../../domain/labels';
 import { CheckMark } from './CheckMark';
 import {
   buildTouchableProps,
   formatEntryMetadata,
   formatEntryQuantity,
   PLACEHOLDER_PRINTING,
-  UNCERTAIN_PRINTING_LABEL,
   type EntryItemProps,
 } from './entryDisplay';
 

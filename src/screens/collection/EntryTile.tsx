@@ -6,13 +6,13 @@ import { Badge, FinishBadge } from '../../components/Badge';
 import { CardImage } from '../../components/CardImage';
 import { Touchable } from '../../components/Touchable';
 import { formatCents, formatInteger } from '../../domain/formatting';
+import { UNCERTAIN_PRINTING_LABEL } from '../../domain/labels';
 import { SPACING } from '../../theme/tokens';
 import { CheckMark } from './CheckMark';
 import {
   buildTouchableProps,
   formatEntryMetadata,
   PLACEHOLDER_PRINTING,
-  UNCERTAIN_PRINTING_LABEL,
   type EntryItemProps,
 } from './entryDisplay';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import type { CollectionFilter } from '../../domain/collectionFilter';
-import { formatCents, formatCount } from '../../domain/formatting';
+import { formatCents, formatCount, formatUnpricedCount } from '../../domain/formatting';
 import { useCollectionTotals } from '../../hooks/collection';
 import { SPACING } from '../../theme/tokens';
 
@@ -20,9 +20,7 @@ export function FilterSummary({ filter, description, onClear }: FilterSummaryPro
   const parts = totals && [
     formatCount(totals.copyCount, 'card'),
     formatCents(totals.valueCents),
-    ...(totals.unpricedCopyCount > 0
-      ? [`${formatCount(totals.unpricedCopyCount, 'card')} unpriced`]
-      : []),
+    ...(totals.unpricedCopyCount > 0 ? [formatUnpricedCount(totals.unpricedCopyCount)] : []),
   ];
   return (
     <View style={styles.row}>

@@ -8,9 +8,7 @@ import { PeriodControl } from '../../components/chart/PeriodControl';
 import { useChartSelection } from '../../components/chart/useChartSelection';
 import { Panel } from '../../components/Panel';
 import { Skeleton } from '../../components/Skeleton';
-import { usePlatform } from '../../context/PlatformContext';
-import { useServices } from '../../context/ServicesContext';
-import { formatCents, formatCount, formatTimestamp } from '../../domain/formatting';
+import { formatCents, formatCount, formatUnpricedCount } from '../../domain/formatting';
 import { formatSignedCents } from '../../domain/valuation/changeText';
 import {
   DEFAULT_PERIOD,
@@ -18,7 +16,7 @@ import {
   splitValueChange,
   type ValueChange,
 } from '../../domain/valuation/history';
-import { useStore } from '../../hooks/useStore';
+import { useFormattedPriceTime } from '../../hooks/catalogue';
 import { useValueHistory } from '../../hooks/valuation';
 import type { CollectionTotals } from '../../services/collection/collectionQueries';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
@@ -130,14 +128,13 @@ function ChangeBreakdown({ change }: { change: ValueChange | null }): ReactEleme
 }
 
 function TotalCaption({ totals }: { totals: CollectionTotals }): ReactElement {
-  const platform = usePlatform();
-  const { pricesAsOf } = useStore(useServices().catalogue.state);
+  const priceTime = useFormattedPriceTime();
   const parts = [formatCount(totals.copyCount, 'card')];
   if (totals.unpricedCopyCount > 0) {
-    parts.push(`${formatCount(totals.unpricedCopyCount, 'card')} unpriced`);
+    parts.push(formatUnpricedCount(totals.unpricedCopyCount));
   }
-  if (totals.copyCount > 0 && pricesAsOf !== null) {
-    parts.push(`as of ${formatTimestamp(pricesAsOf, platform.getTime())}`);
+  if (totals.copyCount > 0 && priceTime !== null) {
+    parts.push(`as of ${priceTime}`);
   }
   return (
     <View style={styles.caption}>

@@ -5,11 +5,14 @@ import {
   formatInteger,
   formatPrintingCode,
 } from '../../domain/formatting';
-import { CONDITION_LABELS, FINISH_LABELS, LANGUAGE_LABELS } from '../../domain/labels';
+import {
+  CONDITION_LABELS,
+  FINISH_LABELS,
+  LANGUAGE_LABELS,
+  UNCERTAIN_PRINTING_LABEL,
+} from '../../domain/labels';
 import type { PrintingSummary } from '../../domain/types/catalogue';
 import type { CollectionEntry } from '../../services/collection/entryQueries';
-
-export const UNCERTAIN_PRINTING_LABEL = 'Check printing';
 
 /** Displayed for an entry that arrived before its printing. */
 export const PLACEHOLDER_PRINTING: PrintingSummary = {

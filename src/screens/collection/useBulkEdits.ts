@@ -11,7 +11,7 @@ import {
   type EntryKeyChange,
 } from '../../services/collection/bulkEdits';
 
-export interface BulkEdits {
+interface BulkEdits {
   changeSelection(change: EntryKeyChange): void;
   deleteSelection(): void;
 }

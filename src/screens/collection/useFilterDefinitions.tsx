@@ -33,10 +33,10 @@ const COLOR_OPTIONS: Option<ColorCategory>[] = [
   })),
   {
     value: 'colorless',
-    label: 'Colourless',
+    label: COLOR_LABELS.colorless,
     leading: <ManaCost manaCost="{C}" size={SYMBOL_SIZE} />,
   },
-  { value: 'multicolor', label: 'Multicoloured', icon: 'circle-multiple-outline' },
+  { value: 'multicolor', label: COLOR_LABELS.multicolor, icon: 'circle-multiple-outline' },
 ];
 
 const TYPE_OPTIONS = buildOptions(

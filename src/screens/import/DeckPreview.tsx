@@ -36,7 +36,7 @@ export function DeckPreview({
   const confirmSkipping = useSkipConfirmation();
   const summary = useMemo(() => summarizeRows(draft.rows), [draft.rows]);
   const [isFormVisible, setIsFormVisible] = useState(false);
-  const creation = useDatabaseMutation((tx, form: DeckForm) =>
+  const createMutation = useDatabaseMutation((tx, form: DeckForm) =>
     createDeck(
       tx,
       form,
@@ -68,8 +68,10 @@ export function DeckPreview({
         <DeckFormFields
           initialValues={suggestForm(draft)}
           submitLabel="Create deck"
-          isSaving={creation.isPending}
-          onSubmit={form => creation.mutate(form, { onSuccess: ({ deckId }) => onCreated(deckId) })}
+          isSaving={createMutation.isPending}
+          onSubmit={form =>
+            createMutation.mutate(form, { onSuccess: ({ deckId }) => onCreated(deckId) })
+          }
         />
       </Sheet>
     </>

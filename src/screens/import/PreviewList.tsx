@@ -5,7 +5,12 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Panel, PanelItem } from '../../components/Panel';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { formatCents, formatCount, formatInteger } from '../../domain/formatting';
+import {
+  formatCents,
+  formatCount,
+  formatInteger,
+  formatUnpricedCount,
+} from '../../domain/formatting';
 import {
   canIncludeUnchanged,
   includeRow,
@@ -56,7 +61,7 @@ function SummaryPanel({
       </AppText>
       <AppText color="onSurfaceVariant" isNumeric>
         Worth {formatCents(valueCents)}
-        {unpricedCopyCount > 0 && ` · ${formatCount(unpricedCopyCount, 'card')} unpriced`}
+        {unpricedCopyCount > 0 && ` · ${formatUnpricedCount(unpricedCopyCount)}`}
       </AppText>
       {draft.notices.map(notice => (
         <AppText key={notice} variant="meta" style={styles.notice}>

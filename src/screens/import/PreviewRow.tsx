@@ -9,7 +9,8 @@ import { Touchable } from '../../components/Touchable';
 import { formatCents, formatCount, formatPrintingCode } from '../../domain/formatting';
 import { getRowPriceCents, isIncluded, isPrintingGuessed } from '../../domain/import/importRows';
 import type { Exclusion, ImportRow, IncludedRow } from '../../domain/import/types';
-import { DECK_SECTION_LABELS } from '../../domain/labels';
+import { DECK_SECTION_LABELS, UNCERTAIN_PRINTING_LABEL } from '../../domain/labels';
+import { getLineValueCents } from '../../domain/pricing';
 import { useRowPrinting } from '../../hooks/import';
 import { SPACING } from '../../theme/tokens';
 
@@ -34,13 +35,13 @@ export function CardRow({ row, onPress }: RowProps<IncludedRow>): ReactElement {
   return (
     <PrintingRow
       printing={printing}
-      value={formatCents(priceCents === null ? null : priceCents * row.quantity)}
+      value={formatCents(getLineValueCents(priceCents, row.quantity))}
       valueCaption={formatCount(row.quantity, 'copy', 'copies')}
       onPress={onPress}
     >
       <PrintingLine printing={printing} text={describeCopies(row)}>
         {row.section === null && <FinishBadge finish={row.finish} />}
-        {isPrintingGuessed(row) && <Badge tone="warning" label="Check printing" />}
+        {isPrintingGuessed(row) && <Badge tone="warning" label={UNCERTAIN_PRINTING_LABEL} />}
       </PrintingLine>
       {row.location && (
         <AppText variant="meta" numberOfLines={1}>

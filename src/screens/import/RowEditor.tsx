@@ -4,12 +4,12 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { CopiesRow } from '../../components/CopiesRow';
 import { CopyAttributeControls } from '../../components/CopyAttributeControls';
 import { buildOptions, OptionSheet } from '../../components/OptionSheet';
 import { PrintingPickerSheet } from '../../components/PrintingPickerSheet';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
-import { Stepper } from '../../components/Stepper';
 import {
   changePrinting,
   getMaxQuantity,
@@ -61,16 +61,11 @@ function RowFields({ row, onChange, onOpenStep }: RowFieldsProps): ReactElement 
           />
         )}
       </View>
-      <View style={styles.quantity}>
-        <AppText variant="name">Copies</AppText>
-        <Stepper
-          label="copies"
-          value={row.quantity}
-          minimum={1}
-          maximum={getMaxQuantity(row)}
-          onStep={delta => onChange({ ...row, quantity: row.quantity + delta })}
-        />
-      </View>
+      <CopiesRow
+        value={row.quantity}
+        maximum={getMaxQuantity(row)}
+        onStep={delta => onChange({ ...row, quantity: row.quantity + delta })}
+      />
       {row.section ? (
         <SegmentedControl
           label="Section"
@@ -179,6 +174,5 @@ const styles = StyleSheet.create({
   fields: { gap: SPACING.sm },
   card: { marginHorizontal: -SPACING.md },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  quantity: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   actions: { gap: SPACING.xs },
 });

@@ -31,16 +31,7 @@ const DIMENSION_SEGMENTS: Segment<Dimension>[] = [
   { value: 'rarity', label: 'Rarity' },
 ];
 
-function describeColorCategory(category: ColorCategory): Pick<Bar, 'name' | 'color'> {
-  switch (category) {
-    case 'multicolor':
-      return { name: 'Multicoloured', color: getCardTint('WUBRG').frame };
-    case 'colorless':
-      return { name: 'Colourless', color: getCardTint('').frame };
-    default:
-      return { name: COLOR_LABELS[category], color: getCardTint(category).frame };
-  }
-}
+const TINT_LETTERS: Partial<Record<ColorCategory, string>> = { multicolor: 'WUBRG', colorless: '' };
 
 function listBars(insights: Insights, dimension: Dimension, colors: Palette): Bar[] {
   switch (dimension) {
@@ -53,7 +44,8 @@ function listBars(insights: Insights, dimension: Dimension, colors: Palette): Ba
     case 'color':
       return insights.valuesByColor.map(group => ({
         ...group,
-        ...describeColorCategory(group.key),
+        name: COLOR_LABELS[group.key],
+        color: getCardTint(TINT_LETTERS[group.key] ?? group.key).frame,
       }));
     case 'rarity':
       return insights.valuesByRarity.map(group => ({

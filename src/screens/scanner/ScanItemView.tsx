@@ -5,7 +5,8 @@ import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { PrintingLine, PrintingRow } from '../../components/PrintingRow';
 import { formatCents } from '../../domain/formatting';
-import { FINISH_LABELS, LANGUAGE_LABELS } from '../../domain/labels';
+import { FINISH_LABELS, LANGUAGE_LABELS, UNCERTAIN_PRINTING_LABEL } from '../../domain/labels';
+import { getLineValueCents } from '../../domain/pricing';
 import { useWrite } from '../../hooks/useDatabaseMutation';
 import type { ScanItem } from '../../services/scanner/scanSessionQueries';
 import {
@@ -27,7 +28,7 @@ export interface ScanItemViewProps {
 
 /** A scanned card with the actions that correct it, for the toast and the review list. */
 export function ScanItemView({ item, onChoosePrinting, badges }: ScanItemViewProps): ReactElement {
-  const write = useWrite();
+  const runWrite = useWrite();
   const { id, printing, finish, quantity, unitPriceCents } = item;
   const { width, fontScale } = useWindowDimensions();
   const printingText =
@@ -41,12 +42,12 @@ export function ScanItemView({ item, onChoosePrinting, badges }: ScanItemViewPro
     <>
       <PrintingRow
         printing={printing}
-        value={formatCents(unitPriceCents === null ? null : unitPriceCents * quantity)}
+        value={formatCents(getLineValueCents(unitPriceCents, quantity))}
         valueCaption={quantity > 1 ? `${quantity} × ${formatCents(unitPriceCents)}` : undefined}
       >
         <PrintingLine printing={printing} text={printingText}>
           {badges}
-          {!item.isPrintingCertain && <Badge label="Check printing" tone="warning" />}
+          {!item.isPrintingCertain && <Badge label={UNCERTAIN_PRINTING_LABEL} tone="warning" />}
           {finishes.length === 1 && <FinishBadge finish={finish} />}
           {item.condition !== 'NM' && <Badge label={item.condition} />}
           {item.language !== 'en' && <Badge label={LANGUAGE_LABELS[item.language]} />}
@@ -60,19 +61,19 @@ export function ScanItemView({ item, onChoosePrinting, badges }: ScanItemViewPro
             label={finishLabel}
             accessibilityLabel={`Finish: ${FINISH_LABELS[finish]}`}
             isSelected={finish !== 'nonfoil'}
-            onPress={() => write(tx => setScanFinish(tx, id, nextFinish))}
+            onPress={() => runWrite(tx => setScanFinish(tx, id, nextFinish))}
           />
         )}
         <Chip
           label="+1"
           accessibilityLabel="Add one more"
-          onPress={() => write(tx => addScanCopy(tx, id))}
+          onPress={() => runWrite(tx => addScanCopy(tx, id))}
         />
         <Button
           label="Undo"
           variant="text"
           style={styles.undo}
-          onPress={() => write(tx => removeScanCopy(tx, id))}
+          onPress={() => runWrite(tx => removeScanCopy(tx, id))}
         />
       </View>
     </>

@@ -29,7 +29,7 @@ type SheetName = SettingSheetName | 'review' | 'unmatched';
 export function ScannerScreen(): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const write = useWrite();
+  const runWrite = useWrite();
   const settings = useStoredValue(SCANNER_SETTINGS) ?? SCANNER_SETTINGS.defaultValue;
   const summary = useScanSessionSummary(settings.mode).data;
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
@@ -48,7 +48,7 @@ export function ScannerScreen(): ReactElement {
   }
 
   function finishSession(): void {
-    write(tx => endScanSession(tx, settings.mode));
+    runWrite(tx => endScanSession(tx, settings.mode));
     if (settings.mode === 'collection') {
       navigation.navigate('Tabs', { screen: 'Collection' });
     }
@@ -67,7 +67,7 @@ export function ScannerScreen(): ReactElement {
           onSearch={() => openSearch()}
           onUnmatchedText={(title, frame) => {
             if (!isOnline && settings.mode === 'collection') {
-              write(tx => queueUnmatchedScan(tx, title, frame));
+              runWrite(tx => queueUnmatchedScan(tx, title, frame));
             }
           }}
         />
@@ -97,7 +97,7 @@ export function ScannerScreen(): ReactElement {
           oracleId={pickerItem.printing.oracleId}
           selectedCardId={pickerItem.cardId}
           rankedCardIds={[...new Set([pickerItem.cardId, ...pickerItem.rankedCardIds])]}
-          onSelect={({ cardId }) => write(tx => selectScanPrinting(tx, pickerItem.id, cardId))}
+          onSelect={({ cardId }) => runWrite(tx => selectScanPrinting(tx, pickerItem.id, cardId))}
           onDismiss={() => setPickerItem(null)}
         />
       )}

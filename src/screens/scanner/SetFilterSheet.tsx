@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
-import { ListRow, type ListRowProps } from '../../components/ListRow';
+import type { ListRowProps } from '../../components/ListRow';
+import { OptionRow } from '../../components/OptionRow';
 import { QueryView } from '../../components/QueryView';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
@@ -47,12 +47,9 @@ function SetList({ selectedSetCode, onSelect }: SetListProps): ReactElement {
   const [query, setQuery] = useState('');
 
   function renderOption(setCode: string | null, rowProps: ListRowProps): ReactElement {
-    const isSelected = setCode === selectedSetCode;
     return (
-      <ListRow
-        role="radio"
-        aria-checked={isSelected}
-        trailing={isSelected && <Icon name="check" color="primary" />}
+      <OptionRow
+        isSelected={setCode === selectedSetCode}
         onPress={() => onSelect(setCode)}
         {...rowProps}
       />

@@ -93,7 +93,7 @@ function UnmatchedRow({
   settings,
   onSearch,
 }: UnmatchedListProps & { scan: UnmatchedScan }): ReactElement {
-  const write = useWrite();
+  const runWrite = useWrite();
   const { id, title, isRetried, matchedPrinting } = scan;
   const actions = (
     <View style={styles.actions}>
@@ -102,7 +102,7 @@ function UnmatchedRow({
           label="Add"
           accessibilityLabel={`Add ${matchedPrinting.name}`}
           variant="tonal"
-          onPress={() => write(tx => acceptUnmatchedScan(tx, id, settings))}
+          onPress={() => runWrite(tx => acceptUnmatchedScan(tx, id, settings))}
         />
       ) : (
         <IconButton
@@ -116,7 +116,7 @@ function UnmatchedRow({
         icon="delete-outline"
         label={`Discard ${title}`}
         color="onSurfaceVariant"
-        onPress={() => write(tx => discardUnmatchedScan(tx, id))}
+        onPress={() => runWrite(tx => discardUnmatchedScan(tx, id))}
       />
     </View>
   );

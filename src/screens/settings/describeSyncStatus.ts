@@ -3,7 +3,7 @@ import { formatCount, formatTimestamp } from '../../domain/formatting';
 import type { SyncState } from '../../services/sync/syncEngine';
 import type { ColorName } from '../../theme/palettes';
 
-export interface SyncConditions extends SyncState {
+interface SyncConditions extends SyncState {
   isOnline: boolean;
   isSessionExpired: boolean;
 }

@@ -4,11 +4,9 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
 import { Skeleton } from '../../components/Skeleton';
-import { usePlatform } from '../../context/PlatformContext';
-import { useServices } from '../../context/ServicesContext';
-import { formatCents, formatCount, formatTimestamp } from '../../domain/formatting';
+import { formatCents, formatCount, formatUnpricedCount } from '../../domain/formatting';
 import { TRADE_SIDE_LABELS, TRADE_SIDES } from '../../domain/trade';
-import { useStore } from '../../hooks/useStore';
+import { useFormattedPriceTime } from '../../hooks/catalogue';
 import type { Trade } from '../../services/trade/tradeQueries';
 import { makeStyles } from '../../theme/makeStyles';
 import { SPACING } from '../../theme/tokens';
@@ -37,12 +35,11 @@ function Difference({ totals: { give, get } }: Pick<Trade, 'totals'>): ReactElem
 
 export function TradeBalancePanel({ totals }: Pick<Trade, 'totals'>): ReactElement {
   const styles = useStyles();
-  const { getTime } = usePlatform();
-  const { pricesAsOf } = useStore(useServices().catalogue.state);
+  const priceTime = useFormattedPriceTime();
   const unpricedCopyCount = totals.give.unpricedCopyCount + totals.get.unpricedCopyCount;
   const notes = [
-    pricesAsOf !== null && `Prices as of ${formatTimestamp(pricesAsOf, getTime())}`,
-    unpricedCopyCount > 0 && `${formatCount(unpricedCopyCount, 'card')} unpriced`,
+    priceTime !== null && `Prices as of ${priceTime}`,
+    unpricedCopyCount > 0 && formatUnpricedCount(unpricedCopyCount),
   ];
   return (
     <Panel testID="trade-balance" style={styles.panel}>

@@ -4,6 +4,8 @@ import { AppText } from '../../components/AppText';
 import { Badge, FinishBadge } from '../../components/Badge';
 import { PrintingLine, PrintingRow } from '../../components/PrintingRow';
 import { formatCents, formatPrintingCode } from '../../domain/formatting';
+import { UNCERTAIN_PRINTING_LABEL } from '../../domain/labels';
+import { getLineValueCents } from '../../domain/pricing';
 import type { TradeLine } from '../../services/trade/tradeQueries';
 
 export function TradeLineRow({
@@ -18,14 +20,14 @@ export function TradeLineRow({
   return (
     <PrintingRow
       printing={printing}
-      value={formatCents(unitPriceCents === null ? null : unitPriceCents * quantity)}
+      value={formatCents(getLineValueCents(unitPriceCents, quantity))}
       valueCaption={quantity === 1 ? '1 copy' : `${quantity} × ${formatCents(unitPriceCents)}`}
       onPress={onPress}
     >
       <PrintingLine printing={printing} text={`${formatPrintingCode(printing)} · ${key.condition}`}>
         <FinishBadge finish={key.finish} />
         {line.isWanted && <Badge tone="info" label="Wanted" />}
-        {!line.isPrintingCertain && <Badge tone="warning" label="Check printing" />}
+        {!line.isPrintingCertain && <Badge tone="warning" label={UNCERTAIN_PRINTING_LABEL} />}
       </PrintingLine>
       {locationNames.length > 0 && (
         <AppText variant="meta">From {locationNames.join(', ')}</AppText>

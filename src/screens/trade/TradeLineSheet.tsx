@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { CopiesRow } from '../../components/CopiesRow';
 import { CopyAttributeControls } from '../../components/CopyAttributeControls';
 import { PrintingPickerSheet } from '../../components/PrintingPickerSheet';
 import { Sheet } from '../../components/Sheet';
-import { Stepper } from '../../components/Stepper';
 import { formatPrintingCode } from '../../domain/formatting';
 import { resolveFinish } from '../../domain/pricing';
 import { MAX_TRADE_QUANTITY, type TradeItem } from '../../domain/trade';
@@ -21,12 +20,12 @@ export function TradeLineSheet({
   line: TradeLine;
   onDismiss(): void;
 }): ReactElement {
-  const write = useWrite();
+  const runWrite = useWrite();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const { printing } = line;
 
   function updateItem(update: (item: TradeItem) => Partial<TradeItem>): void {
-    write(tx => updateTradeItem(tx, line.id, update));
+    runWrite(tx => updateTradeItem(tx, line.id, update));
   }
 
   function removeItem(): void {
@@ -38,16 +37,11 @@ export function TradeLineSheet({
     <>
       <Sheet isVisible={!isPickerVisible} title={printing.name} onDismiss={onDismiss}>
         <View style={styles.controls}>
-          <View style={styles.quantityRow}>
-            <AppText variant="name">Copies</AppText>
-            <Stepper
-              label="copies"
-              value={line.quantity}
-              minimum={1}
-              maximum={MAX_TRADE_QUANTITY}
-              onStep={delta => write(tx => stepTradeItem(tx, line.id, delta))}
-            />
-          </View>
+          <CopiesRow
+            value={line.quantity}
+            maximum={MAX_TRADE_QUANTITY}
+            onStep={delta => runWrite(tx => stepTradeItem(tx, line.id, delta))}
+          />
           <CopyAttributeControls
             entryKey={line.key}
             finishes={printing.finishes}
@@ -79,5 +73,4 @@ export function TradeLineSheet({
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.sm },
-  quantityRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -28,7 +28,7 @@ import { TradeSideSection } from './TradeSideSection';
 export function TradeScreen({ navigation }: StackScreenProps<'Trade'>): ReactElement {
   const tradeQuery = useTrade();
   const appliedTrade = useStoredValue(APPLIED_TRADE);
-  const write = useWrite();
+  const runWrite = useWrite();
   const requestConfirmation = useConfirm();
   const [searchSide, setSearchSide] = useState<TradeSide | null>(null);
   const [selectedLineId, setSelectedLineId] = useState<number | null>(null);
@@ -45,7 +45,7 @@ export function TradeScreen({ navigation }: StackScreenProps<'Trade'>): ReactEle
         confirmLabel: 'Apply',
       }));
     if (isConfirmed) {
-      write(applyTrade);
+      runWrite(applyTrade);
     }
   }
 
@@ -57,7 +57,7 @@ export function TradeScreen({ navigation }: StackScreenProps<'Trade'>): ReactEle
       isDestructive: true,
     });
     if (isConfirmed) {
-      write(clearTrade);
+      runWrite(clearTrade);
     }
   }
 
@@ -78,7 +78,7 @@ export function TradeScreen({ navigation }: StackScreenProps<'Trade'>): ReactEle
             tone="success"
             icon="check-circle-outline"
             message="Trade applied to your collection."
-            action={{ label: 'Undo', onPress: () => write(undoTrade) }}
+            action={{ label: 'Undo', onPress: () => runWrite(undoTrade) }}
             style={styles.banner}
           />
         )}

@@ -21,7 +21,7 @@ export interface RequestOptions {
   token?: string | null;
 }
 
-export interface Credentials {
+interface Credentials {
   getToken(): string | null;
   /** Receives each 401 response, with the token that the server refused. */
   handleUnauthorized(token: string, error: ApiError): void;
@@ -83,15 +83,15 @@ function runWithDeadline<Result>(
   }
   return new Promise((resolve, reject) => {
     const controller = new AbortController();
-    const timer = setTimeout(() => fail(createTimeoutError()), timeoutMs);
-    const handleAbort = (): void => fail(createAbortError());
+    const timer = setTimeout(() => rejectRequest(createTimeoutError()), timeoutMs);
+    const handleAbort = (): void => rejectRequest(createAbortError());
 
     function cleanUp(): void {
       clearTimeout(timer);
       callerSignal?.removeEventListener('abort', handleAbort);
     }
 
-    function fail(error: ApiError): void {
+    function rejectRequest(error: ApiError): void {
       cleanUp();
       reject(error);
       controller.abort();
@@ -103,7 +103,7 @@ function runWithDeadline<Result>(
         cleanUp();
         resolve(result);
       },
-      () => fail(createNetworkError()),
+      () => rejectRequest(createNetworkError()),
     );
   });
 }

@@ -1,17 +1,19 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { UserError } from '../../domain/UserError';
 import type { AppleCredential } from '../../platform/device';
 import type { ServicePlatform } from '../../platform/platform';
 import { ApiClient, type ApiSchemas } from '../api/apiClient';
 import { hasErrorCode, type ApiError } from '../api/ApiError';
-import { reportUnexpectedError } from '../api/reportError';
 import type { Database } from '../database/database';
 import { readStoredValue, writeStoredValue } from '../database/storedValues';
+import { reportUnexpectedError } from '../reportUnexpectedError';
+import { SerialQueue } from '../SerialQueue';
 import { createStateStore, type StateStore } from '../stateStore';
 import { queueFullUpload } from '../sync/fullUpload';
 import { clearAccountData, DATA_OWNER, IS_OWNER_MISSING, type Account } from './accountData';
 import { readToken, removeToken, writeToken, type StoredToken } from './tokenStorage';
 
-const RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const RENEWAL_INTERVAL_MS = millisecondsInDay;
 const LOGOUT_TIMEOUT_MS = 3000;
 /** A 401 to a sign-in concerns the account that it names, not the current session. */
 const WITHOUT_TOKEN = { token: null };
@@ -44,7 +46,8 @@ export class Session {
   readonly state: StateStore<SessionState> = this.store;
 
   private storedToken: StoredToken | null = null;
-  private queueTail: Promise<unknown> = Promise.resolve();
+  /** Runs session changes one at a time, so that a late 401 cannot undo a newer sign-in. */
+  private readonly queue = new SerialQueue();
 
   constructor(
     private readonly platform: ServicePlatform,
@@ -53,7 +56,7 @@ export class Session {
     this.api = new ApiClient(platform.apiBaseUrl, platform.transport, {
       getToken: () => this.getToken(),
       handleUnauthorized: (token, error) => {
-        this.enqueue(() => this.handleRefusedToken(token, error)).catch(this.recordError);
+        this.queue.enqueue(() => this.handleRefusedToken(token, error)).catch(this.recordError);
       },
     });
   }
@@ -125,7 +128,7 @@ export class Session {
 
   /** Discards the local data, pending edits included. It also works offline. */
   signOut(): Promise<void> {
-    return this.enqueue(async () => {
+    return this.queue.enqueue(async () => {
       const token = this.storedToken?.token;
       await this.endSession(false);
       if (token) {
@@ -136,7 +139,7 @@ export class Session {
 
   /** `body` holds the password, or a fresh Apple credential for an account without one. */
   deleteAccount(body: ApiSchemas['AccountDeletionRequest']): Promise<void> {
-    return this.enqueue(async () => {
+    return this.queue.enqueue(async () => {
       await this.api.request(client => client.DELETE('/account', { body }));
       await this.endSession(true);
     });
@@ -144,7 +147,7 @@ export class Session {
 
   /** Replaces a token that is a day old, so that an active user stays signed in. */
   renewTokenIfDue(): Promise<void> {
-    return this.enqueue(async () => {
+    return this.queue.enqueue(async () => {
       const tokenAge = Math.abs(this.platform.getTime() - (this.storedToken?.receivedAt ?? 0));
       if (this.getToken() !== null && tokenAge >= RENEWAL_INTERVAL_MS) {
         await this.saveToken(await this.api.request(client => client.POST('/auth/refresh')));
@@ -153,7 +156,7 @@ export class Session {
   }
 
   private authenticate(requestSession: () => Promise<SessionResponse>): Promise<void> {
-    return this.enqueue(async () => {
+    return this.queue.enqueue(async () => {
       const response = await requestSession();
       const account = {
         userId: response.userId,
@@ -242,11 +245,4 @@ export class Session {
     reportUnexpectedError(this.platform.crashReporter, error);
     return null;
   };
-
-  /** Runs session changes one at a time, so that a late 401 cannot undo a newer sign-in. */
-  private enqueue(task: () => Promise<void>): Promise<void> {
-    const result = this.queueTail.then(task);
-    this.queueTail = result.catch(() => undefined);
-    return result;
-  }
 }

@@ -26,7 +26,7 @@ export const CATALOGUE_CURSOR: StoredValue<CatalogueCursor> = {
 /** Pages requested ahead of the one being stored, so that network and disk work overlap. */
 const PREFETCH_PAGE_COUNT = 2;
 
-export interface DownloadOptions {
+interface DownloadOptions {
   api: ApiClient;
   database: Database;
   signal?: AbortSignal;

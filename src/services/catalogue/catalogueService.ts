@@ -1,10 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import debounce from 'lodash-es/debounce';
 import { normalizeName } from '../../domain/normalizeName';
 import type { ServicePlatform } from '../../platform/platform';
-import { reportUnexpectedError } from '../api/reportError';
 import type { Session } from '../auth/session';
 import type { Database } from '../database/database';
 import { readStoredValue } from '../database/storedValues';
+import { reportUnexpectedError } from '../reportUnexpectedError';
 import { createStateStore, type StateStore } from '../stateStore';
 import { fetchSearchResults } from './catalogueApi';
 import { CATALOGUE_CURSOR, downloadCatalogue, type CatalogueCursor } from './catalogueDownload';
@@ -12,7 +13,7 @@ import { storeSearchResults } from './catalogueWrites';
 import { hasMissingPrinting, hasPulledPrintingReferences } from './missingPrintings';
 import { MAX_QUERY_LENGTH, searchCards, type CardSearchResult } from './searchCards';
 
-const REFRESH_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const REFRESH_INTERVAL_MS = millisecondsInDay;
 const RETRY_DELAYS_MS = [1000, 2000, 4000];
 /** Lets the pages of one sync share one check. */
 const MISSING_PRINTING_CHECK_DELAY_MS = 1000;

@@ -6,7 +6,7 @@ import {
   type SortKey,
 } from '../../domain/collectionFilter';
 import type { CardSet } from '../../domain/types/catalogue';
-import type { Queryable } from '../database/database';
+import type { PageRange, Queryable } from '../database/database';
 import { sets } from '../database/schema/catalogue';
 import { locationTotals, ownedEntries } from '../database/schema/ownedEntries';
 import { listEntriesByIds, type CollectionEntry } from './entryQueries';
@@ -24,11 +24,9 @@ export interface CollectionTotals {
   valueCents: number;
 }
 
-export interface CollectionPageRequest {
+interface CollectionPageRequest extends PageRange {
   filter: CollectionFilter;
   sort: CollectionSort;
-  offset: number;
-  limit: number;
 }
 
 export type OwnedSet = Pick<CardSet, 'setCode' | 'name' | 'iconUrl'>;

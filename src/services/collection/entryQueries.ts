@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, gt, inArray, type SQL } from 'drizzle-orm';
 import sortBy from 'lodash-es/sortBy';
-import { getUnitPriceCents } from '../../domain/pricing';
+import { getLineValueCents, getUnitPriceCents } from '../../domain/pricing';
 import type { PrintingSummary } from '../../domain/types/catalogue';
 import type { Entry } from '../../domain/types/collection';
 import { getPrintingSummaries } from '../catalogue/printingQueries';
@@ -35,7 +35,7 @@ async function selectEntries(db: Queryable, condition: SQL): Promise<CollectionE
   return rows.map(row => {
     const printing = printingsByCardId.get(row.cardId) ?? null;
     const unitPriceCents = printing && getUnitPriceCents(printing, row.finish);
-    const lineValueCents = unitPriceCents === null ? null : unitPriceCents * row.quantity;
+    const lineValueCents = getLineValueCents(unitPriceCents, row.quantity);
     return { ...row, printing, unitPriceCents, lineValueCents };
   });
 }

@@ -10,7 +10,7 @@ import { isFirstPullComplete } from '../sync/syncValues';
 
 // Each function returns the drafts that undo it. A whole `Entry` may be passed as a key.
 
-export interface EntryCopies {
+interface EntryCopies {
   key: EntryKey;
   quantity: number;
 }
@@ -20,7 +20,7 @@ export interface CopyAddition extends EntryCopies {
   details?: EntryDetails;
 }
 
-export interface CopyMove extends EntryCopies {
+interface CopyMove extends EntryCopies {
   targetKey: EntryKey;
   /** Pass true when the user chose the printing. By default the copies keep their value. */
   isPrintingCertain?: boolean;

@@ -1,5 +1,6 @@
 import { drizzle, type RemoteCallback, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlDriver, SqlValue } from '../../platform/sqlDriver';
+import { SerialQueue } from '../SerialQueue';
 
 /** A Drizzle query builder. Raw SQL returns rows as arrays through `values`. */
 export type Queryable = Omit<SqliteRemoteDatabase, 'transaction' | 'batch' | 'get'>;
@@ -7,7 +8,12 @@ export type Queryable = Omit<SqliteRemoteDatabase, 'transaction' | 'batch' | 'ge
 /** A query builder inside a transaction, with the device time at which the transaction began. */
 export type Transaction = Queryable & { startedAt: number };
 
-export type ChangeListener = (tableNames: ReadonlySet<string>) => void;
+export interface PageRange {
+  offset: number;
+  limit: number;
+}
+
+type ChangeListener = (tableNames: ReadonlySet<string>) => void;
 
 const WRITTEN_TABLE_PATTERN = /\b(?:into|update|delete\s+from)\s+"?(\w+)/gi;
 
@@ -23,7 +29,7 @@ export class Database {
   /** Reads outside a transaction. Using it inside a `transaction` callback deadlocks. */
   readonly reader: Queryable;
 
-  private queueTail: Promise<unknown> = Promise.resolve();
+  private readonly queue = new SerialQueue();
   private readonly listeners = new Set<ChangeListener>();
 
   constructor(
@@ -31,7 +37,7 @@ export class Database {
     private readonly getTime: () => number,
   ) {
     this.reader = createQueryable((sql, parameters) =>
-      this.enqueue(() => driver.execute(sql, parameters)),
+      this.queue.enqueue(() => driver.execute(sql, parameters)),
     );
   }
 
@@ -44,7 +50,7 @@ export class Database {
       }
       return this.driver.execute(sql, parameters);
     });
-    const result = await this.enqueue(() =>
+    const result = await this.queue.enqueue(() =>
       this.runAtomically(() => callback(Object.assign(queryable, { startedAt: this.getTime() }))),
     );
     if (tableNames.size > 0) {
@@ -73,11 +79,5 @@ export class Database {
       await this.driver.execute('ROLLBACK', []).catch(() => undefined);
       throw error;
     }
-  }
-
-  private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.queueTail.then(task);
-    this.queueTail = result.catch(() => undefined);
-    return result;
   }
 }

@@ -19,9 +19,9 @@ import { getDeck, listDeckCards } from './deckQueries';
 
 const DUPLICATE_NAME_SUFFIX = ' (copy)';
 
-export type DeckCardCopies = Pick<DeckCard, 'cardId' | 'section' | 'quantity'>;
+type DeckCardCopies = Pick<DeckCard, 'cardId' | 'section' | 'quantity'>;
 
-export interface CreatedDeck {
+interface CreatedDeck {
   deckId: string;
   undoDrafts: MutationDraft[];
 }

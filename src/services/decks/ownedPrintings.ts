@@ -4,7 +4,7 @@ import { COLORS, type Color, type PrintingSummary } from '../../domain/types/cat
 import { getPrintingSummaries } from '../catalogue/printingQueries';
 import { buildFilterSql } from '../collection/filterSql';
 import { getOwnedQuantitiesByPrinting } from '../collection/ownedQuantities';
-import type { Queryable } from '../database/database';
+import type { PageRange, Queryable } from '../database/database';
 import { cards } from '../database/schema/catalogue';
 import { ownedEntries } from '../database/schema/ownedEntries';
 
@@ -23,7 +23,7 @@ export interface OwnedPrinting extends PrintingSummary {
 export async function listOwnedPrintings(
   db: Queryable,
   { searchText, colors, allowedColors, isLegendary }: OwnedPrintingFilter,
-  { offset, limit }: { offset: number; limit: number },
+  { offset, limit }: PageRange,
 ): Promise<OwnedPrinting[]> {
   const forbiddenColors = COLORS.filter(color => allowedColors && !allowedColors.includes(color));
   // GROUP BY would sort the whole collection; DISTINCT walks the name index and stops at the limit.

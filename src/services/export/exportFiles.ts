@@ -8,7 +8,7 @@ import {
 import {
   formatCsvHeader,
   formatCsvRows,
-  type CollectionLayout,
+  type CsvLayout,
   type ExportEntry,
 } from '../../domain/export/collectionCsv';
 import { forEachBatch } from '../../domain/import/batches';
@@ -24,8 +24,8 @@ import { entries, locations } from '../database/schema/userData';
 import { getDeckDetail } from '../decks/deckQueries';
 import { listWantedItems } from '../wanted/wantedQueries';
 
-export interface CollectionExportRequest {
-  layout: CollectionLayout;
+interface CollectionExportRequest {
+  layout: CsvLayout;
   /** By default the whole collection. */
   entryIds?: readonly string[];
   currentTime: number;
@@ -125,7 +125,7 @@ export async function exportDeck(
 }
 
 /** `remaining` lists the copies that are not owned yet, and `all` every item in full. */
-export type WantedListScope = 'remaining' | 'all';
+type WantedListScope = 'remaining' | 'all';
 
 export async function exportWantedList(db: Queryable, scope: WantedListScope): Promise<TextFile> {
   const items = (await listWantedItems(db))

@@ -4,6 +4,7 @@ import { memoizeByText } from '../../domain/import/memoizeByText';
 import { listNameVariants } from '../../domain/import/nameVariants';
 import type { CandidatePrinting } from '../../domain/import/types';
 import { normalizeName } from '../../domain/normalizeName';
+import { FACE_SEPARATOR } from '../../domain/types/catalogue';
 import type { Queryable } from '../database/database';
 import {
   listAlternativeNames,
@@ -78,7 +79,7 @@ export class NameLookup {
     }
     this.hasAlternativeNames = true;
     for (const { name, oracleId, cardId } of await listAlternativeNames(this.db)) {
-      [...new Set(name.split(' // '))].forEach((faceName, index) => {
+      [...new Set(name.split(FACE_SEPARATOR))].forEach((faceName, index) => {
         const nameRank = index === 0 ? NAME_RANKS.frontFace : NAME_RANKS.otherFace;
         this.addTarget(normalizeName(faceName), { oracleId, cardId, nameRank });
       });

@@ -7,7 +7,7 @@ import { buildInListSql } from '../database/printingSql';
 import { cards, printings, sets } from '../database/schema/catalogue';
 
 /** A name of a card other than its full English one. `cardId` limits it to one printing. */
-export interface AlternativeName {
+interface AlternativeName {
   name: string;
   oracleId: string;
   cardId: string | null;

@@ -20,7 +20,7 @@ import { commitMutations } from '../sync/commitMutations';
 import { runWithDeferredIndexes } from './deferredIndexes';
 import type { ImportRecord } from './importHistory';
 
-export interface CollectionImport {
+interface CollectionImport {
   fileName: string;
   fingerprint: string;
   rows: readonly IncludedRow[];

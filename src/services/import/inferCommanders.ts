@@ -7,7 +7,7 @@ import { getCard } from '../catalogue/printingQueries';
 import type { Queryable } from '../database/database';
 
 /** Returns the one or two leading rows that can command a deck together. */
-async function takeCommanders(db: Queryable, rows: ImportRow[]): Promise<ImportRow[]> {
+async function findLeadingCommanders(db: Queryable, rows: ImportRow[]): Promise<ImportRow[]> {
   const [first, second] = await Promise.all(
     rows
       .slice(0, 2)
@@ -33,7 +33,7 @@ export async function inferCommanders(db: Queryable, rows: ImportRow[]): Promise
   const mainRows = deckRows.filter(row => row.section === 'main');
   const sideRows = deckRows.filter(row => row.section === 'side');
   const mainCount = sumQuantities(mainRows);
-  const commanders = await takeCommanders(
+  const commanders = await findLeadingCommanders(
     db,
     mainCount === COMMANDER_DECK_SIZE ? mainRows : sideRows,
   );

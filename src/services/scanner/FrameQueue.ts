@@ -1,6 +1,6 @@
 import type { TextFrame } from '../../domain/types/textFrame';
 
-export interface TimedFrame {
+interface TimedFrame {
   frame: TextFrame;
   time: number;
 }

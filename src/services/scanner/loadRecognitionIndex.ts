@@ -4,6 +4,7 @@ import { SetDirectory } from '../../domain/recognition/SetDirectory';
 import { TitleIndex } from '../../domain/recognition/TitleIndex';
 import type { Queryable } from '../database/database';
 import { cards, printings, sets } from '../database/schema/catalogue';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import { isScannableCard } from './candidateSource';
 
 type TitleRow = [rowId: number, name: string, normalizedName: string];
@@ -22,7 +23,7 @@ async function readSlices(
     const query = buildQuery(rows.at(-1)?.[0] ?? -1);
     rows = await db.values<TitleRow>(sql`${query} ORDER BY 1 LIMIT ${TITLE_SLICE_SIZE}`);
     rows.forEach(row => onRow(row[1], row[2]));
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await yieldToEventLoop();
   } while (rows.length === TITLE_SLICE_SIZE);
 }
 

@@ -3,7 +3,7 @@ import { getUnitPriceCents } from '../../domain/pricing';
 import type { PrintingSummary } from '../../domain/types/catalogue';
 import { getPrintingSummaries } from '../catalogue/printingQueries';
 import { getOwnedQuantitiesByCard } from '../collection/ownedQuantities';
-import type { Queryable } from '../database/database';
+import type { PageRange, Queryable } from '../database/database';
 import { buildUnitPriceSql } from '../database/printingSql';
 import { printings } from '../database/schema/catalogue';
 import { OWNED_ENTRY_SOURCE_TABLES } from '../database/schema/ownedEntries';
@@ -57,7 +57,7 @@ async function attachDetails(db: Queryable, rows: ScanItemRow[]): Promise<ScanIt
 export async function listScanItems(
   db: Queryable,
   mode: ScanMode,
-  { offset, limit }: { offset: number; limit: number },
+  { offset, limit }: PageRange,
 ): Promise<ScanItem[]> {
   const rows = await db
     .select()

@@ -8,7 +8,7 @@ import { getPrinting, listPrintingsOfCard } from '../catalogue/printingQueries';
 import type { Transaction } from '../database/database';
 import { scanItems, type ScanMode } from '../database/schema/scanner';
 import { locations } from '../database/schema/userData';
-import { getWantedItemsByPrinting } from '../wanted/wantedQueries';
+import { isPrintingWanted } from '../wanted/wantedQueries';
 import {
   addEntryCopy,
   hasEntryCopies,
@@ -22,7 +22,7 @@ import type { ScannerSettings } from './scannerSettings';
 // Each function writes the session and the collection in the caller's transaction, so they cannot
 // diverge. A function that takes an `itemId` does nothing when the item has been removed.
 
-export interface RecordedScan {
+interface RecordedScan {
   itemId: number;
   unitPriceCents: number | null;
 }
@@ -59,11 +59,6 @@ async function resolveRecognizedPrinting(
       finishes.includes('foil'),
   );
   return foilPrinting ? requirePrinting(tx, foilPrinting.cardId) : printing;
-}
-
-async function isWanted(tx: Transaction, printing: Printing): Promise<boolean> {
-  const wantedItem = (await getWantedItemsByPrinting(tx, [printing])).get(printing.cardId);
-  return wantedItem !== undefined && wantedItem.status !== 'acquired';
 }
 
 /** Returns null for a location that has been deleted since the user selected it. */
@@ -123,7 +118,7 @@ export async function recordScan(
       isPrintingCertain: card.isPrintingCertain,
       isPrintingSelected: false,
       wasEntryCertain: await isEntryCertainOutsideSession(tx, key),
-      wasWanted: await isWanted(tx, printing),
+      wasWanted: await isPrintingWanted(tx, printing),
       rankedCardIds: card.rankedCardIds,
     })
     .returning()) as [ScanItemRow];

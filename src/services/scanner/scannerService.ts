@@ -5,11 +5,12 @@ import type { Session } from '../auth/session';
 import type { CatalogueService } from '../catalogue/catalogueService';
 import type { Database } from '../database/database';
 import { cards, sets } from '../database/schema/catalogue';
+import { SerialQueue } from '../SerialQueue';
 import { createStateStore, type StateStore } from '../stateStore';
 import { loadRecognitionIndex } from './loadRecognitionIndex';
 import { hasScanWithoutMatch, retryUnmatchedScans } from './unmatchedScans';
 
-export interface ScannerState {
+interface ScannerState {
   /** Null until the catalogue is complete and indexed. A partial one would give wrong printings. */
   index: RecognitionIndex | null;
   hasIndexingFailed: boolean;
@@ -28,7 +29,7 @@ export class ScannerService {
 
   private isIndexStale = true;
   private isRetryDue = false;
-  private taskQueueTail = Promise.resolve();
+  private readonly queue = new SerialQueue();
   private unsubscribers: (() => void)[] = [];
 
   constructor(
@@ -53,7 +54,7 @@ export class ScannerService {
 
   async stop(): Promise<void> {
     this.unsubscribers.splice(0).forEach(unsubscribe => unsubscribe());
-    await this.taskQueueTail;
+    await this.queue.waitForPendingTasks();
   }
 
   /** Does the work that is due. It never rejects: a failure to index shows in `state`. */
@@ -62,10 +63,7 @@ export class ScannerService {
   }
 
   private enqueue(task: () => Promise<void>): Promise<void> {
-    this.taskQueueTail = this.taskQueueTail
-      .then(task)
-      .catch(error => this.platform.crashReporter.recordError(error));
-    return this.taskQueueTail;
+    return this.queue.enqueue(task).catch(error => this.platform.crashReporter.recordError(error));
   }
 
   /** The retry itself waits until the catalogue update that this starts has ended. */

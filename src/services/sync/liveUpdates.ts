@@ -5,7 +5,7 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
 /** The server sends a message at least every 20 s, so a longer silence is a dead connection. */
 const SILENCE_TIMEOUT_MS = 50_000;
 
-export interface LiveUpdateOptions {
+interface LiveUpdateOptions {
   apiBaseUrl: string;
   transport: Transport;
   getToken(): string | null;

@@ -9,7 +9,7 @@ import { deleteRows, writeRows } from './syncedTables';
 import { CLOCK_OFFSET, SYNC_CURSOR } from './syncValues';
 
 /** The device times between which the server read its clock. */
-export interface RequestInterval {
+interface RequestInterval {
   sentAt: number;
   receivedAt: number;
 }

@@ -1,11 +1,11 @@
 import { getTableName } from 'drizzle-orm';
 import type { ServicePlatform } from '../../platform/platform';
 import { ApiError } from '../api/ApiError';
-import { reportUnexpectedError } from '../api/reportError';
 import type { Session } from '../auth/session';
 import type { Database } from '../database/database';
 import { outbox } from '../database/schema/outbox';
 import { readStoredValue } from '../database/storedValues';
+import { reportUnexpectedError } from '../reportUnexpectedError';
 import { createStateStore, type StateStore } from '../stateStore';
 import { getRetryDelayMs } from './backoff';
 import { LiveUpdates } from './liveUpdates';

@@ -9,7 +9,7 @@ import { KNOWN_VERSION, LAST_SYNCED_AT, SYNC_CURSOR } from './syncValues';
 
 const REQUEST_TIMEOUT_MS = 25_000;
 
-export interface SyncContext {
+interface SyncContext {
   api: ApiClient;
   database: Database;
   getTime(): number;
@@ -29,7 +29,7 @@ function writeUnlessAborted<Result>(
 }
 
 /** Sends one request and stores its response in one transaction. */
-async function exchange<Response extends { version: number; serverTime: number }>(
+async function sendAndStore<Response extends { version: number; serverTime: number }>(
   context: SyncContext,
   request: (knownVersion: number) => Promise<Response>,
   store: (tx: Transaction, response: Response) => Promise<void>,
@@ -53,7 +53,7 @@ async function pushBatch(context: SyncContext): Promise<boolean> {
   if (batch) {
     const body = { mutations: batch.mutations };
     const options = { signal, timeoutMs: REQUEST_TIMEOUT_MS };
-    await exchange(
+    await sendAndStore(
       context,
       knownVersion =>
         api.request(
@@ -71,7 +71,7 @@ async function pullPage(context: SyncContext): Promise<boolean> {
   const { api, database, signal, batchSize } = context;
   const query = { since: await readStoredValue(database.reader, SYNC_CURSOR), limit: batchSize };
   const options = { signal, timeoutMs: REQUEST_TIMEOUT_MS };
-  const response = await exchange(
+  const response = await sendAndStore(
     context,
     knownVersion =>
       api.request(

@@ -95,6 +95,12 @@ export async function getWantedItemsByPrinting(
   return itemsByPrinting;
 }
 
+/** Whether a copy of the printing counts towards an item that is not acquired yet. */
+export async function isPrintingWanted(db: Queryable, printing: PrintingIds): Promise<boolean> {
+  const item = (await getWantedItemsByPrinting(db, [printing])).get(printing.cardId);
+  return item !== undefined && item.status !== 'acquired';
+}
+
 /** Returns the `cardId` of each printing of the set that an item requires. */
 export async function getRequiredCardIdsOfSet(
   db: Queryable,

@@ -18,7 +18,7 @@ import { commitMutations } from '../sync/commitMutations';
 
 // Each function returns the drafts that undo it; none when it changed nothing.
 
-export interface WantedPrinting {
+interface WantedPrinting {
   cardId: string;
   /** False when any printing of the card satisfies the item. */
   isPrintingRequired: boolean;
