@@ -1,4 +1,5 @@
 import { AccountSeeder } from './support/AccountSeeder';
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import {
   chooseFile,
@@ -165,4 +166,35 @@ test('the wanted list is shared as text', async ({ app }) => {
   await app.getButton('Export wanted list').click();
 
   expect(await shareFile(app)).toBe('4 Opt\n');
+});
+
+test('the collection import screens pass the accessibility check', async ({ app, page }) => {
+  await app.start();
+  await openCollectionImport(app);
+  await expectAccessible(page);
+  await chooseFile(app, 'manabox.csv', MIXED_COLLECTION);
+  await app.getButton(/^Counterspel/).waitFor();
+  await expectAccessible(page);
+  await app.getButton(/^Counterspel/).click();
+  await expectAccessible(page);
+  await app.getButton('Close').click();
+  await app.getButton(/^Import \d+ cards/).click();
+  await app.getButton('Skip and import').click();
+  await app.getButton('View collection').waitFor();
+  await expectAccessible(page);
+});
+
+test('the deck import and export screens pass the accessibility check', async ({ app, page }) => {
+  await app.start();
+  await openDeckImport(app);
+  await expectAccessible(page);
+  await page.getByRole('textbox', { name: 'Decklist' }).fill(MIXED_DECKLIST);
+  await app.getButton('Preview').click();
+  await app.getButton('Continue').waitFor();
+  await expectAccessible(page);
+  await app.getButton('Continue').click();
+  await expectAccessible(page);
+  await app.getButton('Create deck').click();
+  await app.getButton('Export deck').click();
+  await expectAccessible(page);
 });

@@ -21,7 +21,7 @@ export function CameraHint({ phase }: { phase: RecognitionPhase }): ReactElement
   }
   if (index === null) {
     return hasIndexingFailed ? (
-      <HintPanel title="Couldn't open the card list">
+      <HintPanel title="Couldn't open the card catalogue">
         <Button
           label="Retry"
           icon="refresh"
@@ -53,12 +53,12 @@ function DownloadHint(): ReactElement {
   const { catalogue } = useServices();
   const { downloadProgress, hasRefreshFailed, isRefreshing } = useStore(catalogue.state);
   const isOnline = useIsOnline();
-  const progressBar = <ProgressBar label="Card list download" progress={downloadProgress} />;
+  const progressBar = <ProgressBar label="Card catalogue download" progress={downloadProgress} />;
 
   if (!isOnline) {
     return (
       <HintPanel
-        title="Connect to get the card list"
+        title="Connect to get the card catalogue"
         message="It downloads once. After that, scanning works offline."
       >
         {progressBar}
@@ -68,7 +68,7 @@ function DownloadHint(): ReactElement {
   if (hasRefreshFailed && !isRefreshing) {
     return (
       <HintPanel
-        title="Couldn't download the card list"
+        title="Couldn't download the card catalogue"
         message="It will carry on from where it stopped."
       >
         <Button
@@ -82,7 +82,7 @@ function DownloadHint(): ReactElement {
   }
   return (
     <HintPanel
-      title={`Getting the card list, ${Math.floor(downloadProgress * 100)}%`}
+      title={`Getting the card catalogue, ${Math.floor(downloadProgress * 100)}%`}
       message="It downloads once. After that, scanning works offline."
     >
       {progressBar}

@@ -37,7 +37,7 @@ function resolveScanFinish(finishes: readonly Finish[], preferredFinish: Finish)
 async function requirePrinting(tx: Transaction, cardId: string): Promise<Printing> {
   const printing = await getPrinting(tx, cardId);
   if (!printing) {
-    throw new UserError('That printing is no longer in the card list.');
+    throw new UserError('That printing is no longer in the card catalogue.');
   }
   return printing;
 }
