@@ -73,7 +73,9 @@ def upgrade() -> None:
         sa.Column("added_at", sa.BigInteger(), nullable=False),
     )
     for name in ("entries", "locations", "decks", "deck_cards", "wanted_items"):
-        op.create_index(f"ix_{name}_version", name, ["user_id", "version"])
+        op.create_index(
+            f"ix_{name}_version", name, ["user_id", "version"], postgresql_where="version > 0"
+        )
     create_synced_table("user_settings", sa.Column("display_name", sa.String(), nullable=False))
     create_user_table(
         "mutation_records",

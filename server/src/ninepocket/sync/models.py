@@ -15,7 +15,13 @@ class SyncedModel(SQLModel):
 
 
 def build_version_index(table_name: str) -> tuple[Index]:
-    return (Index(f"ix_{table_name}_version", "user_id", "version"),)
+    """The predicate holds for every row, and limits the index to queries by version.
+
+    For a user that its statistics do not know yet, the planner would otherwise choose this index
+    for a lookup by id, and scan all of the user's rows for each id.
+    """
+    name = f"ix_{table_name}_version"
+    return (Index(name, "user_id", "version", postgresql_where="version > 0"),)
 
 
 class Entry(SyncedModel, table=True):
