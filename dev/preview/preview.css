@@ -35,7 +35,7 @@ body {
 }
 
 /* An inactive tab stays laid out behind the active one. */
-[aria-hidden='true'][style*='z-index: -1'] {
+[style*='z-index: -1'] > [aria-hidden='true'] {
   visibility: hidden;
 }
 
