@@ -5,7 +5,7 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '75%',
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
