@@ -10,6 +10,10 @@ function assertUniqueColumnNames(columnNames: string[], sql: string): void {
 
 /** A driver on sql.js. It rejects duplicate result column names, which the phone's driver collapses. */
 export function createSqlJsDriver(connection: SqlJsDatabase): SqlDriver {
+  // sql.js keeps files in memory, so a journal file adds no durability, and it is copied as it grows.
+  connection.run('PRAGMA journal_mode = MEMORY');
+  // The phone's driver has the same setting.
+  connection.run('PRAGMA temp_store = MEMORY');
   return {
     async execute(sql, parameters) {
       const statement = connection.prepare(sql, parameters);
