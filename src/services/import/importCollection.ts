@@ -1,6 +1,5 @@
 import { count, gt } from 'drizzle-orm';
 import maxBy from 'lodash-es/maxBy';
-import sortBy from 'lodash-es/sortBy';
 import { v4 as uuidV4 } from 'uuid';
 import { sumQuantities } from '../../domain/decks/deckLine';
 import { formatInteger } from '../../domain/formatting';
@@ -96,6 +95,13 @@ async function assertQuantityLimits(
   }
 }
 
+function compareCardIds({ printing: left }: IncludedRow, { printing: right }: IncludedRow): number {
+  if (left.cardId === right.cardId) {
+    return 0;
+  }
+  return left.cardId < right.cardId ? -1 : 1;
+}
+
 /** Includes deleted entries, as the server's limit does. */
 async function countStoredEntries(tx: Transaction): Promise<number> {
   const [row] = await tx.select({ entryCount: count() }).from(entries);
@@ -122,7 +128,7 @@ export async function importCollection(
   const { locationIds, undoDrafts } = await ensureLocations(tx, rows);
   await storeUndoBatch(undoDrafts);
   // In the order of the printing indexes, each batch touches few of their pages.
-  const mergedRows = sortBy(mergeRows(rows), row => row.printing.cardId);
+  const mergedRows = mergeRows(rows).sort(compareCardIds);
   await assertQuantityLimits(tx, mergedRows, locationIds);
   const writeEntries = (): Promise<void> =>
     forEachBatch(mergedRows, onProgress, async batch => {

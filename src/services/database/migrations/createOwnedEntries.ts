@@ -44,9 +44,8 @@ function buildTotalsAddition(condition: string): string {
 const INSERT_NEW_ENTRY = `${buildInsert('entries.rowid = NEW.rowid')}
   ${buildTotalsAddition('rowid = last_insert_rowid() AND NEW.quantity > 0')}`;
 
-function buildEntryDelete(row: 'OLD' | 'NEW'): string {
-  return `DELETE FROM owned_entries WHERE card_id = ${row}.card_id AND entry_id = ${row}.id;`;
-}
+const DELETE_OLD_ENTRY =
+  'DELETE FROM owned_entries WHERE card_id = OLD.card_id AND entry_id = OLD.id;';
 
 function buildPrintingRefresh(row: 'OLD' | 'NEW'): string {
   return `DELETE FROM owned_entries WHERE card_id = ${row}.card_id;
@@ -103,8 +102,12 @@ export const createOwnedEntries = [
   ) WITHOUT ROWID`,
 
   // INSERT OR REPLACE fires no delete trigger, so every insert trigger also removes the old rows.
-  `CREATE TRIGGER entry_inserted AFTER INSERT ON entries
-  BEGIN ${buildEntryDelete('NEW')} ${INSERT_NEW_ENTRY} END`,
+  // A read of `owned_entries` before the insert would make SQLite create a temporary table each time.
+  `CREATE TRIGGER entry_inserted AFTER INSERT ON entries BEGIN
+    ${INSERT_NEW_ENTRY}
+    DELETE FROM owned_entries WHERE card_id = NEW.card_id AND entry_id = NEW.id
+      AND (NEW.quantity = 0 OR rowid <> last_insert_rowid());
+  END`,
   // The id determines the printing, finish and location, so an update never changes them.
   `CREATE TRIGGER entry_updated AFTER UPDATE ON entries
   WHEN OLD.quantity > 0 AND NEW.quantity > 0 BEGIN
@@ -115,8 +118,8 @@ export const createOwnedEntries = [
   `CREATE TRIGGER entry_restored AFTER UPDATE ON entries WHEN OLD.quantity = 0
   BEGIN ${INSERT_NEW_ENTRY} END`,
   `CREATE TRIGGER entry_emptied AFTER UPDATE ON entries WHEN NEW.quantity = 0
-  BEGIN ${buildEntryDelete('OLD')} END`,
-  `CREATE TRIGGER entry_deleted AFTER DELETE ON entries BEGIN ${buildEntryDelete('OLD')} END`,
+  BEGIN ${DELETE_OLD_ENTRY} END`,
+  `CREATE TRIGGER entry_deleted AFTER DELETE ON entries BEGIN ${DELETE_OLD_ENTRY} END`,
 
   `CREATE TRIGGER printing_inserted AFTER INSERT ON printings
   WHEN EXISTS (SELECT 1 FROM owned_entries WHERE card_id = NEW.card_id)
@@ -140,6 +143,14 @@ export const createOwnedEntries = [
   `CREATE TRIGGER card_deleted AFTER DELETE ON cards BEGIN ${buildCardRefresh('OLD')} END`,
 
   `CREATE TRIGGER owned_entry_updated AFTER UPDATE OF quantity, unit_price_cents ON owned_entries
-  BEGIN ${SUBTRACT_FROM_TOTALS} ${buildTotalsAddition('rowid = NEW.rowid')} END`,
+  BEGIN
+    UPDATE location_totals SET
+      copy_count = copy_count + NEW.quantity - OLD.quantity,
+      unpriced_copy_count = unpriced_copy_count
+        + iif(NEW.unit_price_cents IS NULL, NEW.quantity, 0)
+        - iif(OLD.unit_price_cents IS NULL, OLD.quantity, 0),
+      value_cents = value_cents + NEW.line_value_cents - OLD.line_value_cents
+    WHERE location_key = coalesce(NEW.location_id, '');
+  END`,
   `CREATE TRIGGER owned_entry_deleted AFTER DELETE ON owned_entries BEGIN ${SUBTRACT_FROM_TOTALS} END`,
 ];
