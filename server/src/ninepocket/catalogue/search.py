@@ -6,78 +6,72 @@ from sqlmodel import Session
 from ninepocket.catalogue.names import normalize_name
 from ninepocket.catalogue.schemas import SearchResponse
 
-Row = dict[str, object]
-
 MAX_CARD_COUNT = 20
 MAX_PRINTINGS_PER_CARD = 5
 MIN_FUZZY_QUERY_LENGTH = 4
 
-SELECT_WORD_MATCHES = text("""
-    SELECT * FROM cards
-    WHERE search_text LIKE :indexed_pattern AND search_text LIKE ALL(:word_patterns)
+WORD_MATCH_KEYS_SQL = """
+    SELECT card_key FROM cards
+    WHERE search_text LIKE :indexed_pattern AND search_text LIKE ALL (:other_patterns)
     ORDER BY strpos(search_text, :exact_text) > 0 DESC, is_playable DESC,
         starts_with(search_text, :prefix_text) DESC, printing_count DESC, normalized_name
-    LIMIT :limit
-""")
-
+"""
+SIMILAR_CARD_KEYS_SQL = """
+    SELECT card_key FROM cards WHERE :query <% search_text
+    ORDER BY word_similarity(:query, search_text) DESC, is_playable DESC, printing_count DESC
+"""
 SET_SIMILARITY_THRESHOLD = text("SET LOCAL pg_trgm.word_similarity_threshold = 0.45")
 
-SELECT_SIMILAR_CARDS = text("""
-    SELECT * FROM cards WHERE :query <% search_text
-    ORDER BY word_similarity(:query, search_text) DESC, is_playable DESC, printing_count DESC
-    LIMIT :limit
-""")
 
-SELECT_NEWEST_PRINTINGS = text("""
-    SELECT newest.* FROM unnest(CAST(:oracle_ids AS uuid[])) AS matched (oracle_id), LATERAL (
-        SELECT * FROM printings WHERE oracle_id = matched.oracle_id
-        ORDER BY released_at DESC LIMIT :limit
-    ) AS newest
-""")
-
-SELECT_SETS = text("SELECT * FROM sets WHERE set_code = ANY(:set_codes)")
-
-
-def search_cards(session: Session, query: str) -> SearchResponse:
-    cards = find_cards(session, normalize_name(query))
-    printings = fetch_rows(
-        session,
-        SELECT_NEWEST_PRINTINGS,
-        oracle_ids=[card["oracle_id"] for card in cards],
-        limit=MAX_PRINTINGS_PER_CARD,
-    )
-    set_codes = list({printing["set_code"] for printing in printings})
-    return SearchResponse.model_validate(
-        {
-            "cards": sorted(cards, key=lambda card: not card["is_playable"]),
-            "printings": printings,
-            "sets": fetch_rows(session, SELECT_SETS, set_codes=set_codes),
-        }
-    )
+def build_response_statement(ranked_keys_sql: str) -> TextClause:
+    """Select a `SearchResponse` as JSON, for the first cards of `ranked_keys_sql`."""
+    return text(f"""
+        WITH matches AS (
+            SELECT cards.*, rank
+            FROM unnest(ARRAY({ranked_keys_sql} LIMIT {MAX_CARD_COUNT}))
+                WITH ORDINALITY AS ranked_keys (card_key, rank)
+            JOIN cards USING (card_key)
+        ), newest_printings AS (
+            SELECT newest.* FROM matches, LATERAL (
+                SELECT * FROM printings WHERE oracle_id = matches.oracle_id
+                ORDER BY released_at DESC LIMIT {MAX_PRINTINGS_PER_CARD}
+            ) AS newest
+        )
+        SELECT CAST(json_build_object(
+            'cards', ARRAY(SELECT matches FROM matches ORDER BY is_playable DESC, rank),
+            'printings', ARRAY(SELECT newest_printings FROM newest_printings),
+            'sets', ARRAY(
+                SELECT sets FROM sets WHERE set_code IN (SELECT set_code FROM newest_printings)
+            )
+        ) AS text)
+    """)
 
 
-def find_cards(session: Session, query: str) -> list[Row]:
-    """Match every word of the normalized `query` as a word prefix, else match by similarity."""
+SELECT_WORD_MATCHES = build_response_statement(WORD_MATCH_KEYS_SQL)
+SELECT_SIMILAR_CARDS = build_response_statement(SIMILAR_CARD_KEYS_SQL)
+
+
+def search_cards(session: Session, search_text: str) -> SearchResponse:
+    """Match every word of `search_text` as a word prefix, else match by similarity."""
+    query = normalize_name(search_text)
     if not query:
-        return []
-    word_patterns = [f"% {word}%" for word in query.split()]
-    cards = fetch_rows(
+        return SearchResponse(cards=[], printings=[], sets=[])
+    *other_patterns, longest_pattern = (f"% {word}%" for word in sorted(query.split(), key=len))
+    response = fetch_response(
         session,
         SELECT_WORD_MATCHES,
         # A single letter matches only the start of a name.
-        indexed_pattern=f"| {query}%" if len(query) == 1 else max(word_patterns, key=len),
-        word_patterns=word_patterns,
+        indexed_pattern=f"| {query}%" if len(query) == 1 else longest_pattern,
+        other_patterns=other_patterns,
         exact_text=f"| {query} |",
         prefix_text=f"| {query}",
-        limit=MAX_CARD_COUNT,
     )
-    if cards or len(query) < MIN_FUZZY_QUERY_LENGTH:
-        return cards
+    if response.cards or len(query) < MIN_FUZZY_QUERY_LENGTH:
+        return response
     session.connection().execute(SET_SIMILARITY_THRESHOLD)
-    return fetch_rows(session, SELECT_SIMILAR_CARDS, query=query, limit=MAX_CARD_COUNT)
+    return fetch_response(session, SELECT_SIMILAR_CARDS, query=query)
 
 
-def fetch_rows(session: Session, statement: TextClause, **parameters: object) -> list[Row]:
-    result = session.connection().execute(statement, parameters)
-    column_names = list(result.keys())
-    return [dict(zip(column_names, row, strict=True)) for row in result]
+def fetch_response(session: Session, statement: TextClause, **parameters: object) -> SearchResponse:
+    document = session.connection().execute(statement, parameters).scalar_one()
+    return SearchResponse.model_validate_json(document)
