@@ -1,5 +1,7 @@
 """The development entry point: the real API with fakes, CORS and the /dev routes."""
 
+import gc
+
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev import accounts, apple, catalogue_fault, mail
@@ -30,3 +32,5 @@ app.add_middleware(
     allow_headers=["*"],
     expose_headers=["*"],
 )
+# As in production, so that the benchmarks measure the same pauses.
+gc.freeze()

@@ -1,5 +1,6 @@
 """The production entry point: `python -m ninepocket.production`."""
 
+import gc
 import logging
 import sys
 
@@ -35,7 +36,10 @@ class ProductionSettings(ApiSettings):
 def create_production_app() -> FastAPI:
     settings = ProductionSettings()
     configure_logging(settings.log_level)
-    return create_app(settings)
+    app = create_app(settings)
+    # Otherwise each full collection visits every imported object, which stalls a request.
+    gc.freeze()
+    return app
 
 
 def describe_settings_error(error: ValidationError) -> str:
