@@ -5,6 +5,7 @@ import pytest
 
 from ninepocket.catalogue.models import Card, CardSet, Printing
 from ninepocket.catalogue.names import build_collector_sort_key, build_search_text, normalize_name
+from ninepocket.catalogue.summaries import refresh_printing_summaries
 from ninepocket.sync.models import Entry
 
 RELEASE_DATE = date(2020, 1, 1)
@@ -57,6 +58,8 @@ def add_printing(session):
             **fields,
         )
         session.add_all([card, printing])
+        session.flush()
+        refresh_printing_summaries(session)
         session.commit()
         return printing
 

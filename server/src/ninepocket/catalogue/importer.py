@@ -9,6 +9,7 @@ from ninepocket.catalogue.merge import merge_staged_tables
 from ninepocket.catalogue.models import CatalogueImport
 from ninepocket.catalogue.queries import get_latest_import
 from ninepocket.catalogue.staging import stage_feed
+from ninepocket.catalogue.summaries import refresh_printing_summaries
 from ninepocket.clock import get_current_time, to_epoch_milliseconds
 from ninepocket.database import open_session
 from ninepocket.valuation.price_history import record_staged_prices
@@ -42,6 +43,7 @@ def import_catalogue(source: FeedSource, *, allow_shrink: bool = False) -> Catal
         )
         session.add(catalogue_import)
         record_staged_prices(session, feed.feed_time)
+        refresh_printing_summaries(session)
         return catalogue_import
 
 

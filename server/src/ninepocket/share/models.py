@@ -34,7 +34,8 @@ class BinderSnapshot(SQLModel, table=True):
     __tablename__ = "binder_snapshots"
 
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", primary_key=True)
-    source_version: str
+    sync_version: int = Field(sa_type=BigInteger)
+    catalogue_version: int = Field(sa_type=BigInteger)
 
 
 class BinderSnapshotLine(SQLModel, table=True):
@@ -50,7 +51,6 @@ class BinderSnapshotLine(SQLModel, table=True):
     finish: str = Field(primary_key=True)
     condition: str = Field(primary_key=True)
     language: str = Field(primary_key=True)
-    set_code: str
-    collector_sort_key: str
-    normalized_name: str
-    search_text: str
+    card_key: int
+    set_rank: int
+    name_rank: int

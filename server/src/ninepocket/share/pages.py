@@ -28,6 +28,8 @@ def show_binder(
     settings: CurrentSettings,
     background_tasks: BackgroundTasks,
 ) -> Response:
+    # The snapshot and the edits after it are read by separate statements, which must agree.
+    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     owner_id = find_link_owner_id(session, share_id)
     if owner_id is None:
         return render_message(

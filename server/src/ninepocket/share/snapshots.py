@@ -1,7 +1,7 @@
 """A binder's lines: computed from the entries, or read from a snapshot of that result.
 
-Joining a large collection to the catalogue takes most of a page's time. A snapshot is read only
-while the entries and the catalogue have the versions that it was computed from.
+Grouping a large collection and joining it to the catalogue takes most of a page's time. With a
+snapshot, only the printings whose entries changed after it are computed.
 """
 
 from uuid import UUID
@@ -13,44 +13,60 @@ from ninepocket.auth.models import User
 from ninepocket.catalogue.queries import get_latest_import
 from ninepocket.database import configure_collection_planner, open_session
 from ninepocket.share.models import BinderSnapshot, BinderSnapshotLine, ShareLink
+from ninepocket.sync.models import Entry
 from ninepocket.valuation.price_sql import build_price_sql
 
-# Entries that differ only in location form one line. The planner drops the left join unless the
-# statement uses a column of `cards`.
-COMPUTED_LINES_SQL = f"""
-grouped_entries AS MATERIALIZED (
-    SELECT printing_key, oracle_id, set_code, collector_sort_key, finish, condition,
-        entries.language, sum(quantity) AS quantity, max(added_at) AS added_at,
-        {build_price_sql("printings")} AS unit_cents
-    FROM entries JOIN printings USING (card_id)
-    WHERE user_id = :user_id AND quantity > 0
-    GROUP BY printing_key, finish, condition, entries.language
-), lines AS NOT MATERIALIZED (
-    SELECT CAST(:user_id AS uuid) AS user_id, grouped_entries.*, normalized_name, search_text
-    FROM grouped_entries LEFT JOIN cards USING (oracle_id)
-)
-"""
-SNAPSHOT_LINES_SQL = """
-lines AS NOT MATERIALIZED (SELECT * FROM binder_snapshot_lines WHERE user_id = :user_id)
-"""
+# Past this number of changed entries, a snapshot is replaced.
+MAX_CHANGED_ENTRY_COUNT = 1000
 
-LINE_COLUMNS_SQL = ", ".join(BinderSnapshotLine.model_fields)
+LINE_COLUMNS_SQL = """printing_key, card_key, set_rank, name_rank, unit_cents, finish, condition,
+    language, quantity, added_at"""
+
+
+def build_computed_lines_sql(entry_filter: str) -> str:
+    """Select `LINE_COLUMNS_SQL`. Entries that differ only in location form one line.
+
+    The arguments of `min` are constant in a group; grouping by them would be slower.
+    """
+    return f"""
+        SELECT printing_key, min(card_key) AS card_key, min(set_rank) AS set_rank,
+            min(name_rank) AS name_rank, min({build_price_sql("printing_summaries")}) AS unit_cents,
+            finish, condition, language, sum(quantity) AS quantity, max(added_at) AS added_at
+        FROM entries JOIN printing_summaries USING (card_id)
+        WHERE user_id = :user_id AND quantity > 0 AND {entry_filter}
+        GROUP BY printing_key, finish, condition, language
+    """
+
+
+COMPUTED_LINES_SQL = build_computed_lines_sql("true")
+IS_CHANGED_SQL = "card_id = ANY (CAST(:changed_card_ids AS uuid[]))"
+SNAPSHOT_LINES_SQL = f"""
+    SELECT {LINE_COLUMNS_SQL} FROM binder_snapshot_lines
+    WHERE user_id = :user_id
+        AND printing_key NOT IN (SELECT printing_key FROM printing_summaries WHERE {IS_CHANGED_SQL})
+    UNION ALL {build_computed_lines_sql(IS_CHANGED_SQL)}
+"""
 INSERT_LINES_SQL = f"""
-WITH {COMPUTED_LINES_SQL}
-INSERT INTO binder_snapshot_lines ({LINE_COLUMNS_SQL}) SELECT {LINE_COLUMNS_SQL} FROM lines
+    INSERT INTO binder_snapshot_lines (user_id, {LINE_COLUMNS_SQL})
+    SELECT :user_id, {LINE_COLUMNS_SQL} FROM ({COMPUTED_LINES_SQL}) AS lines
 """
 
 
-def get_source_version(session: Session, user_id: UUID) -> str:
-    """Return a value that changes with each write to the user's rows and each catalogue import."""
-    sync_version = session.exec(select(User.sync_version).where(User.id == user_id)).first()
+def get_catalogue_version(session: Session) -> int:
     latest_import = get_latest_import(session)
-    return f"{sync_version}/{latest_import.version if latest_import else 0}"
+    return latest_import.version if latest_import else 0
 
 
-def is_snapshot_current(session: Session, user_id: UUID) -> bool:
-    statement = select(BinderSnapshot.source_version).where(BinderSnapshot.user_id == user_id)
-    return session.exec(statement).first() == get_source_version(session, user_id)
+def find_changed_card_ids(session: Session, user_id: UUID) -> list[UUID] | None:
+    """Return the printings edited after the user's snapshot, or None if no snapshot is usable."""
+    snapshot = session.get(BinderSnapshot, user_id)
+    if snapshot is None or snapshot.catalogue_version != get_catalogue_version(session):
+        return None
+    statement = select(Entry.card_id).where(
+        Entry.user_id == user_id, Entry.version > snapshot.sync_version
+    )
+    card_ids = session.exec(statement.limit(MAX_CHANGED_ENTRY_COUNT + 1)).all()
+    return list(card_ids) if len(card_ids) <= MAX_CHANGED_ENTRY_COUNT else None
 
 
 def delete_snapshot(session: Session, user_id: UUID) -> None:
@@ -73,11 +89,17 @@ def try_lock_active_link(session: Session, user_id: UUID) -> bool:
 def refresh_snapshot(user_id: UUID) -> None:
     """Do nothing if sharing is off, or if another refresh is running or has just finished."""
     with open_session() as session:
-        if not try_lock_active_link(session, user_id) or is_snapshot_current(session, user_id):
+        if not try_lock_active_link(session, user_id):
             return
-        # Read before the entries, so that a concurrent write makes the snapshot stale.
-        source_version = get_source_version(session, user_id)
+        if find_changed_card_ids(session, user_id) is not None:
+            return
         delete_snapshot(session, user_id)
+        # Read before the entries, so that a concurrent write counts as later than the snapshot.
+        snapshot = BinderSnapshot(
+            user_id=user_id,
+            sync_version=session.exec(select(User.sync_version).where(User.id == user_id)).one(),
+            catalogue_version=get_catalogue_version(session),
+        )
         configure_collection_planner(session)
         session.connection().execute(text(INSERT_LINES_SQL), {"user_id": user_id})
-        session.add(BinderSnapshot(user_id=user_id, source_version=source_version))
+        session.add(snapshot)

@@ -30,7 +30,7 @@ WITH start_block AS MATERIALIZED (
 ), prices AS MATERIALIZED (
     SELECT holdings.*, printing_key, {build_block_price_sql("start_block")} AS start_cents,
         {build_block_price_sql("end_block")} AS end_cents
-    FROM holdings JOIN printings USING (card_id)
+    FROM holdings JOIN printing_summaries USING (card_id)
     JOIN start_block ON start_block.block_index = {BLOCK_INDEX_SQL}
     JOIN end_block ON end_block.block_index = {BLOCK_INDEX_SQL}
 ), changes AS NOT MATERIALIZED (
