@@ -70,6 +70,23 @@ def test_a_printing_that_left_the_feed_keeps_its_value(client, user, record_day)
     assert list_values(client, user) == [(500, 0)] * 3
 
 
+def test_a_printing_that_returns_to_the_feed_moves_from_its_last_price(client, user, record_day):
+    add_copies(client, user, "Shock", 1)
+    record_day(0, Opt="1.00", Shock="5.00")
+    record_day(1, Opt="1.00")
+    record_day(2, Opt="1.00", Shock="6.00")
+
+    assert list_values(client, user) == [(500, 0), (500, 0), (600, 100)]
+
+
+def test_a_price_that_returns_to_a_listed_printing_moves_from_zero(client, user, record_day):
+    add_copies(client, user, "Opt", 1)
+    for day_index, price in enumerate(["5.00", None, "6.00"]):
+        record_day(day_index, Opt=price)
+
+    assert list_values(client, user) == [(500, 0), (0, -500), (600, 600)]
+
+
 def test_a_repeated_job_changes_nothing(client, user, record_day):
     add_copies(client, user, "Opt", 1)
     record_day(0, Opt="1.00")

@@ -9,13 +9,21 @@ from sqlmodel import Session, col, exists, func, select
 from ninepocket.auth.models import User
 from ninepocket.database import configure_collection_planner, open_session
 from ninepocket.sync.models import Entry
-from ninepocket.valuation.models import CollectionValue
+from ninepocket.valuation.models import BLOCK_SIZE, CollectionValue
 from ninepocket.valuation.price_sql import BLOCK_INDEX_SQL, build_block_price_sql, build_price_sql
 from ninepocket.valuation.schemas import PERIOD_DAY_COUNTS
 
+# A printing that was absent from the previous day's feed counted at this price on that day.
+LAST_LISTED_PRICE_SQL = f"""(
+    SELECT {build_block_price_sql("listed_block")} FROM price_blocks AS listed_block
+    WHERE block_index = {BLOCK_INDEX_SQL} AND day <= (SELECT day FROM previous_value)
+        AND printing_key % {BLOCK_SIZE} <> ALL (unlisted_offsets)
+    ORDER BY day DESC LIMIT 1
+)"""
+
 # The statement runs directly after prices change, so the current entries are the ones that the
 # change applied to. It reads the import itself, so that the day and the prices share a snapshot.
-# The `price_version` filter excludes printings that left the feed and have no previous element.
+# The `price_version` filter excludes printings that are new, or whose prices did not change.
 # The row lock makes a concurrent account deletion skip the insert instead of failing it.
 UPSERT_VALUE_SQL = f"""
 WITH latest_import AS (
@@ -28,7 +36,8 @@ WITH latest_import AS (
 ), lines AS (
     SELECT quantity::bigint, price_version,
         coalesce({build_price_sql("printings")}, 0) AS unit_cents,
-        coalesce({build_block_price_sql("previous_block")}, 0) AS previous_unit_cents
+        coalesce({build_block_price_sql("previous_block")}, {LAST_LISTED_PRICE_SQL}, 0)
+            AS previous_unit_cents
     FROM entries JOIN printings USING (card_id)
     LEFT JOIN price_blocks AS previous_block
         ON block_index = {BLOCK_INDEX_SQL} AND day = (SELECT day FROM previous_value)

@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Column, Index, Integer
+from sqlalchemy import BigInteger, Column, Index, Integer, SmallInteger
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field, SQLModel
 
@@ -24,6 +24,10 @@ class PriceBlock(SQLModel, table=True):
     nonfoil_cents: list[int | None] = Field(sa_column=Column(ARRAY(Integer), nullable=False))
     foil_cents: list[int | None] = Field(sa_column=Column(ARRAY(Integer), nullable=False))
     etched_cents: list[int | None] = Field(sa_column=Column(ARRAY(Integer), nullable=False))
+    # Each `printing_key % BLOCK_SIZE` that the feed omitted, as opposed to listed without a price.
+    unlisted_offsets: list[int] = Field(
+        sa_column=Column(ARRAY(SmallInteger), nullable=False, server_default="{}")
+    )
 
 
 class CollectionValue(SQLModel, table=True):

@@ -15,9 +15,11 @@ WITH prices AS MATERIALIZED (
     SELECT printing_key, staged.nonfoil_cents, staged.foil_cents, staged.etched_cents
     FROM staged_printings AS staged JOIN printings USING (card_id)
 )
-INSERT INTO price_blocks (day, block_index, nonfoil_cents, foil_cents, etched_cents)
+INSERT INTO price_blocks
+    (day, block_index, nonfoil_cents, foil_cents, etched_cents, unlisted_offsets)
 SELECT :day, block_index, array_agg(nonfoil_cents ORDER BY key_offset),
-    array_agg(foil_cents ORDER BY key_offset), array_agg(etched_cents ORDER BY key_offset)
+    array_agg(foil_cents ORDER BY key_offset), array_agg(etched_cents ORDER BY key_offset),
+    coalesce(array_agg(key_offset) FILTER (WHERE printing_key IS NULL), '{{}}')
 FROM (SELECT DISTINCT {BLOCK_INDEX_SQL} AS block_index FROM prices) AS blocks
 CROSS JOIN generate_series(0, {BLOCK_SIZE - 1}) AS key_offset
 LEFT JOIN prices ON printing_key = block_index * {BLOCK_SIZE} + key_offset
