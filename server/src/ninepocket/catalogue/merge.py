@@ -40,6 +40,8 @@ def merge_staged_tables(cursor: Cursor, version: int) -> None:
 
     update_changed_rows(cursor, "cards", "oracle_id", CARD_COLUMNS, version)
     insert_new_rows(cursor, "cards", "oracle_id", CARD_COLUMNS, version, ["normalized_name"])
+    # Every search scans the index's pending list until it is merged.
+    cursor.execute("SELECT gin_clean_pending_list('ix_cards_search_text')")
 
     update_changed_rows(cursor, "printings", "card_id", PRINTING_DATA_COLUMNS, version)
     update_changed_rows(cursor, "printings", "card_id", PRICE_COLUMNS, version, "price_version")

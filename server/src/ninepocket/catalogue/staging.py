@@ -101,4 +101,5 @@ def stage_rows(
     with cursor.copy(sql.SQL("COPY {} FROM STDIN").format(staged_table)) as copy:
         for row in rows:
             copy.write_row(row)
-    cursor.execute(sql.SQL("ANALYZE {}").format(staged_table))
+    # The merge joins only on the first column, which is the id.
+    cursor.execute(sql.SQL("ANALYZE {} ({})").format(staged_table, sql.Identifier(columns[0])))
