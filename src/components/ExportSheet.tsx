@@ -48,7 +48,7 @@ function ExportForm<Format extends string>({
   const showSnackbar = useSnackbar();
   const [selectedFormat, setSelectedFormat] = useState(formats[0].value);
   const { progress, errorMessage, runTask } = useProgressTask(
-    'Couldn’t export. Check that your phone has free storage.',
+    "Couldn't export. Check that your phone has free storage.",
   );
 
   function exportFile(deliverFile: (file: TextFile) => Promise<void> | void): void {

@@ -7,7 +7,7 @@ const FORMATS = [
   {
     value: 'remaining',
     label: 'Still to get',
-    subtitle: 'The copies you don’t own yet, for a shop or a trade',
+    subtitle: "The copies you don't own yet, for a shop or a trade",
   },
   { value: 'all', label: 'The whole list', subtitle: 'Including the cards you have acquired' },
 ] as const;

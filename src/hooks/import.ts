@@ -49,7 +49,7 @@ export function useImportDraft(target: PreviewRequest['target']): ImportDraftCon
   const { database } = useServices();
   const platform = usePlatform();
   const task = useProgressTask(
-    'Couldn’t read this file. Save it as “CSV UTF-8” or plain text and try again.',
+    "Couldn't read this file. Save it as “CSV UTF-8” or plain text and try again.",
   );
   const [draft, setDraft] = useState<ImportDraft | null>(null);
 

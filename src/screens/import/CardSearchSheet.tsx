@@ -28,7 +28,7 @@ function CardSearch({ initialQuery, onSelect }: CardSearchProps): ReactElement {
         onChangeText={setQuery}
         style={styles.field}
       />
-      <QueryView query={results} errorTitle="Couldn’t search" skeleton={<SkeletonRows />}>
+      <QueryView query={results} errorTitle="Couldn't search" skeleton={<SkeletonRows />}>
         {printings => (
           <FlashList
             data={printings}

@@ -36,7 +36,7 @@ export function ImportCollectionScreen({
     discardDraft,
   } = useImportDraft('collection');
   const importTask = useProgressTask(STORAGE_HINT);
-  const undoTask = useProgressTask(`Couldn’t undo the import. ${STORAGE_HINT}`);
+  const undoTask = useProgressTask(`Couldn't undo the import. ${STORAGE_HINT}`);
   const [result, setResult] = useState<ImportRecord | null>(null);
   useDiscardGuard(draft?.isEdited === true && importTask.progress === null);
 

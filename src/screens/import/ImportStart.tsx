@@ -70,7 +70,7 @@ export function ImportStart({
           style={styles.button}
         />
       </Panel>
-      <QueryView query={importsQuery} errorTitle="Couldn’t load your past imports" skeleton={null}>
+      <QueryView query={importsQuery} errorTitle="Couldn't load your past imports" skeleton={null}>
         {records => (
           <>
             {records.length > 0 && <SectionTitle title="Past imports on this phone" />}

@@ -10,7 +10,7 @@ export function useSkipConfirmation(): (summary: ImportSummary) => Promise<boole
     problemRows.length === 0 ||
     requestConfirmation({
       title: `Skip ${formatCount(problemRows.length, 'problem row')}?`,
-      message: `${formatCount(Math.max(problemRows.length, sumQuantities(problemRows)), 'card')} won’t be imported.`,
+      message: `${formatCount(Math.max(problemRows.length, sumQuantities(problemRows)), 'card')} won't be imported.`,
       confirmLabel: 'Skip and import',
       cancelLabel: 'Go back',
     });
