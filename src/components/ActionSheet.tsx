@@ -9,7 +9,10 @@ export interface SheetAction extends Pick<
   onPress(): void;
 }
 
-interface ActionSheetProps extends Pick<SheetProps, 'isVisible' | 'title' | 'onDismiss'> {
+interface ActionSheetProps extends Pick<
+  SheetProps,
+  'isVisible' | 'title' | 'description' | 'onDismiss'
+> {
   actions: readonly SheetAction[];
 }
 

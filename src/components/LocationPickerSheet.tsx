@@ -13,6 +13,7 @@ import { SkeletonRows } from './Skeleton';
 interface LocationPickerSheetProps {
   isVisible: boolean;
   title?: string;
+  description?: string;
   /** Null selects "No location"; undefined selects nothing. */
   selectedLocationId?: string | null;
   /** Called after `onDismiss`. */
@@ -30,6 +31,7 @@ export function LocationPickerSheet({
 
 function VisiblePicker({
   title = 'Location',
+  description,
   selectedLocationId,
   onSelect,
   onDismiss,
@@ -57,7 +59,7 @@ function VisiblePicker({
     return <LocationFormSheet onSaved={selectLocation} onDismiss={onDismiss} />;
   }
   return (
-    <Sheet isVisible title={title} isPadded={false} onDismiss={onDismiss}>
+    <Sheet isVisible title={title} description={description} isPadded={false} onDismiss={onDismiss}>
       <QueryView
         query={locationsQuery}
         errorTitle="Couldn't load your locations"

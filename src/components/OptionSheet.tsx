@@ -8,7 +8,10 @@ export interface Option<Value> extends Pick<ListRowProps, 'subtitle' | 'icon' | 
   label: string;
 }
 
-interface OptionSheetProps<Value> extends Pick<SheetProps, 'isVisible' | 'title' | 'onDismiss'> {
+interface OptionSheetProps<Value> extends Pick<
+  SheetProps,
+  'isVisible' | 'title' | 'description' | 'onDismiss'
+> {
   options: readonly Option<Value>[];
   selectedValue?: Value;
   onSelect(value: NoInfer<Value>): void;

@@ -26,6 +26,8 @@ const EXIT_ANIMATION = FadeOut.duration(150);
 export interface SheetProps {
   isVisible: boolean;
   title: string;
+  /** A sentence below the title. */
+  description?: string;
   /** Called when the user has closed the sheet. */
   onDismiss(): void;
   /** True gives the children a fixed height to fill, for a list. Otherwise the sheet fits them and scrolls. */
@@ -57,6 +59,7 @@ export function Sheet({ isVisible, ...sheetProps }: SheetProps): ReactElement | 
 
 function VisibleSheet({
   title,
+  description,
   onDismiss,
   isTall = false,
   isPadded = !isTall,
@@ -90,17 +93,24 @@ function VisibleSheet({
   }, []);
 
   const header = (
-    <View style={styles.header}>
-      <AppText role="heading" variant="header" numberOfLines={2} style={styles.fill}>
-        {title}
-      </AppText>
-      <IconButton
-        icon="close"
-        label="Close"
-        color="onSurfaceVariant"
-        onPress={() => sheetRef.current?.close()}
-      />
-    </View>
+    <>
+      <View style={styles.header}>
+        <AppText role="heading" variant="header" numberOfLines={2} style={styles.fill}>
+          {title}
+        </AppText>
+        <IconButton
+          icon="close"
+          label="Close"
+          color="onSurfaceVariant"
+          onPress={() => sheetRef.current?.close()}
+        />
+      </View>
+      {description !== undefined && (
+        <AppText variant="meta" style={styles.description}>
+          {description}
+        </AppText>
+      )}
+    </>
   );
 
   return (
@@ -194,5 +204,6 @@ const useStyles = makeStyles(colors => ({
     paddingRight: 6,
     paddingBottom: SPACING.xs,
   },
+  description: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   padded: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
 }));

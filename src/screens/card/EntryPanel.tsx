@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { CopyAttributeControls } from '../../components/CopyAttributeControls';
+import { CopyCountSheet } from '../../components/CopyCountSheet';
 import { Panel } from '../../components/Panel';
 import { Stepper } from '../../components/Stepper';
 import { useConfirm } from '../../context/ConfirmContext';
@@ -20,7 +21,6 @@ import {
   updateEntryDetails,
 } from '../../services/collection/entryWrites';
 import { SPACING } from '../../theme/tokens';
-import { CopyCountSheet } from './CopyCountSheet';
 import { EntryAttributeRows } from './EntryAttributeRows';
 
 interface EntryPanelProps {

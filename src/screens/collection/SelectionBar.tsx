@@ -2,9 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
 import { AddToDeckSheet } from '../../components/AddToDeckSheet';
 import { CollectionExportSheet } from '../../components/CollectionExportSheet';
+import { CopyCountSheet } from '../../components/CopyCountSheet';
 import { LocationPickerSheet } from '../../components/LocationPickerSheet';
 import { buildOptions, OptionSheet } from '../../components/OptionSheet';
 import { useServices } from '../../context/ServicesContext';
+import { formatInteger } from '../../domain/formatting';
 import { CONDITION_LABELS, FINISH_LABELS, LANGUAGE_LABELS } from '../../domain/labels';
 import { FINISHES } from '../../domain/types/catalogue';
 import { CONDITIONS, LANGUAGES } from '../../domain/types/collection';
@@ -23,10 +25,20 @@ interface SelectionBarProps {
 /** The actions of multi-select, with their sheets. */
 export function SelectionBar({ selectedIds, onEnd }: SelectionBarProps): ReactElement {
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
-  const { changeSelection, deleteSelection } = useBulkEdits(selectedIds, onEnd);
+  const {
+    pendingChange,
+    changeSelection,
+    applyPendingChange,
+    cancelPendingChange,
+    deleteSelection,
+  } = useBulkEdits(selectedIds, onEnd);
   const [deckAdditions, setDeckAdditions] = useState<PrintingQuantity[] | null>(null);
   const { reader } = useServices().database;
   const handleError = useErrorHandler("Couldn't read the selected cards.");
+  const description =
+    selectedIds.size > 1
+      ? `Applies to every copy in the ${formatInteger(selectedIds.size)} selected rows. To change only some copies, select one row.`
+      : undefined;
 
   function openDeckSheet(): void {
     listPrintingQuantities(reader, [...selectedIds]).then(setDeckAdditions, handleError);
@@ -59,12 +71,13 @@ export function SelectionBar({ selectedIds, onEnd }: SelectionBarProps): ReactEl
       />
       <LocationPickerSheet
         {...getSheetProps('location')}
-        title="Move all copies to"
+        title="Move to"
+        description={description}
         onSelect={locationId => changeSelection({ locationId })}
       />
       <ActionSheet
         {...getSheetProps('edit')}
-        title="Edit all selected copies"
+        title="Edit selected cards"
         actions={[
           {
             title: 'Condition',
@@ -78,21 +91,32 @@ export function SelectionBar({ selectedIds, onEnd }: SelectionBarProps): ReactEl
       <OptionSheet
         {...getSheetProps('condition')}
         title="Condition"
+        description={description}
         options={buildOptions(CONDITIONS, CONDITION_LABELS)}
         onSelect={condition => changeSelection({ condition })}
       />
       <OptionSheet
         {...getSheetProps('finish')}
         title="Finish"
+        description={description}
         options={buildOptions(FINISHES, FINISH_LABELS)}
         onSelect={finish => changeSelection({ finish })}
       />
       <OptionSheet
         {...getSheetProps('language')}
         title="Language"
+        description={description}
         options={buildOptions(LANGUAGES, LANGUAGE_LABELS)}
         onSelect={language => changeSelection({ language })}
       />
+      {pendingChange && (
+        <CopyCountSheet
+          isVisible
+          maximum={pendingChange.entry.quantity}
+          onSubmit={applyPendingChange}
+          onDismiss={cancelPendingChange}
+        />
+      )}
       <AddToDeckSheet cards={deckAdditions} onDismiss={() => setDeckAdditions(null)} />
       {openSheet === 'export' && (
         <CollectionExportSheet {...getSheetProps('export')} entryIds={[...selectedIds]} />

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
-import { Stepper } from '../../components/Stepper';
-import { formatCount, formatInteger } from '../../domain/formatting';
-import { SPACING } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Stepper } from './Stepper';
+import { formatCount, formatInteger } from '../domain/formatting';
+import { SPACING } from '../theme/tokens';
 
 interface CopyCountProps {
   maximum: number;
