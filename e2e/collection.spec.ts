@@ -139,7 +139,7 @@ test.describe('sorting and filters', () => {
   test('the filtered cards can be exported', async ({ app, page }) => {
     const { collection } = await startWithCards(app);
     await collection.search('opt');
-    await app.getButton('More').click();
+    await app.getButton('Tools').click();
     await collection.chooseAction('Export filtered cards');
 
     const pendingDownload = page.waitForEvent('download');
@@ -189,6 +189,7 @@ test.describe('multi-select', () => {
 
       await app.getButton('Edit').click();
       await collection.chooseAction(field);
+      await expect(app.getSheet()).toContainText('every copy in the 2 selected rows');
       await collection.chooseOption(option);
       await expect(app.getSnackbar()).toContainText(`Changed 6 cards to ${option}`);
       await expect(changedRows).toHaveCount(2);
@@ -202,7 +203,7 @@ test.describe('multi-select', () => {
   test('"Select all" and Delete affect only the filtered rows, with Undo', async ({ app }) => {
     const { collection } = await startWithCards(app);
     await collection.applyFilter('Rarity', 'Mythic');
-    await app.getButton('More').click();
+    await app.getButton('Tools').click();
     await collection.chooseAction('Select cards');
 
     await app.getButton('Select all').click();
@@ -215,18 +216,31 @@ test.describe('multi-select', () => {
     await expect(collection.getTotal()).toHaveText('$190.38');
   });
 
-  test('Move can create the location', async ({ app, page }) => {
+  test('a single row with several copies asks how many to change', async ({ app }) => {
     const { collection } = await startWithCards(app);
     await collection.longPressRow('Opt');
+
+    await app.getButton('Edit').click();
+    await collection.chooseAction('Condition');
+    await collection.chooseOption('Lightly played');
+    await app.getButton('Change 1 copy').click();
+
+    await expect(collection.getRow('Opt').filter({ hasText: 'LP' })).toContainText('1 copy');
+    await expect(collection.getRow('Opt').filter({ hasText: 'NM' })).toContainText('3 × $0.22');
+  });
+
+  test('Move can create the location', async ({ app, page }) => {
+    const { collection } = await startWithCards(app);
+    await collection.longPressRow('Ragavan');
 
     await app.getButton('Move').click();
     await collection.chooseAction('New location');
     await page.getByRole('textbox', { name: 'Name' }).fill('Blue box');
     await app.getButton('Create location').click();
 
-    await expect(collection.getRow('Opt')).toContainText('Blue box');
+    await expect(collection.getRow('Ragavan')).toContainText('Blue box');
     await app.getButton('Undo').click();
-    await expect(collection.getRow('Opt')).not.toContainText('Blue box');
+    await expect(collection.getRow('Ragavan')).not.toContainText('Blue box');
   });
 
   test('Add to deck adds every selected copy', async ({ app }) => {

@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ app }) => {
   await app.start('lived-in');
-  await app.getButton('Locations').click();
+  await app.openTool('Locations');
 });
 
 test('a location opens its cards, whose totals match its row', async ({ app, page }) => {

@@ -16,7 +16,7 @@ test('a trade is completed and undone while offline', async ({ app, page }) => {
   await searchCatalogue(app, 'sheoldred');
   await app.getButton(/^Add Sheoldred/).click();
   await app.goBack();
-  await app.getButton('Trade').click();
+  await app.openTool('Trade');
 
   await searchIntoTrade(app, 'give', 'Sheoldred');
   await scanIntoTrade(app, 'get', 'Rhystic Study', 'wot');
@@ -28,14 +28,14 @@ test('a trade is completed and undone while offline', async ({ app, page }) => {
   await expectOnlyOwnedCard(app, 'Rhystic Study');
 
   await app.restart();
-  await app.getButton('Trade').click();
+  await app.openTool('Trade');
   await app.getButton('Undo').click();
   await expectOnlyOwnedCard(app, 'Sheoldred');
 });
 
 test('the trade screens pass the accessibility check', async ({ app, page }) => {
   await app.start('lived-in');
-  await app.getButton('Trade').click();
+  await app.openTool('Trade');
   await scanIntoTrade(app, 'give', 'Sol Ring');
   await expectAccessible(page);
   await app.getButton('Done').click();

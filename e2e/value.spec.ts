@@ -64,7 +64,7 @@ feedTest(
 
     await test.step('Insights lists the gainer and the loser', async () => {
       const rows = page.getByTestId('price-changes').getByRole('button');
-      await app.getButton('Insights').click();
+      await app.openTool('Insights');
       await expect(rows).toHaveText([/Opt.*▲\s\$10.00 \(50.0%\)/]);
       await selectSegment(page, 'Losers');
       await expect(rows).toHaveText([/Shock.*▼\s\$6.00 \(37.5%\)/]);
@@ -91,7 +91,7 @@ test('the charts and Insights are accessible, and show their last data offline',
     await expect(getChart(page, 'Foil price')).toBeVisible();
     await checkScreen();
     await app.goBack();
-    await app.getButton('Insights').click();
+    await app.openTool('Insights');
     await expect(page.getByTestId('price-changes')).toBeVisible();
     await checkScreen();
   }

@@ -15,7 +15,7 @@ test('collection', async ({ app, page }) => {
     ['Set', 'filter-set'],
     ['Colour', 'filter-color'],
     ['Price', 'filter-price'],
-    ['More', 'menu'],
+    ['Tools', 'tools'],
   ] as const) {
     await app.getButton(buttonName).click();
     await expect(app.getButton('Close')).toBeInViewport();
@@ -27,7 +27,7 @@ test('collection', async ({ app, page }) => {
   await captureState(page, 'collection-filtered');
   await collection.search('black lotus');
   await expect(app.getText('No cards match')).toBeVisible();
-  await captureState(page, 'collection-no-results');
+  await captureScreen(page, 'collection-no-results');
   await app.getButton('Show all cards').click();
 
   await app.getButton('Show as grid').click();
@@ -102,14 +102,14 @@ test('collection with long content', async ({ app, page }) => {
   await app.getButton('Show as grid').click();
   await captureScreen(page, 'collection-long-grid');
 
-  await app.getButton('Locations').click();
+  await app.openTool('Locations');
   await expect(app.getText('No locations yet')).toBeVisible();
   await captureState(page, 'locations-empty');
 });
 
 test('locations', async ({ app, page }) => {
   await app.start('lived-in');
-  await app.getButton('Locations').click();
+  await app.openTool('Locations');
   await app.getButton('New location').click();
   await page
     .getByRole('textbox', { name: 'Name' })

@@ -6,7 +6,7 @@ import { captureQueryStates } from './queryStates';
 
 test('trade', async ({ app, page }) => {
   await app.start('lived-in');
-  await app.getButton('Trade').click();
+  await app.openTool('Trade');
   await captureState(page, 'trade-empty');
   await searchIntoTrade(app, 'give', 'Rhystic Study');
   await searchIntoTrade(app, 'give', 'Our Market');
@@ -34,6 +34,6 @@ test('trade', async ({ app, page }) => {
 test('error and loading', async ({ app }) => {
   await startWithCards(app);
   await captureQueryStates(app, 'trade', 'from "entries" left join "locations"', () =>
-    app.getButton('Trade').click(),
+    app.openTool('Trade'),
   );
 });

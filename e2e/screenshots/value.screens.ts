@@ -19,7 +19,7 @@ test('charts and Insights', async ({ app, page }) => {
   await captureScreen(page, 'value-card');
   await app.goBack();
 
-  await app.getButton('Insights').click();
+  await app.openTool('Insights');
   await expect(page.getByTestId('price-changes')).toBeVisible();
   await captureScreen(page, 'insights');
   await page.getByTestId('value-breakdown').scrollIntoViewIfNeeded();
@@ -43,7 +43,7 @@ test('too little history, failed requests and offline', async ({ app, page }) =>
   await captureState(page, 'value-card-offline');
   await app.goBack();
 
-  await app.getButton('Insights').click();
+  await app.openTool('Insights');
   await captureState(page, 'insights-offline');
   await app.setOnline(true);
   await expect(app.getButton('Retry')).toBeVisible();
@@ -61,7 +61,7 @@ test('long figures, no gainers and no cards', async ({ app, page }) => {
   const printing = await seeder.findPrinting('Black Lotus');
   await seeder.setOwnedQuantity([printing], 10);
   await app.signIn(seeder.account);
-  await app.getButton('Insights').click();
+  await app.openTool('Insights');
   await expect(app.getText('No gainers')).toBeVisible();
   await captureState(page, 'insights-no-gainers');
   await selectSegment(page, 'Losers');
@@ -74,7 +74,5 @@ test('long figures, no gainers and no cards', async ({ app, page }) => {
 
 test('error and loading', async ({ app }) => {
   await startWithCards(app);
-  await captureQueryStates(app, 'insights', 'select distinct', () =>
-    app.getButton('Insights').click(),
-  );
+  await captureQueryStates(app, 'insights', 'select distinct', () => app.openTool('Insights'));
 });

@@ -71,6 +71,12 @@ export class AppDriver {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
+  /** Opens a screen from Collection's Tools menu. */
+  async openTool(name: 'Insights' | 'Trade' | 'Locations') {
+    await this.getButton('Tools').click();
+    await this.getSheet().getByText(name, { exact: true }).click();
+  }
+
   getSheet() {
     return this.page.getByRole('dialog');
   }

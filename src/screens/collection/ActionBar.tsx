@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { makeStyles } from '../../theme/makeStyles';
 import { SPACING } from '../../theme/tokens';
 
@@ -18,9 +19,10 @@ interface ActionBarProps {
   isDisabled?: boolean;
 }
 
-/** A row of labelled icon buttons. It wraps at large text sizes. */
+/** A row of labelled icon buttons. At large text sizes it wraps after at most three. */
 export function ActionBar({ actions, isDisabled }: ActionBarProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.bar}>
       {actions.map(({ label, icon, isDestructive, onPress }) => {
@@ -31,7 +33,7 @@ export function ActionBar({ actions, isDisabled }: ActionBarProps): ReactElement
             aria-label={label}
             disabled={isDisabled}
             onPress={onPress}
-            style={styles.action}
+            style={[styles.action, isLargeText && styles.wideAction]}
           >
             <Icon name={icon} size={22} color={color} />
             <AppText variant="label" color={color}>
@@ -60,4 +62,5 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
+  wideAction: { minWidth: '26%' },
 }));

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { SkeletonRows } from '../../components/Skeleton';
-import { EMPTY_FILTER, type CollectionFilter } from '../../domain/collectionFilter';
+import { EMPTY_FILTER, isFilterActive, type CollectionFilter } from '../../domain/collectionFilter';
 import { useCollectionEntries } from '../../hooks/collection';
 import { useSetStoredValue } from '../../hooks/useStoredValue';
 import type { CollectionTotals } from '../../services/collection/collectionQueries';
@@ -13,7 +13,7 @@ import { COLLECTION_VIEW, type CollectionView } from '../../services/collection/
 import type { CollectionEntry } from '../../services/collection/entryQueries';
 import { SPACING } from '../../theme/tokens';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
-import { CollectionShortcuts } from './CollectionShortcuts';
+import { CollectionTools } from './CollectionTools';
 import { EntryList } from './EntryList';
 import { FilterControls } from './FilterControls';
 import { TotalPanel } from './TotalPanel';
@@ -44,6 +44,7 @@ export function CollectionContent({
     [navigation],
   );
   const isKeyboardVisible = useIsKeyboardVisible();
+  const hasNoMatches = isFilterActive(filter) && entriesQuery.data?.length === 0;
   const searchText = filter.searchText.trim();
 
   async function loadNextPage(): Promise<void> {
@@ -67,18 +68,19 @@ export function CollectionContent({
       refreshControl={<SyncRefreshControl />}
       ListHeaderComponent={
         <View style={styles.header}>
-          {/* With the keyboard open, the panel would leave no space for the results. */}
-          <View style={isKeyboardVisible && styles.hidden}>
-            <TotalPanel totals={totals}>
-              <CollectionShortcuts
-                filter={filter}
-                onStartSelection={() => selection.selectEntries([])}
-              />
-            </TotalPanel>
+          {/* The panel would push the results under the keyboard, and the empty state's buttons out of view. */}
+          <View style={(isKeyboardVisible || hasNoMatches) && styles.hidden}>
+            <TotalPanel totals={totals} />
           </View>
           <FilterControls
             filter={filter}
             view={view}
+            tools={
+              <CollectionTools
+                filter={filter}
+                onStartSelection={() => selection.selectEntries([])}
+              />
+            }
             onChangeFilter={onChangeFilter}
             onChangeView={setView}
           />

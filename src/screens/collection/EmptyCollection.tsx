@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState, ErrorState } from '../../components/EmptyState';
 import { Skeleton, SkeletonRows } from '../../components/Skeleton';
@@ -12,7 +12,7 @@ import { SPACING } from '../../theme/tokens';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { TotalPanel } from './TotalPanel';
 
-/** Below this height the total and the large mark would push the scan button out of view. */
+/** Below this height, at the default text size, the total and the large mark would push the scan button out of view. */
 const MIN_FULL_LAYOUT_HEIGHT = 480;
 
 export function CollectionSkeleton(): ReactElement {
@@ -33,7 +33,8 @@ export function EmptyCollection({ totals }: { totals: CollectionTotals }): React
   const { isFirstPullComplete, hasFailed } = useStore(sync.state);
   const isOnline = useIsOnline();
   const [height, setHeight] = useState(Infinity);
-  const isCompact = height < MIN_FULL_LAYOUT_HEIGHT;
+  const { fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
 
   if (!isFirstPullComplete && isOnline && !hasFailed) {
     return <CollectionSkeleton />;

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
@@ -21,6 +21,8 @@ import {
 interface FilterControlsProps {
   filter: CollectionFilter;
   view: CollectionView;
+  /** Shown beside the search field. */
+  tools: ReactNode;
   onChangeFilter(filter: CollectionFilter): void;
   onChangeView(view: CollectionView): void;
 }
@@ -55,6 +57,7 @@ function describeFilter(filter: CollectionFilter, definitions: FilterDefinition[
 export function FilterControls({
   filter,
   view,
+  tools,
   onChangeFilter,
   onChangeView,
 }: FilterControlsProps): ReactElement {
@@ -69,13 +72,17 @@ export function FilterControls({
 
   return (
     <View>
-      <SearchField
-        placeholder="Search your cards"
-        value={filter.searchText}
-        onChangeText={searchText => updateFilter({ searchText })}
-      />
+      <View style={styles.searchLine}>
+        <SearchField
+          placeholder="Search your cards"
+          value={filter.searchText}
+          onChangeText={searchText => updateFilter({ searchText })}
+          style={styles.fill}
+        />
+        {tools}
+      </View>
       <View style={styles.chipLine}>
-        <View style={styles.chips}>
+        <View style={styles.fill}>
           <ChipRow>
             <SortChip sort={view.sort} onChange={sort => onChangeView({ ...view, sort })} />
             {definitions.map(({ field, label }) => (
@@ -137,6 +144,7 @@ export function FilterControls({
 }
 
 const styles = StyleSheet.create({
+  searchLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   // The chips scroll to the screen's edge, and the layout switch aligns with the header's icons.
   chipLine: {
     flexDirection: 'row',
@@ -145,5 +153,5 @@ const styles = StyleSheet.create({
     marginRight: -10,
     paddingTop: SPACING.xs,
   },
-  chips: { flex: 1 },
+  fill: { flex: 1 },
 });

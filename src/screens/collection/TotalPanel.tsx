@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ChangeSlot } from '../../components/chart/ChangeSlot';
@@ -24,11 +24,9 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 interface TotalPanelProps {
   /** Undefined while loading. */
   totals: CollectionTotals | undefined;
-  /** The footer. */
-  children?: ReactNode;
 }
 
-export function TotalPanel({ totals, children }: TotalPanelProps): ReactElement {
+export function TotalPanel({ totals }: TotalPanelProps): ReactElement {
   return (
     <Panel isPadded={false} testID="total-panel">
       {totals === undefined && <TotalSkeleton />}
@@ -40,7 +38,6 @@ export function TotalPanel({ totals, children }: TotalPanelProps): ReactElement 
         </View>
       )}
       {totals && totals.entryCount > 0 && <TotalWithHistory totals={totals} />}
-      {children}
     </Panel>
   );
 }
@@ -138,15 +135,13 @@ function TotalCaption({ totals }: { totals: CollectionTotals }): ReactElement {
   }
   return (
     <View style={styles.caption}>
-      {parts.map((part, index) => (
-        <Fragment key={part}>
-          {index > 0 && (
-            <AppText aria-hidden variant="meta">
-              ·
-            </AppText>
-          )}
+      {parts.map(part => (
+        <View key={part} style={styles.captionPart}>
+          <AppText aria-hidden variant="meta" style={styles.separator}>
+            ·
+          </AppText>
           <AppText variant="meta">{part}</AppText>
-        </Fragment>
+        </View>
       ))}
     </View>
   );
@@ -168,6 +163,9 @@ const styles = StyleSheet.create({
   shrinkable: { flexShrink: 1 },
   totalRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   skeleton: { gap: SPACING.sm, paddingTop: SPACING.xs },
-  caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
-  breakdown: { marginTop: -SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  // Each separator is drawn in the gap before its part, so the one that starts a line is clipped.
+  caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, overflow: 'hidden' },
+  captionPart: { flexShrink: 1 },
+  separator: { position: 'absolute', left: -SPACING.md, width: SPACING.md, textAlign: 'center' },
+  breakdown: { marginTop: -SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

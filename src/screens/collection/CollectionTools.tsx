@@ -1,30 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
+import { Button } from '../../components/Button';
 import { CollectionExportSheet } from '../../components/CollectionExportSheet';
+import { IconButton } from '../../components/IconButton';
 import { useServices } from '../../context/ServicesContext';
 import { isFilterActive, type CollectionFilter } from '../../domain/collectionFilter';
 import { useErrorHandler } from '../../hooks/useErrorHandler';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { listEntryIds } from '../../services/collection/collectionQueries';
-import { ActionBar } from './ActionBar';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 
-interface CollectionShortcutsProps {
+interface CollectionToolsProps {
   filter: CollectionFilter;
   onStartSelection(): void;
 }
 
-/** The entry points to the collection's tools, at the foot of the total panel. */
-export function CollectionShortcuts({
-  filter,
-  onStartSelection,
-}: CollectionShortcutsProps): ReactElement {
+/** The button beside the search field, with its menu of the collection's tools. */
+export function CollectionTools({ filter, onStartSelection }: CollectionToolsProps): ReactElement {
   const navigation = useNavigation();
   const { reader } = useServices().database;
   const handleError = useErrorHandler("Couldn't read the filtered cards.");
+  const isLargeText = useIsLargeText();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [exportScope, setExportScope] = useState<{ entryIds?: string[] } | null>(null);
+  const showMenu = (): void => setIsMenuVisible(true);
 
   const menuActions: SheetAction[] = [
+    {
+      title: 'Insights',
+      subtitle: 'Gainers, losers and where the value is',
+      icon: 'chart-line',
+      onPress: () => navigation.navigate('Insights'),
+    },
+    {
+      title: 'Trade',
+      subtitle: 'Compare what you give and get',
+      icon: 'swap-horizontal',
+      onPress: () => navigation.navigate('Trade'),
+    },
+    {
+      title: 'Locations',
+      subtitle: 'Your binders and boxes',
+      icon: 'archive-outline',
+      onPress: () => navigation.navigate('Locations'),
+    },
     {
       title: 'Select cards',
       subtitle: 'Move, edit or delete several at once',
@@ -56,21 +77,26 @@ export function CollectionShortcuts({
 
   return (
     <>
-      <ActionBar
-        actions={[
-          { label: 'Insights', icon: 'chart-line', onPress: () => navigation.navigate('Insights') },
-          { label: 'Trade', icon: 'swap-horizontal', onPress: () => navigation.navigate('Trade') },
-          {
-            label: 'Locations',
-            icon: 'archive-outline',
-            onPress: () => navigation.navigate('Locations'),
-          },
-          { label: 'More', icon: 'dots-horizontal', onPress: () => setIsMenuVisible(true) },
-        ]}
-      />
+      {isLargeText ? (
+        <IconButton
+          icon="toolbox-outline"
+          label="Tools"
+          color="primary"
+          backgroundColor="primaryContainer"
+          onPress={showMenu}
+        />
+      ) : (
+        <Button
+          icon="toolbox-outline"
+          label="Tools"
+          variant="tonal"
+          onPress={showMenu}
+          style={styles.button}
+        />
+      )}
       <ActionSheet
         isVisible={isMenuVisible}
-        title="Your collection"
+        title="Tools"
         actions={menuActions}
         onDismiss={() => setIsMenuVisible(false)}
       />
@@ -82,3 +108,5 @@ export function CollectionShortcuts({
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { minHeight: MIN_TOUCH_SIZE } });
