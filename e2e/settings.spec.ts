@@ -123,6 +123,16 @@ test('the theme survives a restart', async ({ app, page }) => {
   await expect(darkOption).toBeChecked();
 });
 
+test('the licences include a package that only the bundle depends on', async ({ app }) => {
+  await app.start();
+  await openSettings(app);
+  await app.getButton('Licences').click();
+
+  await app.getButton(/^@babel\/runtime/).click();
+
+  await expect(app.getSheet()).toContainText('Permission is hereby granted');
+});
+
 test('the settings screens are accessible', async ({ app, page }) => {
   await app.start();
   await openSettings(app);

@@ -1,9 +1,16 @@
+import groupBy from 'lodash-es/groupBy';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_PATH = 'src/screens/settings/licenseNotices.json';
+/** Written by `npm run build:bundles`. */
+const SOURCE_MAP_PATHS = ['build/bundles/android.js.map', 'build/bundles/ios.js.map'];
+/** Matches the innermost package of a module's path. */
+const PACKAGE_DIRECTORY = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 
 interface Manifest {
+  name: string;
+  version: string;
   license: string;
   dependencies: Record<string, string>;
 }
@@ -27,14 +34,29 @@ function readParagraphs(filePath: string): string {
     .join('\n\n');
 }
 
-function readPackageNotice(name: string): Notice {
-  const directory = path.join('node_modules', name);
-  const { license } = readManifest(directory);
+function listBundledDirectories(sourceMapPath: string): string[] {
+  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
+  return sources.flatMap(source => {
+    const modulePath = path.relative('.', source).replaceAll(path.sep, '/');
+    return PACKAGE_DIRECTORY.exec(modulePath)?.[0] ?? [];
+  });
+}
+
+/** Includes every direct dependency, because one can ship native code without a bundled module. */
+function listShippedDirectories(): string[] {
+  const directories = [
+    ...Object.keys(readManifest('.').dependencies).map(name => `node_modules/${name}`),
+    ...SOURCE_MAP_PATHS.flatMap(listBundledDirectories),
+  ];
+  return [...new Set(directories)].sort();
+}
+
+/** A package without a license file gets the standard text of the license that it declares. */
+function readPackageNotice(directory: string): Notice {
+  const { name, version, license } = readManifest(directory);
   const fileName = readdirSync(directory).find(entry => /^licen[cs]e/i.test(entry));
-  const text = fileName
-    ? readParagraphs(path.join(directory, fileName))
-    : `Used under the ${license} licence.`;
-  return { name, license, text };
+  const filePath = fileName ? path.join(directory, fileName) : `assets/licenses/${license}.txt`;
+  return { name: `${name} ${version}`, license, text: readParagraphs(filePath) };
 }
 
 const notices: Notice[] = [
@@ -43,6 +65,13 @@ const notices: Notice[] = [
     license: 'OFL-1.1',
     text: readParagraphs('assets/licenses/OFL.txt'),
   },
-  ...Object.keys(readManifest('.').dependencies).map(readPackageNotice),
+  ...listShippedDirectories().map(readPackageNotice),
 ];
-writeFileSync(OUTPUT_PATH, `${JSON.stringify(notices, null, 2)}\n`);
+const mergedNotices = Object.values(groupBy(notices, notice => notice.license + notice.text)).map(
+  group => ({
+    names: [...new Set(group.map(notice => notice.name))],
+    license: group[0]?.license,
+    text: group[0]?.text,
+  }),
+);
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(mergedNotices, null, 2)}\n`);

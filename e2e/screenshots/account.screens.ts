@@ -58,6 +58,12 @@ test('settings', async ({ app, page }) => {
     await app.goBack();
   }
 
+  await app.getButton('Licences').click();
+  await app.getButton(/^@babel\/runtime/).click();
+  await captureState(page, 'license-text');
+  await app.getButton('Close').click();
+  await app.goBack();
+
   await app.getButton('Edit display name').click();
   await captureState(page, 'settings-display-name');
   await app.getButton('Close').click();

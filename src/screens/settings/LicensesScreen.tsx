@@ -1,30 +1,46 @@
+import sortBy from 'lodash-es/sortBy';
 import { useState, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
-import { Screen, ScreenScrollView } from '../../components/Screen';
+import { GroupedList } from '../../components/GroupedList';
+import { Screen, useBottomPadding } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { Sheet } from '../../components/Sheet';
-import notices from './licenseNotices.json';
-import { LinkRow, SettingsSection } from './SettingsSection';
+import mergedNotices from './licenseNotices.json';
+import { LinkRow } from './SettingsSection';
 
-type Notice = (typeof notices)[number];
+interface Notice {
+  name: string;
+  license: string;
+  text: string;
+}
+
+/** Returns one notice for each package. The file stores a text once for all packages that share it. */
+function listNotices(): Notice[] {
+  const notices = mergedNotices.flatMap(({ names, license, text }) =>
+    names.map(name => ({ name, license, text })),
+  );
+  return sortBy(notices, notice => notice.name.toLowerCase());
+}
 
 export function LicensesScreen(): ReactElement {
+  const paddingBottom = useBottomPadding();
+  const [notices] = useState(listNotices);
   const [selectedNotice, setSelectedNotice] = useState<Notice | null>(null);
   return (
     <Screen>
       <StackHeader title="Licences" />
-      <ScreenScrollView>
-        <SettingsSection title="Ninepocket is built with open source">
-          {notices.map(notice => (
-            <LinkRow
-              key={notice.name}
-              title={notice.name}
-              subtitle={notice.license}
-              onPress={() => setSelectedNotice(notice)}
-            />
-          ))}
-        </SettingsSection>
-      </ScreenScrollView>
+      <GroupedList
+        groups={[{ key: 'notices', title: 'Ninepocket is built with open source', items: notices }]}
+        getItemKey={notice => notice.name}
+        renderRow={notice => (
+          <LinkRow
+            title={notice.name}
+            subtitle={notice.license}
+            onPress={() => setSelectedNotice(notice)}
+          />
+        )}
+        contentContainerStyle={{ paddingBottom }}
+      />
       <Sheet
         isVisible={selectedNotice !== null}
         title={selectedNotice?.name ?? ''}
