@@ -33,6 +33,27 @@ test('acceptance 6: a deck shows 3 missing and adds a wanted item for 4', async 
   await expect(app.getButton(/Lightning Bolt/)).toContainText('Want 4 · Own 1');
 });
 
+test('cards can be added on a 320 pt phone', async ({ app, page }) => {
+  await openDeck(app, []);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(app.getText('Add cards')).toBeHidden();
+
+  await app.getButton('Add cards').click();
+
+  await expect(app.getText('Add to main deck')).toBeVisible();
+});
+
+test('a warning with many cards can name them all', async ({ app }) => {
+  const cardNames = ['Opt', 'Counterspell', 'Cultivate', 'Consider', 'Rhystic Study'];
+  const mainCards = cardNames.map((name): SeededDeckCard => [1, name]);
+  await openDeck(app, [[1, 'Krenko, Mob Boss', 'commander'], ...mainCards], 'commander');
+  await expect(app.getText(/ and 1 more$/)).toBeVisible();
+
+  await app.getButton('Show all 5 cards').click();
+
+  await expect(app.getText(/ and 1 more$/)).toBeHidden();
+});
+
 test('a new deck needs a name, and then appears in the list', async ({ app, page }) => {
   await app.start();
   await app.openTab('Decks');

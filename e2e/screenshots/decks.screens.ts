@@ -28,7 +28,7 @@ test('decks of a lived-in account', async ({ app, page }) => {
   await app.getButton('Add cards').click();
   await captureState(page, 'deck-add-cards');
   await app.getButton('From your collection').click();
-  await page.getByRole('searchbox').fill('co');
+  await page.getByRole('searchbox').fill('con');
   await captureScreen(page, 'deck-collection-picker');
   await page.getByRole('searchbox').fill('zzz');
   await captureState(page, 'deck-collection-picker-no-results');
@@ -59,7 +59,7 @@ test('decks of a new account', async ({ app, page }) => {
   await page.getByRole('textbox', { name: 'Name' }).fill('Goblins');
   await app.getButton('Create deck').click();
   await expect(app.getText('No commander yet')).toBeVisible();
-  await captureState(page, 'deck-editor-empty');
+  await captureScreen(page, 'deck-editor-empty');
 });
 
 test('a deck with long content and many warnings', async ({ app, page }) => {

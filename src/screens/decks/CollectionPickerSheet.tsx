@@ -14,8 +14,8 @@ import { SkeletonRows } from '../../components/Skeleton';
 import { Stepper } from '../../components/Stepper';
 import type { ColorCategory } from '../../domain/collectionFilter';
 import { filterBySection } from '../../domain/decks/deckLine';
-import { formatInteger, formatPrintingCode } from '../../domain/formatting';
-import { COLOR_LABELS, DECK_SECTION_LABELS } from '../../domain/labels';
+import { formatCount, formatInteger, formatPrintingCode } from '../../domain/formatting';
+import { COLOR_LABELS } from '../../domain/labels';
 import { COLORS } from '../../domain/types/catalogue';
 import { MAX_DECK_CARD_QUANTITY, type DeckSection } from '../../domain/types/deck';
 import { useOwnedPrintings } from '../../hooks/decks';
@@ -24,6 +24,7 @@ import type { DeckDetail } from '../../services/decks/deckQueries';
 import { addDeckCards } from '../../services/decks/deckWrites';
 import type { OwnedPrinting } from '../../services/decks/ownedPrintings';
 import { SPACING } from '../../theme/tokens';
+import { ADD_TO_SECTION_TITLES } from './deckLabels';
 
 interface CollectionPickerProps {
   detail: DeckDetail;
@@ -38,9 +39,14 @@ export function CollectionPickerSheet({
   onSearchCatalogue,
   onDismiss,
 }: CollectionPickerProps & { onDismiss(): void }): ReactElement {
-  const title = `${DECK_SECTION_LABELS[section]} · ${detail.overview.sectionCounts[section]}`;
   return (
-    <Sheet isVisible isTall title={`Add to ${title}`} onDismiss={onDismiss}>
+    <Sheet
+      isVisible
+      isTall
+      title={ADD_TO_SECTION_TITLES[section]}
+      description={`${formatCount(detail.overview.sectionCounts[section], 'card')} so far`}
+      onDismiss={onDismiss}
+    >
       <CollectionPicker detail={detail} section={section} onSearchCatalogue={onSearchCatalogue} />
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { AppText } from '../../components/AppText';
 import { Gradient } from '../../components/Gradient';
@@ -9,6 +9,7 @@ import type { DeckOverview } from '../../domain/decks/deckOverview';
 import { formatCents, formatCount } from '../../domain/formatting';
 import { DECK_FORMAT_LABELS } from '../../domain/labels';
 import type { Deck } from '../../domain/types/deck';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getCardTint, PRINT_COLORS } from '../../theme/cardColors';
 import { DARK_THEME } from '../../theme/theme';
@@ -19,6 +20,10 @@ const BASE_BACKDROP_COLORS = [DARK_THEME.colors.primaryContainer, DARK_THEME.col
 /** The scrim fades in above the text, so that a name of any length has contrast on white art. */
 const FADE_OPACITIES = [0, 0.62];
 const TEXT_SCRIM_OPACITIES = [0.62, 0.85];
+/** The value wraps below a name that it would leave narrower than this. */
+const MIN_NAME_WIDTH = 150;
+/** In characters at the default text size. A longer name uses the smaller type of the deck list. */
+const MAX_TITLE_LENGTH = 16;
 
 type BannerOverview = Omit<DeckOverview, 'contendedCount'>;
 
@@ -34,12 +39,13 @@ interface DeckBannerProps {
 export function describeDeck(
   { format }: Deck,
   { cardCount, sectionCounts }: BannerOverview,
+  separator = ' · ',
 ): string {
   const size =
     sectionCounts.side > 0
       ? `${cardCount - sectionCounts.side} main · ${sectionCounts.side} side`
       : formatCount(cardCount, 'card');
-  return `${DECK_FORMAT_LABELS[format]} · ${size}`;
+  return `${DECK_FORMAT_LABELS[format]}${separator}${size}`;
 }
 
 /** A deck's name, colors, size and value on its cover art, or on a gradient of its colors. */
@@ -51,6 +57,9 @@ export function DeckBanner({
 }: DeckBannerProps): ReactElement {
   const { RemoteImage } = usePlatform();
   const isOnline = useIsOnline();
+  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const hasTitleSize = isScreenTitle && deck.name.length * fontScale <= MAX_TITLE_LENGTH;
   const { colors, cover } = overview;
   const backdropColors = [
     ...colors.map(color => getCardTint(color).frame),
@@ -73,25 +82,29 @@ export function DeckBanner({
           <View style={styles.line}>
             <AppText
               role={isScreenTitle ? 'heading' : undefined}
-              variant={isScreenTitle ? 'title' : 'header'}
+              variant={hasTitleSize ? 'title' : 'header'}
               numberOfLines={isScreenTitle ? undefined : 2}
-              style={styles.name}
+              style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
             >
               {deck.name}
             </AppText>
-            <AppText variant={isScreenTitle ? 'figure' : 'header'} isNumeric>
+            <AppText variant={hasTitleSize ? 'figure' : 'header'} isNumeric>
               {formatCents(overview.valueCents)}
             </AppText>
           </View>
           <View style={styles.line}>
             <View style={styles.description}>
-              {overview.cardCount > 0 && <ColorSymbols colors={colors.join('')} />}
-              <AppText variant="meta" color="onSurface">
-                {describeDeck(deck, overview)}
+              {overview.cardCount > 0 && (
+                <View>
+                  <ColorSymbols colors={colors.join('')} />
+                </View>
+              )}
+              <AppText variant="meta" color="onSurface" style={styles.shrinkable}>
+                {describeDeck(deck, overview, isLargeText ? '\n' : undefined)}
               </AppText>
             </View>
             {cover?.artist && (
-              <AppText variant="caption" color="onSurface" style={styles.artist}>
+              <AppText variant="caption" color="onSurface" style={styles.shrinkable}>
                 Art: {cover.artist}
               </AppText>
             )}
@@ -113,13 +126,12 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  name: { flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
   description: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     flexShrink: 1,
     alignItems: 'center',
     columnGap: 6,
   },
-  artist: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1 },
 });

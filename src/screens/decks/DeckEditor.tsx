@@ -15,11 +15,14 @@ import { groupByCardType } from '../../domain/decks/deckStatistics';
 import { formatCount } from '../../domain/formatting';
 import { DECK_SECTION_LABELS } from '../../domain/labels';
 import type { DeckSection } from '../../domain/types/deck';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { DeckDetail, DeckDetailLine } from '../../services/decks/deckQueries';
 import { SPACING } from '../../theme/tokens';
+import { ADD_BUTTON_CLEARANCE, AddCardsButton } from './AddCardsButton';
 import { CollectionPickerSheet } from './CollectionPickerSheet';
 import { DeckBanner } from './DeckBanner';
 import { DeckEditorHeader } from './DeckEditorHeader';
+import { ADD_TO_SECTION_TITLES } from './deckLabels';
 import { DeckLineRow } from './DeckLineRow';
 import { DeckLineSheet } from './DeckLineSheet';
 import { DeckOwnershipPanel } from './DeckOwnershipPanel';
@@ -27,8 +30,7 @@ import { DeckStats } from './DeckStats';
 import { DeckWarnings } from './DeckWarnings';
 
 /** Excludes the status bar. */
-const ART_HEIGHT = 84;
-const ADD_BUTTON_CLEARANCE = 64;
+const ART_HEIGHTS = { regular: 84, narrow: 24 };
 
 type EditorTab = 'main' | 'side' | 'stats';
 
@@ -72,6 +74,7 @@ export function DeckEditor({ detail }: { detail: DeckDetail }): ReactElement {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
+  const artHeight = ART_HEIGHTS[useIsNarrowLayout() ? 'narrow' : 'regular'];
   const [tab, setTab] = useState<EditorTab>('main');
   const [isScrolled, setIsScrolled] = useState(false);
   const [sheet, setSheet] = useState<VisibleSheet | null>(null);
@@ -90,7 +93,7 @@ export function DeckEditor({ detail }: { detail: DeckDetail }): ReactElement {
 
   const listHeader = (
     <>
-      <DeckBanner deck={deck} overview={overview} artHeight={top + ART_HEIGHT} isScreenTitle />
+      <DeckBanner deck={deck} overview={overview} artHeight={top + artHeight} isScreenTitle />
       <View style={styles.summary}>
         {unresolvedCount > 0 && (
           <Banner
@@ -146,20 +149,15 @@ export function DeckEditor({ detail }: { detail: DeckDetail }): ReactElement {
         contentContainerStyle={{
           paddingBottom: bottomPadding + (tab === 'stats' ? 0 : ADD_BUTTON_CLEARANCE),
         }}
-        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > ART_HEIGHT)}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > artHeight)}
       />
       {tab !== 'stats' && (
-        <Button
-          label="Add cards"
-          icon="plus"
-          onPress={() => setSheet({ type: 'source', section: tab })}
-          style={[styles.addButton, { bottom: bottomPadding }]}
-        />
+        <AddCardsButton onPress={() => setSheet({ type: 'source', section: tab })} />
       )}
       {sheet?.type === 'source' && (
         <ActionSheet
           isVisible
-          title={`Add to ${DECK_SECTION_LABELS[sheet.section]}`}
+          title={ADD_TO_SECTION_TITLES[sheet.section]}
           onDismiss={hideSheet}
           actions={[
             {
@@ -192,11 +190,4 @@ export function DeckEditor({ detail }: { detail: DeckDetail }): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { gap: 10, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-  addButton: {
-    position: 'absolute',
-    right: SPACING.lg,
-    minHeight: 52,
-    paddingHorizontal: SPACING.lg,
-    boxShadow: '0 4px 12px rgba(0, 0, 0, 0.25)',
-  },
 });

@@ -6,6 +6,7 @@ import { ManaCost } from '../../components/symbols/ManaCost';
 import { Touchable } from '../../components/Touchable';
 import { formatCents } from '../../domain/formatting';
 import { getLineValueCents } from '../../domain/pricing';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { DeckDetailLine } from '../../services/decks/deckQueries';
 import { SPACING } from '../../theme/tokens';
 import { describeContention, describeQuantities } from './deckLabels';
@@ -25,6 +26,7 @@ export const DeckLineRow = memo(function DeckLineRow({
   onPress,
 }: DeckLineRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { printing, quantity, unitPriceCents, missingQuantity, locations } = line;
   return (
     <Touchable onPress={() => onPress(line.id)} style={styles.row}>
@@ -58,7 +60,7 @@ export const DeckLineRow = memo(function DeckLineRow({
             </AppText>
           )}
         </View>
-        <View style={styles.values}>
+        <View style={isLargeText ? styles.valueRow : styles.valueColumn}>
           <ManaCost manaCost={printing.manaCost} size={16} />
           <AppText variant="meta" isNumeric>
             {formatCents(getLineValueCents(unitPriceCents, quantity))}
@@ -88,5 +90,12 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   description: { flexGrow: 1, flexShrink: 1 },
-  values: { maxWidth: '100%', alignItems: 'flex-end', gap: 3 },
+  valueColumn: { maxWidth: '100%', alignItems: 'flex-end', gap: 3 },
+  valueRow: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Panel } from '../../components/Panel';
 import { ProgressBar } from '../../components/ProgressBar';
+import { Skeleton } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import { formatCents } from '../../domain/formatting';
 import type { DeckListItem } from '../../services/decks/deckListQueries';
@@ -59,16 +60,28 @@ export function DeckListCard({
   );
 }
 
+export function DeckListCardSkeleton(): ReactElement {
+  return (
+    <Panel isPadded={false} style={styles.card}>
+      <Skeleton width="100%" height={128} />
+      <View style={styles.footer}>
+        <Skeleton width={110} height={18} />
+      </View>
+    </Panel>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.md },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  label: { flexShrink: 1 },
-  progress: { width: '42%' },
+  label: { minWidth: '50%', flexShrink: 1 },
+  progress: { flexGrow: 1, minWidth: '40%' },
 });

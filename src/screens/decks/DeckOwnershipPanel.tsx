@@ -6,6 +6,7 @@ import { Panel } from '../../components/Panel';
 import { computeDeckStatistics } from '../../domain/decks/deckStatistics';
 import { formatCents, formatUnpricedCount } from '../../domain/formatting';
 import { useEdit } from '../../hooks/useDatabaseMutation';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { DeckDetail } from '../../services/decks/deckQueries';
 import { addMissingDeckCards } from '../../services/wanted/wantedWrites';
 import { SPACING } from '../../theme/tokens';
@@ -14,6 +15,7 @@ import { ManaCurve } from './ManaCurve';
 
 export function DeckOwnershipPanel({ detail }: { detail: DeckDetail }): ReactElement {
   const runEdit = useEdit();
+  const isNarrowLayout = useIsNarrowLayout();
   const { deck, lines, overview, completionCost } = detail;
   const { missingCount, contendedCount, unpricedCopyCount } = overview;
   const notes = [
@@ -35,7 +37,9 @@ export function DeckOwnershipPanel({ detail }: { detail: DeckDetail }): ReactEle
             </AppText>
           ))}
         </View>
-        <ManaCurve size="compact" counts={computeDeckStatistics(lines).manaCurve} />
+        {!isNarrowLayout && (
+          <ManaCurve size="compact" counts={computeDeckStatistics(lines).manaCurve} />
+        )}
       </View>
       {missingCount > 0 && (
         <Button

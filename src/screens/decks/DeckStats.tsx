@@ -6,6 +6,7 @@ import { ColorSymbols } from '../../components/symbols/ManaCost';
 import { CARD_TYPE_PLURAL_LABELS } from '../../domain/cardTypes';
 import { computeDeckStatistics } from '../../domain/decks/deckStatistics';
 import { COLOR_LABELS } from '../../domain/labels';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { DeckDetail } from '../../services/decks/deckQueries';
 import { getCardTint } from '../../theme/cardColors';
 import { makeStyles } from '../../theme/makeStyles';
@@ -14,6 +15,7 @@ import { ManaCurve } from './ManaCurve';
 import { SampleHand } from './SampleHand';
 
 const BAR_LABEL_WIDTH = 104;
+const BAR_COUNT_WIDTH = 24;
 
 interface CountBar {
   label: string;
@@ -26,6 +28,7 @@ interface CountBar {
 function CountBars({ title, bars }: { title: string; bars: readonly CountBar[] }): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const labelWidth = useIsLargeText() ? '100%' : BAR_LABEL_WIDTH * fontScale;
   const maxCount = Math.max(...bars.map(bar => bar.count));
   return (
     <Panel style={styles.panel}>
@@ -40,7 +43,7 @@ function CountBars({ title, bars }: { title: string; bars: readonly CountBar[] }
           aria-label={`${label}: ${count}`}
           style={styles.barRow}
         >
-          <View style={[styles.barLabel, { width: BAR_LABEL_WIDTH * fontScale }]}>
+          <View style={[styles.barLabel, { width: labelWidth }]}>
             {symbol}
             <AppText variant="meta" color="onSurface">
               {label}
@@ -55,7 +58,11 @@ function CountBars({ title, bars }: { title: string; bars: readonly CountBar[] }
               ]}
             />
           </View>
-          <AppText variant="label" isNumeric style={styles.count}>
+          <AppText
+            variant="label"
+            isNumeric
+            style={[styles.count, { minWidth: BAR_COUNT_WIDTH * fontScale }]}
+          >
             {count}
           </AppText>
         </View>
@@ -113,9 +120,9 @@ const useStyles = makeStyles(colors => ({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  barRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  barLabel: { maxWidth: '70%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  barRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  barLabel: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   track: { flex: 1, height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.surfaceVariant },
   fill: { height: '100%', minWidth: 8, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
-  count: { minWidth: 24, textAlign: 'right' },
+  count: { textAlign: 'right' },
 }));

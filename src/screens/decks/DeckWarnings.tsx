@@ -1,8 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Touchable } from '../../components/Touchable';
 import type { DeckWarning } from '../../domain/decks/deckWarning';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 
 const COLLAPSED_NAME_COUNT = 4;
 const COLLAPSED_WARNING_COUNT = 2;
@@ -15,17 +18,8 @@ function WarningBanner({
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleNames = isExpanded ? cardNames : cardNames.slice(0, COLLAPSED_NAME_COUNT);
   const hiddenCount = cardNames.length - visibleNames.length;
-  const toggleAction = {
-    label: isExpanded ? 'Show less' : 'Show all',
-    onPress: () => setIsExpanded(!isExpanded),
-  };
   return (
-    <Banner
-      tone="warning"
-      icon="alert-outline"
-      message={title}
-      action={cardNames.length > COLLAPSED_NAME_COUNT ? toggleAction : undefined}
-    >
+    <Banner tone="warning" icon="alert-outline" message={title}>
       {cardNames.length > 0 && (
         <AppText variant="meta" color="onSurface">
           {/* Card names contain commas. */}
@@ -36,6 +30,13 @@ function WarningBanner({
       <AppText variant="meta" color="warning">
         {fix}
       </AppText>
+      {cardNames.length > COLLAPSED_NAME_COUNT && (
+        <Touchable onPress={() => setIsExpanded(!isExpanded)} style={styles.toggle}>
+          <AppText variant="label" color="warning" style={styles.toggleLabel}>
+            {isExpanded ? 'Show fewer cards' : `Show all ${cardNames.length} cards`}
+          </AppText>
+        </Touchable>
+      )}
     </Banner>
   );
 }
@@ -61,3 +62,8 @@ export function DeckWarnings({ warnings }: { warnings: readonly DeckWarning[] })
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  toggle: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginVertical: -SPACING.sm },
+  toggleLabel: { textDecorationLine: 'underline' },
+});

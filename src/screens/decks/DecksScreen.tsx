@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { SkeletonGroup } from '../../components/Skeleton';
 import { StatusBanners } from '../../components/StatusBanners';
 import type { DeckForm } from '../../domain/decks/deckForm';
 import { useDeckList } from '../../hooks/decks';
@@ -20,7 +20,7 @@ import { SPACING } from '../../theme/tokens';
 import { CatalogueBanner } from '../../components/CatalogueBanner';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { DeckFormSheet } from './DeckFormSheet';
-import { DeckListCard } from './DeckListCard';
+import { DeckListCard, DeckListCardSkeleton } from './DeckListCard';
 
 export function DecksScreen({ navigation }: TabScreenProps<'Decks'>): ReactElement {
   const decksQuery = useDeckList();
@@ -110,9 +110,9 @@ export function DecksScreen({ navigation }: TabScreenProps<'Decks'>): ReactEleme
 
 function DeckListSkeleton(): ReactElement {
   return (
-    <SkeletonGroup style={[styles.list, styles.skeleton]}>
+    <SkeletonGroup style={styles.list}>
       {range(3).map(index => (
-        <Skeleton key={index} width="100%" height={170} />
+        <DeckListCardSkeleton key={index} />
       ))}
     </SkeletonGroup>
   );
@@ -122,5 +122,4 @@ const styles = StyleSheet.create({
   body: { flex: 1, overflow: 'hidden' },
   emptyContent: { flexGrow: 1 },
   list: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
-  skeleton: { gap: SPACING.md },
 });

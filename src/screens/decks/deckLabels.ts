@@ -1,6 +1,13 @@
 import { NO_LOCATION_LABEL } from '../../components/locationKinds';
 import type { DeckOverview } from '../../domain/decks/deckOverview';
+import type { DeckSection } from '../../domain/types/deck';
 import type { DeckDetailLine, NamedQuantity } from '../../services/decks/deckQueries';
+
+export const ADD_TO_SECTION_TITLES: Record<DeckSection, string> = {
+  commander: 'Add a commander',
+  main: 'Add to main deck',
+  side: 'Add to sideboard',
+};
 
 export function describeOwnedShare({
   cardCount,
