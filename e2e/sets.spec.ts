@@ -36,6 +36,15 @@ test('the search finds a set by its code', async ({ app, page }) => {
   await expect(app.getButton(/^Bloomburrow/)).toBeHidden();
 });
 
+test('a search without results offers to show all sets', async ({ app, page }) => {
+  await openSets(app);
+  await page.getByRole('searchbox', { name: 'Search sets' }).fill('zzz');
+
+  await app.getButton('Show all sets').click();
+
+  await expect(app.getButton(/^Bloomburrow/)).toBeVisible();
+});
+
 test('a tap on a missing printing adds it to the wanted list', async ({ app }) => {
   await openSet(app);
 

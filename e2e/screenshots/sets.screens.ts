@@ -38,7 +38,7 @@ test('sets of a new account', async ({ app, page }) => {
   await page.getByRole('searchbox', { name: 'Search sets' }).fill('unhinged');
   await app.getButton(/^Unhinged/).click();
   await expect(app.getButton(/^Our Market Research/)).toBeVisible();
-  await captureState(page, 'set-detail-long');
+  await captureScreen(page, 'set-detail-long');
   await app.getButton('Owned').click();
   await captureState(page, 'set-detail-empty');
 });

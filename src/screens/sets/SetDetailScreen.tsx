@@ -23,7 +23,7 @@ import type { SetsScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
 import { SetFilterChips } from './SetFilterChips';
 import { SetPrintingTile, TILE_PADDING } from './SetPrintingTile';
-import { SetSummaryPanel } from './SetSummaryPanel';
+import { SetSummaryPanel, SetSummarySkeleton } from './SetSummaryPanel';
 
 const GRID_PADDING = SPACING.lg - TILE_PADDING;
 const PREFERRED_TILE_WIDTH = 118;
@@ -65,11 +65,13 @@ export function SetDetailScreen({ route }: SetsScreenProps<'SetDetail'>): ReactE
   return (
     <Screen>
       <StackHeader title={set?.name}>
-        <IconButton
-          icon={isSearching ? 'close' : 'magnify'}
-          label={isSearching ? 'Close search' : 'Search this set'}
-          onPress={toggleSearch}
-        />
+        {set && (
+          <IconButton
+            icon={isSearching ? 'close' : 'magnify'}
+            label={isSearching ? 'Close search' : 'Search this set'}
+            onPress={toggleSearch}
+          />
+        )}
       </StackHeader>
       {isSearching && (
         <SearchField
@@ -198,11 +200,13 @@ function EmptyGrid({ hasPrintings, filter, onClear }: EmptyGridProps): ReactElem
 function GridSkeleton(): ReactElement {
   return (
     <SkeletonGroup style={styles.skeleton}>
-      <Skeleton width="100%" height={88} />
-      <Skeleton width="100%" height={34} />
-      {range(9).map(index => (
-        <Skeleton key={index} width="31%" height={156} />
-      ))}
+      <SetSummarySkeleton />
+      <Skeleton width="70%" height={34} />
+      <View style={styles.skeletonTiles}>
+        {range(9).map(index => (
+          <Skeleton key={index} width="31%" height={156} />
+        ))}
+      </View>
     </SkeletonGroup>
   );
 }
@@ -213,12 +217,11 @@ const styles = StyleSheet.create({
   grid: { paddingHorizontal: GRID_PADDING, paddingBottom: SPACING.sm },
   header: { marginHorizontal: -GRID_PADDING, paddingBottom: SPACING.sm },
   summary: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
-  skeleton: {
+  skeleton: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  skeletonTiles: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     rowGap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
   },
 });

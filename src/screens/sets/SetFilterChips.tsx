@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '../../components/Chip';
 import { OptionSheet } from '../../components/OptionSheet';
 import { SetSymbol } from '../../components/symbols/SetSymbol';
@@ -30,7 +31,9 @@ export function SetFilterChips({ set, filter, onChange }: SetFilterChipsProps): 
     ...(rarity
       ? {
           leading: (
-            <SetSymbol setCode={set.setCode} iconUrl={set.iconUrl} rarity={rarity} size={22} />
+            <View style={styles.symbol}>
+              <SetSymbol setCode={set.setCode} iconUrl={set.iconUrl} rarity={rarity} size={22} />
+            </View>
           ),
         }
       : { icon: 'asterisk' as const }),
@@ -64,3 +67,5 @@ export function SetFilterChips({ set, filter, onChange }: SetFilterChipsProps): 
     </>
   );
 }
+
+const styles = StyleSheet.create({ symbol: { minWidth: 22, alignItems: 'center' } });

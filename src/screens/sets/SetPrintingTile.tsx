@@ -131,6 +131,7 @@ const useStyles = makeStyles(colors => ({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
   },
   placeholder: {
     gap: SPACING.xs,

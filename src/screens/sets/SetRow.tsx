@@ -6,9 +6,11 @@ import { SetSymbol } from '../../components/symbols/SetSymbol';
 import { Touchable } from '../../components/Touchable';
 import { formatInteger } from '../../domain/formatting';
 import { getCompletionPercent, type SetProgress } from '../../domain/sets/setProgress';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SPACING } from '../../theme/tokens';
 
 export function SetRow({ set, onPress }: { set: SetProgress; onPress(): void }): ReactElement {
+  const isLargeText = useIsLargeText();
   const { name, ownedCount, cardCount } = set;
   const percent = getCompletionPercent(ownedCount, cardCount);
   const share = `${formatInteger(ownedCount)} of ${formatInteger(cardCount)}`;
@@ -23,21 +25,23 @@ export function SetRow({ set, onPress }: { set: SetProgress; onPress(): void }):
         <SetSymbol setCode={set.setCode} iconUrl={set.iconUrl} size={28} />
       </View>
       <View aria-hidden style={styles.body}>
-        <View style={styles.line}>
-          <View style={styles.text}>
-            <AppText variant="name" numberOfLines={2}>
+        <View>
+          <View style={styles.line}>
+            <AppText variant="name" numberOfLines={2} style={styles.name}>
               {name}
             </AppText>
-            <AppText variant="meta" isNumeric>
-              {set.setCode.toUpperCase()} · {set.releasedAt.slice(0, 4)} · {share}
+            <AppText
+              variant="name"
+              isNumeric
+              color={ownedCount === 0 ? 'onSurfaceVariant' : percentColor}
+            >
+              {percent}%
             </AppText>
           </View>
-          <AppText
-            variant="name"
-            isNumeric
-            color={ownedCount === 0 ? 'onSurfaceVariant' : percentColor}
-          >
-            {percent}%
+          <AppText variant="meta" isNumeric>
+            {set.setCode.toUpperCase()} · {set.releasedAt.slice(0, 4)}
+            {isLargeText ? '\n' : ' · '}
+            {share}
           </AppText>
         </View>
         <ProgressBar
@@ -60,6 +64,6 @@ const styles = StyleSheet.create({
   },
   symbol: { width: 40, alignItems: 'center' },
   body: { flex: 1, gap: SPACING.sm },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  text: { flex: 1 },
+  line: { flexDirection: 'row', gap: SPACING.sm },
+  name: { flex: 1 },
 });

@@ -50,6 +50,11 @@ export function SetsScreen({ navigation }: SetsScreenProps<'SetList'>): ReactEle
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<SetCategory>('all');
 
+  function clearFilters(): void {
+    setQuery('');
+    setCategory('all');
+  }
+
   function renderEmptyState(hasSets: boolean): ReactElement {
     if (!hasSets) {
       return (
@@ -75,7 +80,9 @@ export function SetsScreen({ navigation }: SetsScreenProps<'SetList'>): ReactEle
       );
     }
     return (
-      <EmptyState icon="magnify" title="No sets match" message="Try the set's name or its code." />
+      <EmptyState icon="magnify" title="No sets match" message="Try the set's name or its code.">
+        <Button label="Show all sets" variant="tonal" onPress={clearFilters} />
+      </EmptyState>
     );
   }
 
