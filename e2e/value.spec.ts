@@ -65,7 +65,7 @@ feedTest(
     await test.step('Insights lists the gainer and the loser', async () => {
       const rows = page.getByTestId('price-changes').getByRole('button');
       await app.openTool('Insights');
-      await expect(rows).toHaveText([/Opt.*▲\s\$10.00 \(50.0%\)/]);
+      await expect(rows).toHaveText([/Opt.*▲\s\$10.00 \(50.0%\)was \$20.00\$30.00/]);
       await selectSegment(page, 'Losers');
       await expect(rows).toHaveText([/Shock.*▼\s\$6.00 \(37.5%\)/]);
 

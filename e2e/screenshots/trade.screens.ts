@@ -12,14 +12,14 @@ test('trade', async ({ app, page }) => {
   await searchIntoTrade(app, 'give', 'Our Market');
   await searchIntoTrade(app, 'get', 'Ragavan');
   await scanIntoTrade(app, 'get', 'Lightning Bolt', 'm11');
-  await captureState(page, 'trade-scanner');
+  await captureScreen(page, 'trade-scanner');
   await app.getButton('Done').click();
   await captureScreen(page, 'trade');
   await page
     .getByTestId('trade-give')
     .getByRole('button', { name: /^Rhystic/ })
     .click();
-  await captureState(page, 'trade-line');
+  await captureScreen(page, 'trade-line');
   await app.getButton('Close').click();
   await page
     .getByTestId('trade-give')
@@ -29,6 +29,8 @@ test('trade', async ({ app, page }) => {
   await app.getButton('Apply to collection').click();
   await app.getText('Trade applied to your collection.').waitFor();
   await captureState(page, 'trade-applied');
+  await searchIntoTrade(app, 'give', 'Black Lotus');
+  await captureScreen(page, 'trade-long');
 });
 
 test('error and loading', async ({ app }) => {

@@ -19,6 +19,13 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** Formats "2 × $74.10", or the number of copies when there is nothing to multiply. */
+export function formatLineQuantity(quantity: number, unitPriceCents: number | null): string {
+  return quantity > 1 && unitPriceCents !== null
+    ? `${formatInteger(quantity)} × ${formatCents(unitPriceCents)}`
+    : formatCount(quantity, 'copy', 'copies');
+}
+
 /** Formats the number of copies that a total leaves out: "3 cards unpriced". */
 export function formatUnpricedCount(copyCount: number): string {
   return `${formatCount(copyCount, 'card')} unpriced`;

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SegmentedControl, type Segment } from '../../components/SegmentedControl';
@@ -30,6 +30,9 @@ const DIMENSION_SEGMENTS: Segment<Dimension>[] = [
   { value: 'color', label: 'Colour' },
   { value: 'rarity', label: 'Rarity' },
 ];
+
+/** The value wraps below a label that it would leave narrower than this. */
+const MIN_LABEL_WIDTH = 130;
 
 const TINT_LETTERS: Partial<Record<ColorCategory, string>> = { multicolor: 'WUBRG', colorless: '' };
 
@@ -81,14 +84,17 @@ export function BreakdownSection({ insights }: { insights: Insights }): ReactEle
 
 function BarRow({ bar, totalCents }: { bar: Bar; totalCents: number }): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const share = totalCents === 0 ? 0 : bar.valueCents / totalCents;
   return (
     <View accessible style={styles.row}>
       <View style={styles.line}>
-        {bar.symbol}
-        <AppText variant="name" numberOfLines={2} style={styles.name}>
-          {bar.name}
-        </AppText>
+        <View style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
+          {bar.symbol && <View style={styles.symbol}>{bar.symbol}</View>}
+          <AppText variant="name" numberOfLines={2} style={styles.name}>
+            {bar.name}
+          </AppText>
+        </View>
         <AppText variant="name" isNumeric>
           {formatCents(bar.valueCents)}
         </AppText>
@@ -107,7 +113,15 @@ const useStyles = makeStyles(colors => ({
   control: { marginBottom: SPACING.sm },
   row: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  label: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  symbol: { minWidth: 22, alignItems: 'center' },
+  name: { flex: 1 },
   track: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.surfaceVariant },
   fill: { height: '100%', borderRadius: RADIUS.pill },
 }));

@@ -5,7 +5,13 @@ import { AppText } from '../../components/AppText';
 import { FinishBadge } from '../../components/Badge';
 import { ChangeText } from '../../components/chart/ChangeText';
 import { PrintingLine, PrintingRow } from '../../components/PrintingRow';
-import { formatCents, formatCount, formatPrintingCode } from '../../domain/formatting';
+import {
+  formatCents,
+  formatCount,
+  formatInteger,
+  formatLineQuantity,
+  formatPrintingCode,
+} from '../../domain/formatting';
 import { FINISH_LABELS } from '../../domain/labels';
 import { getUnitPriceCents } from '../../domain/pricing';
 import { describeChange } from '../../domain/valuation/changeText';
@@ -13,13 +19,22 @@ import { buildChange } from '../../domain/valuation/history';
 import type { Holding, HoldingChange } from '../../services/valuation/printingHoldings';
 import { SPACING } from '../../theme/tokens';
 
-type HoldingRowProps = Pick<ComponentProps<typeof PrintingRow>, 'value' | 'children'> & {
+type HoldingRowProps = Pick<
+  ComponentProps<typeof PrintingRow>,
+  'value' | 'valueCaption' | 'children'
+> & {
   holding: Holding;
   /** The figures, for screen readers. */
   description: string;
 };
 
-function HoldingRow({ holding, value, description, children }: HoldingRowProps): ReactElement {
+function HoldingRow({
+  holding,
+  value,
+  valueCaption,
+  description,
+  children,
+}: HoldingRowProps): ReactElement {
   const navigation = useNavigation();
   const { printing, finish, quantity } = holding;
   const copies = formatCount(quantity, 'copy', 'copies');
@@ -28,7 +43,7 @@ function HoldingRow({ holding, value, description, children }: HoldingRowProps):
     <PrintingRow
       printing={printing}
       value={value}
-      valueCaption={copies}
+      valueCaption={valueCaption}
       aria-label={[...labelParts, description].join(', ')}
       onPress={() => navigation.navigate('CardDetail', { cardId: printing.cardId })}
     >
@@ -42,26 +57,34 @@ function HoldingRow({ holding, value, description, children }: HoldingRowProps):
 
 export function HoldingPriceRow({ holding }: { holding: Holding }): ReactElement {
   const price = formatCents(getUnitPriceCents(holding.printing, holding.finish));
-  return <HoldingRow holding={holding} value={price} description={`${price} each`} />;
-}
-
-interface HoldingChangeRowProps {
-  holding: HoldingChange;
-  /** Introduces the earlier price: "was" or "paid". */
-  startLabel: string;
-}
-
-/** The price of one copy, and the change in the value of all copies. */
-export function HoldingChangeRow({ holding, startLabel }: HoldingChangeRowProps): ReactElement {
-  const { quantity, startCents, endCents } = holding;
-  const change = buildChange(quantity * (endCents - startCents), quantity * startCents);
-  const price = formatCents(endCents);
-  const startText = `${startLabel} ${formatCents(startCents)}`;
   return (
     <HoldingRow
       holding={holding}
       value={price}
-      description={`${price} each, ${startText}, ${describeChange(change)}`}
+      valueCaption={`Own ${formatInteger(holding.quantity)}`}
+      description={`${price} each`}
+    />
+  );
+}
+
+interface HoldingChangeRowProps {
+  holding: HoldingChange;
+  /** Introduces the earlier value: "was" or "paid". */
+  startLabel: string;
+}
+
+/** The value of all copies, its earlier value and their difference. */
+export function HoldingChangeRow({ holding, startLabel }: HoldingChangeRowProps): ReactElement {
+  const { quantity, startCents, endCents } = holding;
+  const change = buildChange(quantity * (endCents - startCents), quantity * startCents);
+  const value = formatCents(quantity * endCents);
+  const startText = `${startLabel} ${formatCents(quantity * startCents)}`;
+  return (
+    <HoldingRow
+      holding={holding}
+      value={value}
+      valueCaption={formatLineQuantity(quantity, endCents)}
+      description={`${value} in total, ${startText}, ${describeChange(change)}`}
     >
       <View style={styles.change}>
         <ChangeText change={change} style={styles.changeText} />

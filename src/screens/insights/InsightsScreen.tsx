@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
-import { SkeletonRows } from '../../components/Skeleton';
+import { Skeleton, SkeletonRows } from '../../components/Skeleton';
 import { useInsights } from '../../hooks/valuation';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { Insights } from '../../services/valuation/insights';
+import { SPACING } from '../../theme/tokens';
 import { BreakdownSection } from './BreakdownSection';
 import { ExpandableList } from './ExpandableList';
 import { HoldingPriceRow } from './HoldingRows';
@@ -24,7 +26,7 @@ export function InsightsScreen({ navigation }: StackScreenProps<'Insights'>): Re
         <QueryView
           query={insightsQuery}
           errorTitle="Couldn't load your insights"
-          skeleton={<SkeletonRows rowCount={8} />}
+          skeleton={<InsightsSkeleton />}
         >
           {insights =>
             insights.totals.entryCount > 0 ? (
@@ -67,3 +69,21 @@ function InsightSections({ insights }: { insights: Insights }): ReactElement {
     </>
   );
 }
+
+function InsightsSkeleton(): ReactElement {
+  return (
+    <View style={styles.skeleton}>
+      <View style={styles.skeletonControls}>
+        <Skeleton width={132} height={30} />
+        <Skeleton width={132} height={30} />
+      </View>
+      <Skeleton width={170} height={12} />
+      <SkeletonRows rowCount={8} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: SPACING.sm, paddingTop: SPACING.sm },
+  skeletonControls: { flexDirection: 'row', justifyContent: 'space-between' },
+});

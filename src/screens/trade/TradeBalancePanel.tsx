@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { ChangeText } from '../../components/chart/ChangeText';
 import { Panel } from '../../components/Panel';
 import { Skeleton } from '../../components/Skeleton';
 import { formatCents, formatCount, formatUnpricedCount } from '../../domain/formatting';
 import { TRADE_SIDE_LABELS, TRADE_SIDES } from '../../domain/trade';
+import { buildChange } from '../../domain/valuation/history';
 import { useFormattedPriceTime } from '../../hooks/catalogue';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Trade } from '../../services/trade/tradeQueries';
 import { makeStyles } from '../../theme/makeStyles';
 import { SPACING } from '../../theme/tokens';
 
 function Difference({ totals: { give, get } }: Pick<Trade, 'totals'>): ReactElement {
-  const styles = useStyles();
   const differenceCents = get.valueCents - give.valueCents;
   if (differenceCents === 0) {
     return (
@@ -21,21 +22,21 @@ function Difference({ totals: { give, get } }: Pick<Trade, 'totals'>): ReactElem
       </AppText>
     );
   }
-  const isGain = differenceCents > 0;
-  const color = isGain ? 'success' : 'error';
+  const text = `${TRADE_SIDE_LABELS[differenceCents > 0 ? 'get' : 'give']} ${formatCents(Math.abs(differenceCents))} more`;
   return (
-    <View style={styles.difference}>
-      <Icon name={isGain ? 'arrow-up-bold' : 'arrow-down-bold'} size={18} color={color} />
-      <AppText variant="name" color={color} isNumeric style={styles.differenceText}>
-        {TRADE_SIDE_LABELS[isGain ? 'get' : 'give']} {formatCents(Math.abs(differenceCents))} more
-      </AppText>
-    </View>
+    <ChangeText
+      variant="name"
+      change={buildChange(differenceCents, give.valueCents)}
+      text={text}
+      aria-label={text}
+    />
   );
 }
 
 export function TradeBalancePanel({ totals }: Pick<Trade, 'totals'>): ReactElement {
   const styles = useStyles();
   const priceTime = useFormattedPriceTime();
+  const isLargeText = useIsLargeText();
   const unpricedCopyCount = totals.give.unpricedCopyCount + totals.get.unpricedCopyCount;
   const notes = [
     priceTime !== null && `Prices as of ${priceTime}`,
@@ -45,7 +46,7 @@ export function TradeBalancePanel({ totals }: Pick<Trade, 'totals'>): ReactEleme
     <Panel testID="trade-balance" style={styles.panel}>
       <View style={styles.sides}>
         {TRADE_SIDES.map(side => (
-          <View key={side} accessible style={styles.side}>
+          <View key={side} accessible style={isLargeText ? styles.stackedSide : styles.side}>
             <AppText variant="meta">{TRADE_SIDE_LABELS[side]}</AppText>
             <AppText variant="title" isNumeric>
               {formatCents(totals[side].valueCents)}
@@ -87,6 +88,7 @@ const useStyles = makeStyles(colors => ({
   panel: { gap: SPACING.md },
   sides: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
   side: { minWidth: '50%', paddingRight: SPACING.md },
+  stackedSide: { minWidth: '100%' },
   summary: {
     gap: 2,
     paddingTop: SPACING.md,
@@ -94,6 +96,4 @@ const useStyles = makeStyles(colors => ({
     borderTopColor: colors.outlineVariant,
   },
   skeletonLines: { gap: SPACING.sm },
-  difference: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  differenceText: { flexShrink: 1 },
 }));

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Badge, FinishBadge } from '../../components/Badge';
 import { PrintingLine, PrintingRow } from '../../components/PrintingRow';
-import { formatCents, formatPrintingCode } from '../../domain/formatting';
+import { formatCents, formatLineQuantity, formatPrintingCode } from '../../domain/formatting';
 import { UNCERTAIN_PRINTING_LABEL } from '../../domain/labels';
 import { getLineValueCents } from '../../domain/pricing';
 import type { TradeLine } from '../../services/trade/tradeQueries';
@@ -21,7 +21,7 @@ export function TradeLineRow({
     <PrintingRow
       printing={printing}
       value={formatCents(getLineValueCents(unitPriceCents, quantity))}
-      valueCaption={quantity === 1 ? '1 copy' : `${quantity} × ${formatCents(unitPriceCents)}`}
+      valueCaption={formatLineQuantity(quantity, unitPriceCents)}
       onPress={onPress}
     >
       <PrintingLine printing={printing} text={`${formatPrintingCode(printing)} · ${key.condition}`}>
