@@ -18,6 +18,11 @@ test('public binder', async ({ page }) => {
 
   await website.openBinder('lived-in');
   await capturePage(page, 'binder');
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  await capturePage(page, 'binder-large-text');
+  await page.getByRole('contentinfo').scrollIntoViewIfNeeded();
+  await capturePage(page, 'binder-large-text-end');
+  await page.reload();
   await page.getByRole('contentinfo').scrollIntoViewIfNeeded();
   await capturePage(page, 'binder-end');
   await website.searchBinder('no such card');

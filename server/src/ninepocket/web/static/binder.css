@@ -32,6 +32,7 @@
 }
 .search input {
   padding-left: 48px;
+  text-overflow: ellipsis;
 }
 .search button {
   position: absolute;
@@ -54,6 +55,7 @@
 .segments {
   display: flex;
   flex: 1 1 280px;
+  flex-wrap: wrap;
   padding: 2px;
   border-radius: 12px;
   background: var(--surface-variant);
@@ -63,6 +65,7 @@
   flex: 1 1 auto;
   place-items: center;
   min-height: 44px;
+  padding: 0 8px;
   border-radius: 10px;
   color: var(--on-surface-variant);
   font-size: 0.875rem;
