@@ -1,3 +1,4 @@
+import { AccountSeeder } from '../support/AccountSeeder';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, captureState } from '../support/screenshots';
 import { captureQueryStates } from './queryStates';
@@ -18,6 +19,15 @@ test('the wanted list of a new account', async ({ app, page }) => {
   await app.openTab('Wanted');
   await expect(app.getText('Nothing wanted yet')).toBeVisible();
   await captureScreen(page, 'wanted-empty');
+});
+
+test('a wanted list with long figures', async ({ app, page }) => {
+  const seeder = await AccountSeeder.create(app);
+  await seeder.addWantedItem('Black Lotus', 99, 9_999_999);
+  await app.signIn(seeder.account);
+  await app.openTab('Wanted');
+  await expect(app.getButton(/Want 99/)).toBeVisible();
+  await captureScreen(page, 'wanted-long');
 });
 
 test('Wanted while loading and after an error', async ({ app }) => {

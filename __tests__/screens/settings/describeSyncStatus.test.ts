@@ -3,6 +3,7 @@ import { describeSyncStatus } from '../../../src/screens/settings/describeSyncSt
 const SYNCED = {
   isOnline: true,
   isSessionExpired: false,
+  hasRejectedEdits: false,
   isSyncing: false,
   hasFailed: false,
   isFirstPullComplete: true,
@@ -12,6 +13,7 @@ const SYNCED = {
 
 test.each([
   [{}, 'Everything is synced'],
+  [{ hasRejectedEdits: true }, 'Everything else is synced'],
   [{ pendingCount: 1 }, 'Syncing…'],
   [{ isFirstPullComplete: false }, 'Syncing…'],
   [{ hasFailed: true }, "Couldn't sync. We'll keep trying."],

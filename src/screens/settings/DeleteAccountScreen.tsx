@@ -25,7 +25,7 @@ export function DeleteAccountScreen(): ReactElement {
   return (
     <AccountFormScreen
       title="Delete account"
-      introduction="This permanently removes your collection, decks, wanted list and shared link from our server, and signs out all your phones."
+      introduction="This permanently removes your collection, decks, wanted list and share link from our server, and signs out all your phones."
     >
       <Panel isPadded={false}>
         <LinkRow

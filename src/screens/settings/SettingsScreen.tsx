@@ -55,7 +55,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
         <SettingsSection title="Your cards">
           <LinkRow
             icon="archive-outline"
-            title="Boxes and binders"
+            title="Locations"
             onPress={() => navigation.navigate('Locations')}
           />
           <LinkRow

@@ -19,7 +19,7 @@ export function SyncSection(): ReactElement {
   return (
     <>
       <SettingsSection title="Sync">
-        <SyncStatusRow />
+        <SyncStatusRow hasRejectedEdits={rejectedEdits.length > 0} />
         {rejectedEdits.length > 0 && (
           <LinkRow
             leading={<Icon name="alert-outline" color="warning" />}
@@ -39,7 +39,7 @@ export function SyncSection(): ReactElement {
   );
 }
 
-function SyncStatusRow(): ReactElement {
+function SyncStatusRow({ hasRejectedEdits }: { hasRejectedEdits: boolean }): ReactElement {
   const navigation = useNavigation();
   const { getTime } = usePlatform();
   const { sync } = useServices();
@@ -47,7 +47,7 @@ function SyncStatusRow(): ReactElement {
   const isOnline = useIsOnline();
   const isSessionExpired = useActiveSession()?.status === 'expired';
   const { icon, color, ...text } = describeSyncStatus(
-    { ...syncState, isOnline, isSessionExpired },
+    { ...syncState, isOnline, isSessionExpired, hasRejectedEdits },
     getTime(),
   );
   const leading = <Icon name={icon} color={color} />;

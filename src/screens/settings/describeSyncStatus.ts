@@ -6,6 +6,7 @@ import type { ColorName } from '../../theme/palettes';
 interface SyncConditions extends SyncState {
   isOnline: boolean;
   isSessionExpired: boolean;
+  hasRejectedEdits: boolean;
 }
 
 interface SyncSummary {
@@ -31,7 +32,8 @@ function summarizeSync(conditions: SyncConditions): SyncSummary {
   if (conditions.isSyncing || conditions.pendingCount > 0 || !conditions.isFirstPullComplete) {
     return { icon: 'cloud-sync-outline', color: 'primary', title: 'Syncing…' };
   }
-  return { icon: 'cloud-check-outline', color: 'success', title: 'Everything is synced' };
+  const title = conditions.hasRejectedEdits ? 'Everything else is synced' : 'Everything is synced';
+  return { icon: 'cloud-check-outline', color: 'success', title };
 }
 
 export function describeSyncStatus(

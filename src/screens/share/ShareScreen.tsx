@@ -51,7 +51,7 @@ export function ShareScreen(): ReactElement {
         ) : (
           <EmptyState
             title="Show off your collection"
-            message="Get a link that opens in any browser. It shows your display name, your cards and their value, and nothing else."
+            message="Get a web link that shows only your display name, cards and their value."
           >
             <Button
               label="Create a link"

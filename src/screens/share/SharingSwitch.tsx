@@ -14,9 +14,9 @@ interface SharingSwitchProps {
   onChange(isEnabled: boolean): void;
 }
 
-function describeStatus(status: ShareStatus | null): string {
+function describeStatus(status: ShareStatus | null, isPending: boolean): string {
   if (status === null) {
-    return 'Not checked yet';
+    return isPending ? 'Checking…' : 'Not checked yet';
   }
   return status.link ? 'Anyone with the link can look' : 'Only you can see your cards';
 }
@@ -45,7 +45,7 @@ export function SharingSwitch({
     <ListRow
       icon="earth"
       title={LABEL}
-      subtitle={describeStatus(status)}
+      subtitle={describeStatus(status, isPending)}
       trailing={<View style={styles.control}>{control}</View>}
     />
   );

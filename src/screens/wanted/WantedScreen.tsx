@@ -7,7 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
-import { Skeleton, SkeletonRows } from '../../components/Skeleton';
+import { SkeletonRows } from '../../components/Skeleton';
 import { StatusBanners } from '../../components/StatusBanners';
 import { WantedExportSheet } from '../../components/WantedExportSheet';
 import { formatCount, formatInteger } from '../../domain/formatting';
@@ -22,7 +22,7 @@ import { CatalogueBanner } from '../../components/CatalogueBanner';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { WantedItemSheet } from './WantedItemSheet';
 import { WantedRow } from './WantedRow';
-import { WantedSummaryPanel } from './WantedSummaryPanel';
+import { WantedSummaryPanel, WantedSummarySkeleton } from './WantedSummaryPanel';
 
 const STATUS_TITLES: Record<WantedStatus, string> = {
   affordable: 'At your price',
@@ -90,7 +90,7 @@ export function WantedScreen({ navigation }: TabScreenProps<'Wanted'>): ReactEle
             >
               <EmptyState
                 title="Nothing wanted yet"
-                message="Keep track of the cards you're looking for, and see when they fall to your price."
+                message="List the cards you need, and see when they fall to your price."
               >
                 <Button label="Find a card" icon="magnify" onPress={openSearch} />
               </EmptyState>
@@ -137,7 +137,7 @@ export function WantedScreen({ navigation }: TabScreenProps<'Wanted'>): ReactEle
 function WantedSkeleton(): ReactElement {
   return (
     <View style={styles.skeleton}>
-      <Skeleton width="100%" height={109} />
+      <WantedSummarySkeleton />
       <SkeletonRows rowCount={5} />
     </View>
   );
