@@ -7,9 +7,13 @@ it instead. `set_rank` and `name_rank` are unique, and valid only for one catalo
 from sqlalchemy import text
 from sqlmodel import Session
 
-REFRESH_SQL = "REFRESH MATERIALIZED VIEW printing_summaries; ANALYZE printing_summaries"
+# A refresh without CONCURRENTLY blocks readers, and shows its rows to transactions that began
+# before it and still see the previous `printings`.
+REFRESH_SQL = """
+    REFRESH MATERIALIZED VIEW CONCURRENTLY printing_summaries;
+    ANALYZE printing_summaries
+"""
 
 
 def refresh_printing_summaries(session: Session) -> None:
-    """Readers of the view wait until the transaction ends, so call this last."""
     session.connection().execute(text(REFRESH_SQL))

@@ -50,6 +50,8 @@ def claim_share_id(session: Session, share_id: str) -> None:
 
 
 def revoke_link(session: Session, user_id: UUID) -> None:
+    # Account deletion locks the link and the snapshot in no fixed order, but the user first.
+    lock_user(session, user_id)
     session.exec(
         update(ShareLink)
         .where(col(ShareLink.user_id) == user_id, col(ShareLink.active))
