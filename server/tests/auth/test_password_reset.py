@@ -3,9 +3,10 @@ from datetime import timedelta
 
 import pytest
 
-from ninepocket.auth import email_tokens
+from ninepocket.auth import credentials, email_tokens
+from ninepocket.auth.passwords import verify_password
 from ninepocket.clock import get_current_time
-from tests.support.accounts import get_token_error, log_in
+from tests.support.accounts import PASSWORD, get_token_error, log_in
 from tests.support.mail import get_mailed_url, request_deletion_token, request_reset_token
 
 NEW_PASSWORD = "a brand new password"
@@ -62,6 +63,26 @@ def test_reset_revokes_only_that_users_tokens(client, user, other_user, token):
 
     assert get_token_error(client, user) == "session_expired"
     assert get_token_error(client, other_user) is None
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        ("POST", "/auth/login", {"email": "alex@example.com", "password": PASSWORD}),
+        ("POST", "/auth/password", {"currentPassword": PASSWORD, "newPassword": "a third one"}),
+        ("DELETE", "/account", {"password": PASSWORD}),
+    ],
+)
+def test_reset_during_a_check_of_the_old_password_refuses_that_request(
+    client, user, token, monkeypatch, method, path, body
+):
+    def reset_and_verify_password(*arguments):
+        submit_form(client, token)
+        return verify_password(*arguments)
+
+    monkeypatch.setattr(credentials, "verify_password", reset_and_verify_password)
+
+    assert client.request(method, path, json=body, headers=user.headers).status_code == 403
 
 
 def test_link_works_once_under_concurrent_use(client, token):

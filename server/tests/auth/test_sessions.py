@@ -93,3 +93,13 @@ def test_session_id_of_another_user_is_refused(client, settings, user, other_use
     token = jwt.encode(claims, sessions.load_signing_key(settings), "HS256")
 
     assert get_token_error(client, replace(user, token=token)) == "session_expired"
+
+
+def test_renewal_of_a_session_that_was_revoked_meanwhile_is_refused(
+    client, session, settings, user
+):
+    authentication = sessions.authenticate_token(session, settings, user.token)
+    client.post("/auth/logout", headers=user.headers)
+
+    with pytest.raises(sessions.SessionExpiredError):
+        sessions.renew_session(session, settings, authentication)

@@ -1,12 +1,10 @@
 from fastapi import APIRouter
 
 from ninepocket.account.schemas import AccountDeletionRequest, AccountResponse
-from ninepocket.account.service import CurrentAccountDeleter, reauthenticate_user
-from ninepocket.auth.apple_accounts import OptionalAppleClient
+from ninepocket.account.service import CurrentAccountDeleter
 from ninepocket.auth.dependencies import CurrentUser
 from ninepocket.clock import to_epoch_milliseconds
 from ninepocket.rate_limits import REAUTHENTICATION_PER_USER, CurrentRateLimiter
-from ninepocket.settings import CurrentSettings
 
 router = APIRouter(prefix="/account", tags=["account"])
 
@@ -25,12 +23,10 @@ def get_account(user: CurrentUser) -> AccountResponse:
 def delete_account(
     body: AccountDeletionRequest,
     user: CurrentUser,
-    settings: CurrentSettings,
-    apple_client: OptionalAppleClient,
     rate_limiter: CurrentRateLimiter,
     deleter: CurrentAccountDeleter,
 ) -> None:
     """Deletes the account and all of its data. A failed re-authentication is a 403."""
     rate_limiter.enforce_limit(REAUTHENTICATION_PER_USER, str(user.id))
-    reauthenticate_user(settings, apple_client, user, body)
+    deleter.reauthenticate_user(user, body)
     deleter.delete_user(user)

@@ -5,7 +5,6 @@ from fastapi import Depends
 from sqlmodel import Session, col, delete
 
 from ninepocket.account.schemas import AccountDeletionRequest
-from ninepocket.auth.apple import AppleClient
 from ninepocket.auth.apple_accounts import (
     OptionalAppleClient,
     require_apple_client,
@@ -28,6 +27,18 @@ class AccountDeleter:
     settings: CurrentSettings
     apple_client: OptionalAppleClient
 
+    def reauthenticate_user(self, user: User, request: AccountDeletionRequest) -> None:
+        if request.apple_credential is not None:
+            apple_client = require_apple_client(self.apple_client)
+            identity = apple_client.verify_credential(request.apple_credential)
+            if identity.subject != user.apple_subject:
+                raise InvalidCredentialsError("Use the Apple account that you sign in with.")
+            store_apple_grant(user, identity)
+        elif request.password is not None:
+            confirm_password(self.session, self.settings, user, request.password)
+        else:
+            raise InvalidCredentialsError("Confirm with your password or with Apple.")
+
     def delete_user(self, user: User) -> None:
         """Delete the user, and through ON DELETE CASCADE every row that they own.
 
@@ -41,23 +52,6 @@ class AccountDeleter:
 
 
 CurrentAccountDeleter = Annotated[AccountDeleter, Depends()]
-
-
-def reauthenticate_user(
-    settings: ApiSettings,
-    apple_client: AppleClient | None,
-    user: User,
-    request: AccountDeletionRequest,
-) -> None:
-    if request.apple_credential is not None:
-        identity = require_apple_client(apple_client).verify_credential(request.apple_credential)
-        if identity.subject != user.apple_subject:
-            raise InvalidCredentialsError("Use the Apple account that you sign in with.")
-        store_apple_grant(user, identity)
-    elif request.password is not None:
-        confirm_password(settings, user, request.password)
-    else:
-        raise InvalidCredentialsError("Confirm with your password or with Apple.")
 
 
 def compose_deletion_mail(session: Session, settings: ApiSettings, user: User, email: str) -> Mail:

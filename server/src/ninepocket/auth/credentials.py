@@ -20,20 +20,29 @@ class InvalidCredentialsError(ApiError):
         super().__init__(403, "invalid_credentials", message)
 
 
+def is_current_password(
+    session: Session, settings: ApiSettings, user: User | None, password: str
+) -> bool:
+    """After a match, the user's row stays locked, so the password stays current."""
+    password_hash = user.password_hash if user else None
+    if not verify_password(settings, password, password_hash) or user is None:
+        return False
+    # Hashing is slow, and a reset may have committed meanwhile.
+    return lock_user(session, user.id).password_hash == password_hash
+
+
 def authenticate_password(
     session: Session, settings: ApiSettings, email: str, password: str
 ) -> User:
     user = find_user_by_email(session, email)
-    password_hash = user.password_hash if user else None
-    is_valid = verify_password(settings, password, password_hash)
-    # Hashing is slow: a reset that committed meanwhile must not be outlived by this sign-in.
-    if not is_valid or user is None or lock_user(session, user.id).password_hash != password_hash:
+    # The password is checked for an unknown email too, so that timing reveals no account.
+    if not is_current_password(session, settings, user, password) or user is None:
         raise InvalidCredentialsError("The email or password is incorrect.")
     return user
 
 
-def confirm_password(settings: ApiSettings, user: User, password: str) -> None:
-    if not verify_password(settings, password, user.password_hash):
+def confirm_password(session: Session, settings: ApiSettings, user: User, password: str) -> None:
+    if not is_current_password(session, settings, user, password):
         raise InvalidCredentialsError("The password is incorrect.")
 
 

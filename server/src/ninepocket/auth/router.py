@@ -79,9 +79,9 @@ def log_in_with_apple(
 
 @router.post("/refresh")
 def renew_token(
-    authentication: CurrentAuthentication, settings: CurrentSettings
+    authentication: CurrentAuthentication, session: DatabaseSession, settings: CurrentSettings
 ) -> SessionResponse:
-    return renew_session(settings, authentication)
+    return renew_session(session, settings, authentication)
 
 
 @router.post("/logout", status_code=204)
@@ -100,7 +100,7 @@ def change_password(
 ) -> SessionResponse:
     """Revokes every token of the account, and returns a new one for the caller."""
     rate_limiter.enforce_limit(rate_limits.REAUTHENTICATION_PER_USER, str(user.id))
-    confirm_password(settings, user, body.current_password)
+    confirm_password(session, settings, user, body.current_password)
     replace_password(session, settings, user, body.new_password)
     return start_session(session, settings, user)
 

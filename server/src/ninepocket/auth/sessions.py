@@ -60,8 +60,12 @@ def start_session(session: Session, settings: ApiSettings, user: User) -> Sessio
     return issue_token(settings, Authentication(user, auth_session))
 
 
-def renew_session(settings: ApiSettings, authentication: Authentication) -> SessionResponse:
+def renew_session(
+    session: Session, settings: ApiSettings, authentication: Authentication
+) -> SessionResponse:
     """Earlier tokens stay valid until their own expiry, so a lost response signs nobody out."""
+    if session.get(AuthSession, authentication.auth_session.id, with_for_update=True) is None:
+        raise SessionExpiredError
     authentication.auth_session.expires_at = get_current_time() + SESSION_LIFETIME
     return issue_token(settings, authentication)
 
