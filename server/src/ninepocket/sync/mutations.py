@@ -5,7 +5,7 @@ from typing import Annotated, Literal, Self
 from pydantic import ConfigDict, Field, model_validator
 from pydantic.json_schema import SkipJsonSchema
 
-from ninepocket.auth.schemas import MAX_DISPLAY_NAME_LENGTH
+from ninepocket.auth.schemas import DisplayName
 from ninepocket.schemas import STORABLE_TEXT, ApiModel
 from ninepocket.sync.rows import (
     DeckCardKey,
@@ -33,7 +33,6 @@ EntryQuantity = Annotated[int, Field(ge=0, le=MAX_ENTRY_QUANTITY)]
 ListQuantity = Annotated[int, Field(ge=0, le=MAX_LIST_QUANTITY)]
 Name = Annotated[str, Field(min_length=1, max_length=MAX_NAME_LENGTH), STORABLE_TEXT]
 Note = Annotated[str, Field(max_length=MAX_NOTE_LENGTH), STORABLE_TEXT]
-DisplayName = Annotated[str, Field(min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH), STORABLE_TEXT]
 # The default of a field whose column is not nullable.
 Absent = SkipJsonSchema[None]
 NULLABLE_FIELD_NAMES = {"purchase_price_cents", "purchase_currency", "note", "max_price_cents"}
