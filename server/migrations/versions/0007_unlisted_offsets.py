@@ -1,4 +1,7 @@
-"""Record which printings of a price block were absent from that day's feed."""
+"""Record which printings of a price block were absent from that day's feed.
+
+Existing blocks cannot tell an absent printing from an unpriced one, and count it as unpriced.
+"""
 
 import sqlalchemy as sa
 from alembic import op

@@ -37,7 +37,7 @@ def create_production_app() -> FastAPI:
     settings = ProductionSettings()
     configure_logging(settings.log_level)
     app = create_app(settings)
-    # Otherwise each full collection visits every imported object, which stalls a request.
+    # Otherwise each full garbage collection visits every imported object, which stalls a request.
     gc.freeze()
     return app
 

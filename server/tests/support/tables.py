@@ -1,8 +1,10 @@
-from ninepocket.database import get_engine
+from ninepocket.catalogue.summaries import refresh_printing_summaries
+from ninepocket.database import open_session
 from ninepocket.models import metadata
 
 
 def delete_all_rows():
-    with get_engine().begin() as connection:
+    with open_session() as session:
         for table in reversed(metadata.sorted_tables):
-            connection.execute(table.delete())
+            session.exec(table.delete())
+        refresh_printing_summaries(session)

@@ -12,6 +12,12 @@ def get_latest_import(session: Session) -> CatalogueImport | None:
     return session.exec(statement).first()
 
 
+def get_catalogue_version(session: Session) -> int:
+    """Return 0 before the first import."""
+    latest_import = get_latest_import(session)
+    return latest_import.version if latest_import else 0
+
+
 def list_sets(session: Session) -> Sequence[CardSet]:
     statement = select(CardSet).order_by(col(CardSet.released_at).desc(), col(CardSet.set_code))
     return session.exec(statement).all()

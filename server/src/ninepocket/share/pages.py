@@ -28,7 +28,7 @@ def show_binder(
     settings: CurrentSettings,
     background_tasks: BackgroundTasks,
 ) -> Response:
-    # The snapshot and the edits after it are read by separate statements, which must agree.
+    # `load_binder` needs this level, which must be set before the first statement.
     session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     owner_id = find_link_owner_id(session, share_id)
     if owner_id is None:

@@ -10,7 +10,7 @@ from sqlalchemy import text
 from sqlmodel import Session, col, delete, select
 
 from ninepocket.auth.models import User
-from ninepocket.catalogue.queries import get_latest_import
+from ninepocket.catalogue.queries import get_catalogue_version
 from ninepocket.database import configure_collection_planner, open_session
 from ninepocket.share.models import BinderSnapshot, BinderSnapshotLine, ShareLink
 from ninepocket.sync.models import Entry
@@ -52,11 +52,6 @@ INSERT_LINES_SQL = f"""
 """
 
 
-def get_catalogue_version(session: Session) -> int:
-    latest_import = get_latest_import(session)
-    return latest_import.version if latest_import else 0
-
-
 def find_changed_card_ids(session: Session, user_id: UUID) -> list[UUID] | None:
     """Return the printings edited after the user's snapshot, or None if no snapshot is usable."""
     snapshot = session.get(BinderSnapshot, user_id)
@@ -94,7 +89,7 @@ def refresh_snapshot(user_id: UUID) -> None:
         if find_changed_card_ids(session, user_id) is not None:
             return
         delete_snapshot(session, user_id)
-        # Read before the entries, so that a concurrent write counts as later than the snapshot.
+        # Read before the lines, so that a concurrent push or import counts as later than them.
         snapshot = BinderSnapshot(
             user_id=user_id,
             sync_version=session.exec(select(User.sync_version).where(User.id == user_id)).one(),

@@ -1,4 +1,4 @@
-"""SQL fragments for statements that join `entries`, `printings` and `price_blocks`."""
+"""SQL fragments for statements that join entries to their printings' prices and price blocks."""
 
 from ninepocket.valuation.models import BLOCK_SIZE
 
