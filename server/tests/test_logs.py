@@ -1,6 +1,7 @@
 import io
 import json
 import logging
+from smtplib import SMTPRecipientsRefused
 
 import pytest
 from sqlalchemy.exc import IntegrityError
@@ -42,6 +43,20 @@ def test_access_log_contains_no_secret(client, outbox, user, log_stream):
 
     assert len(log_stream.getvalue().splitlines()) == 5
     assert [secret for secret in secrets if secret in log_stream.getvalue()] == []
+
+
+def test_mail_failure_is_logged_without_the_recipient(
+    client, outbox, user, log_stream, monkeypatch
+):
+    async def refuse_recipient(mail):
+        raise SMTPRecipientsRefused({mail.recipient: (550, b"Unknown user")})
+
+    monkeypatch.setattr(outbox, "send_mail", refuse_recipient)
+
+    client.post("/auth/password-reset", json={"email": user.email})
+
+    assert "SMTPRecipientsRefused" in log_stream.getvalue()
+    assert user.email not in log_stream.getvalue()
 
 
 def test_sql_error_is_logged_without_its_values(session, user, log_stream):

@@ -1,8 +1,14 @@
+import json
+import subprocess
+import sys
+
+import httpx
 import pytest
 from fastapi.testclient import TestClient
 
 from ninepocket.main import create_app
 from ninepocket.production import ProductionSettings, main
+from tests.support.sockets import reserve_closed_port
 
 
 @pytest.fixture(autouse=True)
@@ -44,3 +50,22 @@ def test_production_has_no_development_route(path):
     client = TestClient(create_app(ProductionSettings()))
 
     assert client.get(path).status_code == 404
+
+
+def test_running_api_logs_a_request_without_its_url(monkeypatch):
+    with reserve_closed_port() as port:
+        monkeypatch.setenv("API_PORT", str(port))
+    monkeypatch.setenv("API_PROCESS_COUNT", "1")
+    command = [sys.executable, "-m", "ninepocket.production"]
+    # The transport retries until the process listens.
+    client = httpx.Client(transport=httpx.HTTPTransport(retries=8))
+
+    with client, subprocess.Popen(command, stderr=subprocess.PIPE, text=True) as process:
+        try:
+            client.get(f"http://127.0.0.1:{port}/reset-password?token=mailed-secret")
+        finally:
+            process.terminate()
+        log = process.stderr.read()
+
+    assert "/reset-password" in [json.loads(line).get("route") for line in log.splitlines()]
+    assert "mailed-secret" not in log

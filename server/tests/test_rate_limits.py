@@ -65,10 +65,28 @@ def test_ipv6_addresses_of_one_network_share_a_limit(app):
     assert count_allowed_requests(send_request) == rate_limits.SIGN_IN_PER_ADDRESS.request_count
 
 
-def test_reauthentication_is_limited_per_user(client, user):
+def test_account_deletion_is_limited_per_user(client, user):
     count = count_allowed_requests(lambda _: delete_account(client, user, password="incorrect"))
 
     assert count == rate_limits.REAUTHENTICATION_PER_USER.request_count
+
+
+def test_password_change_is_limited_per_user(client, user):
+    body = {"currentPassword": "incorrect", "newPassword": PASSWORD}
+
+    count = count_allowed_requests(
+        lambda _: client.post("/auth/password", json=body, headers=user.headers)
+    )
+
+    assert count == rate_limits.REAUTHENTICATION_PER_USER.request_count
+
+
+def test_turning_sharing_on_is_limited_per_user(client, user):
+    body = {"shareId": "AbCdEf123456"}
+
+    count = count_allowed_requests(lambda _: client.post("/share", json=body, headers=user.headers))
+
+    assert count == rate_limits.SHARING_PER_USER.request_count
 
 
 def test_limit_is_shared_between_processes(client, settings):

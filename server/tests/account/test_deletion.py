@@ -1,9 +1,11 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 from uuid import UUID, uuid4
 
 import pytest
 from sqlalchemy import Text, cast, func, select
 
+from ninepocket.auth import email_tokens
+from ninepocket.clock import get_current_time
 from ninepocket.models import metadata
 from tests.support.accounts import delete_account, get_token_error, log_in, sign_up
 from tests.support.mail import get_mailed_url, request_deletion_token, request_reset_token
@@ -123,6 +125,20 @@ def test_used_link_cannot_delete_a_new_account_with_the_same_email(client, outbo
 
     assert client.post("/delete-account/confirm", data=form).status_code == 410
     assert get_token_error(client, new_user) is None
+
+
+def test_mailed_link_expires_after_an_hour(client, outbox, user, monkeypatch):
+    form = {"token": request_deletion_token(client, outbox, user.email)}
+    later_time = get_current_time() + timedelta(minutes=61)
+    monkeypatch.setattr(email_tokens, "get_current_time", lambda: later_time)
+
+    assert client.post("/delete-account/confirm", data=form).status_code == 410
+    assert get_token_error(client, user) is None
+
+
+@pytest.mark.parametrize("method", ["GET", "POST"])
+def test_confirmation_without_a_token_is_refused(client, method):
+    assert client.request(method, "/delete-account/confirm").status_code == 422
 
 
 def test_reset_token_cannot_delete_the_account(client, outbox, user):

@@ -1,11 +1,12 @@
 """A change that commits during a view of a binder is either absent from the page or whole."""
 
 import pytest
+from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
 from sqlmodel import select
 
 from ninepocket.auth.models import User
-from ninepocket.database import open_session
+from ninepocket.database import get_engine, open_session
 from ninepocket.share import binder
 from ninepocket.share.service import revoke_link
 from tests.share.conftest import BINDER_PATH
@@ -71,3 +72,11 @@ def test_revocation_locks_the_user_as_account_deletion_does(session, user):
 
     with open_session() as other_session, pytest.raises(OperationalError, match="obtain lock"):
         other_session.exec(select(User).with_for_update(nowait=True))
+
+
+def test_view_returns_its_connection_with_the_default_isolation_level(client, session):
+    get_engine().dispose()
+
+    client.get(BINDER_PATH)
+
+    assert session.scalar(text("SHOW transaction_isolation")) == "read committed"

@@ -1,8 +1,9 @@
 import pytest
 from fastapi import WebSocketDisconnect
 
+from ninepocket.sync import live_updates
 from ninepocket.sync.live_updates import UNAUTHORIZED_CLOSE_CODE
-from tests.support.accounts import PASSWORD
+from tests.support.accounts import delete_account
 from tests.support.sync import build_increment, push_changes
 
 
@@ -43,6 +44,13 @@ def test_an_invalid_token_closes_the_socket(client, message):
         assert receive_close_code(socket) == UNAUTHORIZED_CLOSE_CODE
 
 
+def test_a_socket_that_sends_no_token_is_closed(client, monkeypatch):
+    monkeypatch.setattr(live_updates, "TOKEN_TIMEOUT_SECONDS", 0)
+
+    with client.websocket_connect("/sync/live") as socket:
+        assert receive_close_code(socket) == UNAUTHORIZED_CLOSE_CODE
+
+
 def test_signing_out_closes_the_socket(client, user, socket):
     client.post("/auth/logout", headers=user.headers)
 
@@ -50,6 +58,6 @@ def test_signing_out_closes_the_socket(client, user, socket):
 
 
 def test_deleting_the_account_closes_the_socket(client, user, socket):
-    client.request("DELETE", "/account", json={"password": PASSWORD}, headers=user.headers)
+    delete_account(client, user)
 
     assert receive_close_code(socket) == UNAUTHORIZED_CLOSE_CODE
