@@ -186,3 +186,18 @@ test('the size limit is 64 MB', () => {
   expect(() => validateFileSize(64 * 1024 * 1024)).not.toThrow();
   expect(() => validateFileSize(64 * 1024 * 1024 + 1)).toThrow('64 MB');
 });
+
+test('a Cardmarket file has numbered languages and seven grades', async () => {
+  const rows = await parseValues([
+    'idProduct;English Name;Exp.;idLanguage;Condition;Foil?;Amount',
+    '400001;Opt;ELD;3;PL;X;2',
+  ]);
+  expect(rows).toMatchObject([
+    {
+      reference: { setCode: 'ELD', finish: 'foil' },
+      language: 'de',
+      condition: 'HP',
+      exclusion: null,
+    },
+  ]);
+});

@@ -100,6 +100,13 @@ test.each([
   ['Français', 'fr'],
   ['', null],
   ['Klingon', undefined],
+  ['1', 'en'],
+  ['1.0', 'en'],
+  ['3', 'de'],
+  ['6', 'zhs'],
+  ['11', 'zht'],
+  ['0', undefined],
+  ['12', undefined],
 ])('parseLanguage(%p) is %p', (text, expected) => {
   expect(parseLanguage(text)).toBe(expected);
 });

@@ -17,7 +17,7 @@ export const COLUMN_ALIASES = {
   foilQuantity: 'foilqty foilquantity foilcount foilcopies qtyfoil quantityfoil',
   cardId: 'scryfallid scryfalluuid jsonid id',
   tcgplayerId: 'tcgplayerproductid tcgplayerid tcgid productid',
-  setCode: 'setcode editioncode expansioncode setid setabbreviation code',
+  setCode: 'setcode editioncode expansioncode setid setabbreviation code exp',
   setName:
     'setname editionname expansionname set edition expansion cardset expname extension edicion edizione edicao',
   collectorNumber:
@@ -25,7 +25,7 @@ export const COLUMN_ALIASES = {
   finish: 'finish foil isfoil printing foiling foiled foils premium extras',
   condition:
     'condition cardcondition cond grade quality zustand etat estado condicion condizione condicao',
-  language: 'language cardlanguage lang sprache langue idioma lingua',
+  language: 'language cardlanguage idlanguage lang sprache langue idioma lingua',
   location:
     'location bindername foldername listname binder box folder storage storagelocation storedin',
   locationType: 'locationtype bindertype listtype',
@@ -75,7 +75,14 @@ export const SEVEN_GRADE_SPELLINGS = indexSpellings<Condition>({
   MP: 'lightplayed lp',
   HP: 'played pl',
 });
-export const SEVEN_GRADE_HEADERS = ['manaboxid', 'bindertype', 'pricebought', 'expansioncode'];
+export const SEVEN_GRADE_HEADERS = [
+  'manaboxid',
+  'bindertype',
+  'pricebought',
+  'expansioncode',
+  'idproduct',
+  'idlanguage',
+];
 export const SEVEN_GRADE_PATTERN = /^(near_?mint|light[_ ]?played|excellent|ex|gd|po)$/i;
 export const FIVE_GRADE_PATTERN = /^(mp|hp|dmg)$|(light|moderate|heavi)ly/i;
 
@@ -100,6 +107,21 @@ export const LANGUAGE_SPELLINGS = indexSpellings<Language>({
   qya: 'qya quenya elvish',
   dw: 'dw dwarvish',
 });
+
+/** Cardmarket's `idLanguage` 1 to 11, in order. */
+export const NUMBERED_LANGUAGES: readonly Language[] = [
+  'en',
+  'fr',
+  'de',
+  'es',
+  'it',
+  'zhs',
+  'ja',
+  'pt',
+  'ru',
+  'ko',
+  'zht',
+];
 
 /** Values of a location type column whose rows need not be owned cards. */
 export const LIST_TYPES = ['list', 'wishlist', 'wantlist', 'wants', 'wanted'];
