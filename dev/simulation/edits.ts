@@ -1,5 +1,5 @@
 /** Chooses the edits of a history, performs them through the app's write functions and reads back. */
-import { desc, gt } from 'drizzle-orm';
+import { gt } from 'drizzle-orm';
 import { v5 as uuidV5 } from 'uuid';
 import type { Mutation } from '../../src/domain/sync/mutations';
 import { buildEntryKey } from '../../src/domain/sync/rowKeys';
@@ -12,9 +12,9 @@ import {
   updateEntryDetails,
 } from '../../src/services/collection/entryWrites';
 import type { Database, Transaction } from '../../src/services/database/database';
-import { outbox } from '../../src/services/database/schema/outbox';
 import { decks, entries } from '../../src/services/database/schema/userData';
 import { commitMutations } from '../../src/services/sync/commitMutations';
+import { readOutboxBatch } from '../../src/services/sync/outbox';
 import type { Snapshot, UserEdit } from './oracle';
 import type { Random } from './random';
 
@@ -100,11 +100,11 @@ function writeEdit(tx: Transaction, edit: UserEdit): Promise<unknown> {
 export function performEdit(database: Database, edit: UserEdit): Promise<Mutation> {
   return database.transaction(async tx => {
     await writeEdit(tx, edit);
-    const [row] = await tx.select().from(outbox).orderBy(desc(outbox.sequence)).limit(1);
-    if (!row) {
+    const mutation = (await readOutboxBatch(tx, Number.MAX_SAFE_INTEGER))?.mutations.at(-1);
+    if (!mutation) {
       throw new Error(`The edit queued no mutation: ${JSON.stringify(edit)}`);
     }
-    return row.mutation;
+    return mutation;
   });
 }
 

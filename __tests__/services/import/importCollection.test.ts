@@ -1,8 +1,11 @@
 import { gt, sql } from 'drizzle-orm';
 import { computeFingerprint } from '../../../src/domain/import/fingerprint';
+import { isIncluded } from '../../../src/domain/import/importRows';
 import { getCollectionTotals } from '../../../src/services/collection/collectionQueries';
 import type { Database } from '../../../src/services/database/database';
+import { locationTotals, ownedEntries } from '../../../src/services/database/schema/ownedEntries';
 import { entries } from '../../../src/services/database/schema/userData';
+import { importCollection } from '../../../src/services/import/importCollection';
 import { listImports, undoImport } from '../../../src/services/import/importHistory';
 import { listLocations } from '../../../src/services/locations/locationQueries';
 import { createLocation } from '../../../src/services/locations/locationWrites';
@@ -29,6 +32,10 @@ function listEntries() {
     .from(entries)
     .where(gt(entries.quantity, 0))
     .orderBy(entries.finish);
+}
+
+function listSchema() {
+  return database.reader.values(sql`SELECT sql FROM sqlite_schema ORDER BY name`);
 }
 
 test('two printings of a card are two entries with their own prices', async () => {
@@ -104,21 +111,86 @@ test('more locations than an account can hold are refused', async () => {
   await expect(importLines(database, ['Name,Location', ...lines])).rejects.toThrow('10,000');
 });
 
-test('an import past the entry limit of an account, which counts deleted entries, is refused', async () => {
-  await database.transaction(tx =>
-    tx.run(sql`
-      WITH RECURSIVE ids(id) AS (SELECT 1000001 UNION ALL SELECT id + 1 FROM ids LIMIT 1000000)
-      INSERT INTO entries SELECT id, '', '', '', '', NULL, 0, 1, NULL, NULL, NULL, 0, 0 FROM ids`),
-  );
-  await expect(importLines(database, ['Name', 'Lightning Bolt'])).rejects.toThrow('1,000,000');
-  expect(await listEntries()).toEqual([]);
-}, 60_000);
+describe('an account with 1,000,000 entries, deleted ones included', () => {
+  beforeEach(async () => {
+    await importLines(database, ['Name', 'Lightning Bolt']);
+    await database.transaction(tx =>
+      tx.run(sql`
+        WITH RECURSIVE ids(id) AS (SELECT 1000001 UNION ALL SELECT id + 1 FROM ids LIMIT 999999)
+        INSERT INTO entries SELECT id, '', '', '', '', NULL, 0, 1, NULL, NULL, NULL, 0, 0 FROM ids`),
+    );
+  }, 60_000);
 
-test('an import into an empty collection keeps every index', async () => {
-  const listSchema = () => database.reader.values(sql`SELECT sql FROM sqlite_schema ORDER BY name`);
+  test('refuses a new entry before the first batch is written', async () => {
+    const rows = await previewLines(database, ['Name,Foil', 'Lightning Bolt,yes']);
+    const request = { fileName: 'cards.csv', fingerprint: '', rows: rows.filter(isIncluded) };
+    const onProgress = jest.fn(ignoreProgress);
+    await expect(
+      database.transaction(tx => importCollection(tx, request, onProgress)),
+    ).rejects.toThrow('1,000,000');
+    expect(onProgress).not.toHaveBeenCalled();
+  });
+
+  test('accepts copies of an entry that it has', async () => {
+    await importLines(database, ['Name', 'Lightning Bolt']);
+    expect(await listEntries()).toMatchObject([{ quantity: 2 }]);
+  });
+});
+
+test('an import into an empty collection keeps every index and trigger', async () => {
   const expectedSchema = await listSchema();
   await importLines(database, ['Name', 'Lightning Bolt']);
   expect(await listSchema()).toEqual(expectedSchema);
+});
+
+test('an import that fails between batches keeps every index and trigger', async () => {
+  const expectedSchema = await listSchema();
+  const rows = await previewLines(database, ['Name', 'Lightning Bolt']);
+  const request = { fileName: 'cards.csv', fingerprint: '', rows: rows.filter(isIncluded) };
+  await expect(
+    database.transaction(tx =>
+      importCollection(tx, request, () => Promise.reject(new Error('stop'))),
+    ),
+  ).rejects.toThrow('stop');
+  expect(await listSchema()).toEqual(expectedSchema);
+});
+
+test('an import larger than the collection lists its new, existing and deleted entries once', async () => {
+  const header = 'Count,Name,Condition,Location';
+  await importLines(database, [header, '1,Lightning Bolt,NM,']);
+  const undoneImport = await importLines(database, [header, '9,Lightning Bolt,LP,']);
+  await database.transaction(tx => undoImport(tx, undoneImport.id, ignoreProgress));
+  await insertPrinting(database, { name: 'Opt', nonfoilCents: null });
+
+  await importLines(database, [
+    header,
+    '2,Lightning Bolt,NM,',
+    '4,Lightning Bolt,LP,',
+    '5,Opt,NM,Trades',
+  ]);
+
+  expect(
+    await database.reader.select().from(ownedEntries).orderBy(ownedEntries.quantity),
+  ).toMatchObject([
+    { quantity: 3, normalizedName: 'lightning bolt' },
+    { quantity: 4, normalizedName: 'lightning bolt' },
+    { quantity: 5, normalizedName: 'opt' },
+  ]);
+  expect(
+    await database.reader.select().from(locationTotals).orderBy(locationTotals.locationKey),
+  ).toMatchObject([
+    { locationKey: '', entryCount: 2, copyCount: 7, unpricedCopyCount: 0, valueCents: 700 },
+    { entryCount: 1, copyCount: 5, unpricedCopyCount: 5, valueCents: 0 },
+  ]);
+});
+
+test('an import smaller than the collection updates the totals', async () => {
+  await importLines(database, ['Name,Condition', 'Lightning Bolt,NM', 'Lightning Bolt,LP']);
+  await importLines(database, ['Name,Condition', 'Lightning Bolt,HP']);
+  expect(await getCollectionTotals(database.reader)).toMatchObject({
+    entryCount: 3,
+    valueCents: 300,
+  });
 });
 
 test('undoing an import removes its copies and locations, and keeps a later import', async () => {

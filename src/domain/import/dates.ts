@@ -100,10 +100,11 @@ export function parseDate(text: string, columnOrder?: DateOrder): number | undef
   if (UNIX_TIME_PATTERN.test(text)) {
     return Number(text.padEnd(13, '0'));
   }
-  const parts = parseDateParts(removeTime(text), columnOrder);
+  const timeMatch = TIME_PATTERN.exec(text);
+  const parts = parseDateParts(text.replace(timeMatch?.[0] ?? '', '').trim(), columnOrder);
   if (!parts || !isExists(parts[0], parts[1] - 1, parts[2])) {
     return undefined;
   }
-  const timestamp = toTimestamp(parts, TIME_PATTERN.exec(text) ?? []);
+  const timestamp = toTimestamp(parts, timeMatch ?? []);
   return timestamp >= 0 ? timestamp : undefined;
 }

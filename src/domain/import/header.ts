@@ -10,6 +10,10 @@ const SEARCHED_CHARACTER_COUNT = 50_000;
 const UNSPECIFIC_NUMBER_KEYS = ['number', 'no', 'num', 'nr', 'nummer', 'numero'];
 /** A remark such as “(USD)”. In “Quantity (Foil)” the parentheses belong to the name. */
 const LABEL_REMARK_PATTERN = /\((?!(?:non.?)?foil\)).*\)|\[.*\]/i;
+const FIELD_ALIASES = Object.entries(COLUMN_ALIASES).map(([field, aliases]) => ({
+  field: field as Field,
+  aliases: aliases.split(' '),
+}));
 
 export interface Header {
   lineIndex: number;
@@ -24,8 +28,8 @@ function parseHeader(line: string, lineIndex: number, delimiter: string): Header
   const labels = cells.map(cell => cell.trim());
   const keys = labels.map(label => toVocabularyKey(label.replace(LABEL_REMARK_PATTERN, '')));
   const columnIndexes: Header['columnIndexes'] = {};
-  for (const [field, aliases] of Object.entries(COLUMN_ALIASES) as [Field, string][]) {
-    const alias = aliases.split(' ').find(candidate => keys.includes(candidate));
+  for (const { field, aliases } of FIELD_ALIASES) {
+    const alias = aliases.find(candidate => keys.includes(candidate));
     if (alias) {
       columnIndexes[field] = keys.indexOf(alias);
     }

@@ -2,9 +2,11 @@
 export function memoizeByText<Result>(compute: (text: string) => Result): (text: string) => Result {
   const results = new Map<string, Result>();
   return text => {
-    if (!results.has(text)) {
-      results.set(text, compute(text));
+    let result = results.get(text);
+    if (result === undefined && !results.has(text)) {
+      result = compute(text);
+      results.set(text, result);
     }
-    return results.get(text) as Result;
+    return result as Result;
   };
 }

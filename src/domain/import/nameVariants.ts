@@ -2,7 +2,7 @@ import { normalizeName } from '../normalizeName';
 
 const NON_PLAYABLE_SUFFIX_PATTERN = / (?:(?:double[- ]sided )?token|art card)$/i;
 
-interface NameVariant {
+export interface NameVariant {
   normalizedName: string;
   /** True when the name says that it is a token or an art card. */
   isNonPlayable: boolean;

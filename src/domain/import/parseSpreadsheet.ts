@@ -2,7 +2,8 @@ import { forEachBatch, scaleProgress } from './batches';
 import { resolveColumnFormats } from './columnFormats';
 import { readCsvRecords } from './csvRecords';
 import { describeHeader, validateFinishColumn, validateHeader, type Header } from './header';
-import { getCell, RecordConverter } from './RecordConverter';
+import { RecordConverter } from './RecordConverter';
+import { listDistinctValues } from './recordFields';
 import { isSevenGradeScale } from './terms';
 import type { ParsedFile, ParseOptions, ProgressCallback, SourceRow } from './types';
 import type { Field } from './vocabulary';
@@ -15,9 +16,7 @@ export async function parseSpreadsheet(
 ): Promise<ParsedFile> {
   validateHeader(header);
   const records = await readCsvRecords(text, header, scaleProgress(onProgress, 0, 0.5));
-  const listDistinctCells = (field: Field): string[] => [
-    ...new Set(records.map(record => getCell(record, header, field))),
-  ];
+  const listDistinctCells = (field: Field): string[] => listDistinctValues(records, header, field);
   validateFinishColumn(header, listDistinctCells('finish'));
   const { ambiguity, ...formats } = resolveColumnFormats(
     listDistinctCells('addedAt'),
@@ -29,7 +28,9 @@ export async function parseSpreadsheet(
 
   const rows: SourceRow[] = [];
   await forEachBatch(records, scaleProgress(onProgress, 0.5, 1), batch => {
-    rows.push(...batch.flatMap(record => converter.convert(record)));
+    for (const record of batch) {
+      rows.push(...converter.convert(record));
+    }
   });
   return { rows, deckName: null, ambiguity, notices: describeHeader(header) };
 }

@@ -97,12 +97,7 @@ export function prepareDraft(draft: MutationDraft, rows: AffectedRows): Mutation
     case 'increment': {
       const delta = Math.max(draft.delta, -ownedCount);
       assertEntry(ownedCount + delta, draft.fields);
-      return {
-        ...draft,
-        key: buildEntryKey(draft.key),
-        delta,
-        fields: omitUndefined(draft.fields),
-      };
+      return { ...draft, key: buildEntryKey(draft.key), delta };
     }
     case 'move': {
       const quantity = Math.min(draft.quantity, ownedCount);

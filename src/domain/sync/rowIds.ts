@@ -10,8 +10,11 @@ const ROW_ID_NAMESPACE = parseUuid('7c1f3b52-9d0e-4a6b-8f27-5e4c9a1d6b30');
 /** The id of every account's single settings row. */
 export const SETTINGS_ID = '00000000-0000-4000-8000-000000000001';
 
+/** It is native, whereas uuid encodes a string in JavaScript. */
+const textEncoder = new TextEncoder();
+
 function deriveRowId(...keyParts: (string | null)[]): string {
-  return uuidV5(keyParts.join('/'), ROW_ID_NAMESPACE);
+  return uuidV5(textEncoder.encode(keyParts.join('/')), ROW_ID_NAMESPACE);
 }
 
 export function getEntryId(key: EntryKey): string {

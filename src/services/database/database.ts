@@ -5,8 +5,13 @@ import { SerialQueue } from '../SerialQueue';
 /** A Drizzle query builder. Raw SQL returns rows as arrays through `values`. */
 export type Queryable = Omit<SqliteRemoteDatabase, 'transaction' | 'batch' | 'get'>;
 
-/** A query builder inside a transaction, with the device time at which the transaction began. */
-export type Transaction = Queryable & { startedAt: number };
+/** A query builder inside a transaction. */
+export type Transaction = Queryable & {
+  /** The device time at which the transaction began. */
+  startedAt: number;
+  /** Runs SQL text without the query builder. */
+  execute: SqlDriver['execute'];
+};
 
 export interface PageRange {
   offset: number;
@@ -44,14 +49,17 @@ export class Database {
   /** Runs `callback` atomically, then reports the tables that its statements wrote. */
   async transaction<Result>(callback: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const tableNames = new Set<string>();
-    const queryable = createQueryable((sql, parameters) => {
+    const execute: SqlDriver['execute'] = (sql, parameters) => {
       for (const [, tableName = ''] of sql.matchAll(WRITTEN_TABLE_PATTERN)) {
         tableNames.add(tableName);
       }
       return this.driver.execute(sql, parameters);
-    });
+    };
+    const queryable = createQueryable(execute);
     const result = await this.queue.enqueue(() =>
-      this.runAtomically(() => callback(Object.assign(queryable, { startedAt: this.getTime() }))),
+      this.runAtomically(() =>
+        callback(Object.assign(queryable, { startedAt: this.getTime(), execute })),
+      ),
     );
     if (tableNames.size > 0) {
       this.listeners.forEach(listener => listener(tableNames));

@@ -1,4 +1,4 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import { format } from 'date-fns/format';
 import {
   formatDecklist,
@@ -18,6 +18,7 @@ import { getRemainingQuantity } from '../../domain/wanted/wantedStatus';
 import type { TextFile } from '../../platform/device';
 import type { Queryable } from '../database/database';
 import { buildInListSql } from '../database/printingSql';
+import { readJsonValue } from '../database/readJsonValue';
 import { cards, printings, sets } from '../database/schema/catalogue';
 import { ownedEntries } from '../database/schema/ownedEntries';
 import { entries, locations } from '../database/schema/userData';
@@ -41,43 +42,48 @@ const ENTRY_ORDER = [
   ownedEntries.entryId,
 ];
 
-async function listSortedEntryIds(db: Queryable, entryIds?: readonly string[]): Promise<string[]> {
-  const rows = await db
-    .select({ entryId: ownedEntries.entryId })
-    .from(ownedEntries)
-    .where(entryIds && buildInListSql(ownedEntries.entryId, entryIds))
-    .orderBy(...ENTRY_ORDER);
-  return rows.map(row => row.entryId);
+const EXPORT_COLUMNS: Record<keyof ExportEntry, SQLWrapper> = {
+  cardId: entries.cardId,
+  finish: entries.finish,
+  condition: entries.condition,
+  language: entries.language,
+  quantity: entries.quantity,
+  isPrintingCertain: sql`json(iif(${entries.isPrintingCertain}, 'true', 'false'))`,
+  purchasePriceCents: entries.purchasePriceCents,
+  purchaseCurrency: entries.purchaseCurrency,
+  note: entries.note,
+  addedAt: entries.addedAt,
+  name: cards.name,
+  setCode: printings.setCode,
+  setName: sets.name,
+  collectorNumber: printings.collectorNumber,
+  rarity: printings.rarity,
+  locationName: locations.name,
+  locationKind: locations.kind,
+};
+
+function listSortedEntryIds(db: Queryable, entryIds?: readonly string[]): Promise<string[]> {
+  return readJsonValue(
+    db,
+    sql`SELECT json_group_array(${ownedEntries.entryId} ORDER BY ${sql.join(ENTRY_ORDER, sql`, `)})
+      FROM ${ownedEntries} WHERE ${entryIds ? buildInListSql(ownedEntries.entryId, entryIds) : sql`true`}`,
+  );
 }
 
+/** Returns those of `entryIds` that still have copies, in the same order. */
 function listExportEntries(db: Queryable, entryIds: string[]): Promise<ExportEntry[]> {
-  return db
-    .select({
-      cardId: entries.cardId,
-      finish: entries.finish,
-      condition: entries.condition,
-      language: entries.language,
-      quantity: entries.quantity,
-      isPrintingCertain: entries.isPrintingCertain,
-      purchasePriceCents: entries.purchasePriceCents,
-      purchaseCurrency: entries.purchaseCurrency,
-      note: entries.note,
-      addedAt: entries.addedAt,
-      name: cards.name,
-      setCode: printings.setCode,
-      setName: sql<string | null>`${sets.name}`.as('set_name'),
-      collectorNumber: printings.collectorNumber,
-      rarity: printings.rarity,
-      locationName: sql<string | null>`${locations.name}`.as('location_name'),
-      locationKind: locations.kind,
-    })
-    .from(entries)
-    .leftJoin(printings, eq(printings.cardId, entries.cardId))
-    .leftJoin(cards, eq(cards.oracleId, printings.oracleId))
-    .leftJoin(sets, eq(sets.setCode, printings.setCode))
-    .leftJoin(locations, eq(locations.id, entries.locationId))
-    .where(and(buildInListSql(entries.id, entryIds), gt(entries.quantity, 0)))
-    .orderBy(cards.normalizedName, printings.setCode, printings.collectorSortKey, entries.id);
+  const fields = Object.entries(EXPORT_COLUMNS).map(([name, column]) => sql`${name}, ${column}`);
+  return readJsonValue(
+    db,
+    sql`SELECT json_group_array(json_object(${sql.join(fields, sql`, `)}) ORDER BY ids.key)
+      FROM json_each(${JSON.stringify(entryIds)}) AS ids
+      CROSS JOIN ${entries} ON ${entries.id} = ids.value
+      LEFT JOIN ${printings} ON ${printings.cardId} = ${entries.cardId}
+      LEFT JOIN ${cards} INDEXED BY card_summaries ON ${cards.oracleId} = ${printings.oracleId}
+      LEFT JOIN ${sets} ON ${sets.setCode} = ${printings.setCode}
+      LEFT JOIN ${locations} ON ${locations.id} = ${entries.locationId}
+      WHERE ${entries.quantity} > 0`,
+  );
 }
 
 export async function exportCollection(

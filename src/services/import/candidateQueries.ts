@@ -3,6 +3,7 @@ import type { SetIdentity } from '../../domain/import/SetResolver';
 import type { CandidatePrinting } from '../../domain/import/types';
 import type { Finish } from '../../domain/types/catalogue';
 import type { Queryable } from '../database/database';
+import { readJsonValue } from '../database/readJsonValue';
 import { buildInListSql } from '../database/printingSql';
 import { cards, printings, sets } from '../database/schema/catalogue';
 
@@ -13,79 +14,105 @@ interface AlternativeName {
   cardId: string | null;
 }
 
-type CandidateTuple = [
+/** A card with all of its printings. */
+export interface CandidateCard {
+  oracleId: string;
+  normalizedName: string;
+  printings: CandidatePrinting[];
+}
+
+export type NumberPair = [setCode: string, collectorNumber: string];
+
+type CardTuple = [oracleId: string, name: string, isPlayable: number];
+
+type PrintingTuple = [
   cardId: string,
-  oracleId: string,
-  name: string,
   setCode: string,
   collectorNumber: string,
   finishes: Finish[],
   language: CandidatePrinting['language'],
   isRegular: number,
-  isPlayable: number,
   tcgplayerId: number | null,
   nonfoilCents: number | null,
   foilCents: number | null,
   etchedCents: number | null,
 ];
 
-function convertTuple(tuple: CandidateTuple): CandidatePrinting {
+const CARD_TUPLE_SQL = sql`json_array(${cards.oracleId}, ${cards.name}, ${cards.isPlayable})`;
+
+const PRINTING_TUPLE_SQL = sql`json_array(
+  ${printings.cardId}, ${printings.setCode}, ${printings.collectorNumber},
+  json(${printings.finishes}), ${printings.language}, ${printings.isRegular},
+  ${printings.tcgplayerId}, ${printings.nonfoilCents}, ${printings.foilCents},
+  ${printings.etchedCents}
+)`;
+
+function buildCandidate(card: CardTuple, printing: PrintingTuple): CandidatePrinting {
   return {
-    cardId: tuple[0],
-    oracleId: tuple[1],
-    name: tuple[2],
-    setCode: tuple[3],
-    collectorNumber: tuple[4],
-    finishes: tuple[5],
-    language: tuple[6],
-    isRegular: tuple[7] === 1,
-    isPlayable: tuple[8] === 1,
-    tcgplayerId: tuple[9],
-    nonfoilCents: tuple[10],
-    foilCents: tuple[11],
-    etchedCents: tuple[12],
+    oracleId: card[0],
+    name: card[1],
+    isPlayable: card[2] === 1,
+    cardId: printing[0],
+    setCode: printing[1],
+    collectorNumber: printing[2],
+    finishes: printing[3],
+    language: printing[4],
+    isRegular: printing[5] === 1,
+    tcgplayerId: printing[6],
+    nonfoilCents: printing[7],
+    foilCents: printing[8],
+    etchedCents: printing[9],
   };
 }
 
-/** One JSON text for all rows is several times faster to read than a result row for each. */
 async function listCandidates(db: Queryable, condition: SQL): Promise<CandidatePrinting[]> {
-  const [[json] = ['[]']] = await db.values<[string]>(sql`
-    SELECT json_group_array(json_array(
-      ${printings.cardId}, ${printings.oracleId}, ${cards.name}, ${printings.setCode},
-      ${printings.collectorNumber}, json(${printings.finishes}), ${printings.language},
-      ${printings.isRegular}, ${cards.isPlayable}, ${printings.tcgplayerId},
-      ${printings.nonfoilCents}, ${printings.foilCents}, ${printings.etchedCents}
-    ))
-    FROM ${printings} JOIN ${cards} ON ${cards.oracleId} = ${printings.oracleId}
-    WHERE ${condition}`);
-  return (JSON.parse(json) as CandidateTuple[]).map(convertTuple);
+  const rows = await readJsonValue<[CardTuple, PrintingTuple][]>(
+    db,
+    sql`SELECT json_group_array(json_array(${CARD_TUPLE_SQL}, ${PRINTING_TUPLE_SQL}))
+      FROM ${printings}
+      CROSS JOIN ${cards} INDEXED BY card_summaries ON ${cards.oracleId} = ${printings.oracleId}
+      WHERE ${condition}`,
+  );
+  return rows.map(row => buildCandidate(row[0], row[1]));
 }
 
-export function listCandidatesByCardId(
+async function listCandidateCards(db: Queryable, condition: SQL): Promise<CandidateCard[]> {
+  const rows = await readJsonValue<[normalizedName: string, CardTuple, PrintingTuple[]][]>(
+    db,
+    sql`SELECT json_group_array(json_array(${cards.normalizedName}, ${CARD_TUPLE_SQL}, json((
+        SELECT json_group_array(${PRINTING_TUPLE_SQL})
+        FROM ${printings} WHERE ${printings.oracleId} = ${cards.oracleId}
+      ))))
+      FROM ${cards} WHERE ${condition}`,
+  );
+  return rows.map(([normalizedName, card, printingTuples]) => ({
+    oracleId: card[0],
+    normalizedName,
+    printings: printingTuples.map(printing => buildCandidate(card, printing)),
+  }));
+}
+
+export async function listCandidatesByCardId(
   db: Queryable,
   cardIds: string[],
 ): Promise<CandidatePrinting[]> {
-  return listCandidates(db, buildInListSql(printings.cardId, cardIds));
+  return cardIds.length === 0 ? [] : listCandidates(db, buildInListSql(printings.cardId, cardIds));
 }
 
-export function listCandidatesByTcgplayerId(
+export async function listCandidatesByTcgplayerId(
   db: Queryable,
-  tcgplayerIds: number[],
+  ids: number[],
 ): Promise<CandidatePrinting[]> {
-  return listCandidates(db, buildInListSql(printings.tcgplayerId, tcgplayerIds));
+  return ids.length === 0 ? [] : listCandidates(db, buildInListSql(printings.tcgplayerId, ids));
 }
 
-export function listCandidatesByOracleId(
+export async function listCandidatesByNumber(
   db: Queryable,
-  oracleIds: string[],
+  pairs: NumberPair[],
 ): Promise<CandidatePrinting[]> {
-  return listCandidates(db, buildInListSql(printings.oracleId, oracleIds));
-}
-
-export function listCandidatesByNumber(
-  db: Queryable,
-  pairs: [setCode: string, collectorNumber: string][],
-): Promise<CandidatePrinting[]> {
+  if (pairs.length === 0) {
+    return [];
+  }
   return listCandidates(
     db,
     sql`${printings.printingKey} IN (
@@ -104,11 +131,12 @@ export function listSetIdentities(db: Queryable): Promise<SetIdentity[]> {
 export function listCardsByName(
   db: Queryable,
   normalizedNames: string[],
-): Promise<{ normalizedName: string; oracleId: string }[]> {
-  return db
-    .select({ normalizedName: cards.normalizedName, oracleId: cards.oracleId })
-    .from(cards)
-    .where(buildInListSql(cards.normalizedName, normalizedNames));
+): Promise<CandidateCard[]> {
+  return listCandidateCards(db, buildInListSql(cards.normalizedName, normalizedNames));
+}
+
+export function listCardsByOracleId(db: Queryable, oracleIds: string[]): Promise<CandidateCard[]> {
+  return listCandidateCards(db, buildInListSql(cards.oracleId, oracleIds));
 }
 
 /** Returns the multi-faced cards' names and the printings' own titles, with faces still joined. */

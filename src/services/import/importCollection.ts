@@ -1,23 +1,20 @@
-import { count, gt } from 'drizzle-orm';
-import maxBy from 'lodash-es/maxBy';
 import { v4 as uuidV4 } from 'uuid';
 import { sumQuantities } from '../../domain/decks/deckLine';
 import { formatInteger } from '../../domain/formatting';
-import { forEachBatch } from '../../domain/import/batches';
 import { mergeRows } from '../../domain/import/mergeRows';
 import type { IncludedRow, ProgressCallback } from '../../domain/import/types';
 import type { MutationDraft } from '../../domain/sync/mutations';
-import { getEntryId } from '../../domain/sync/rowIds';
-import { MAX_ENTRY_QUANTITY } from '../../domain/types/collection';
+import { packDraft } from '../../domain/sync/packedDrafts';
+import type { EntryKey } from '../../domain/types/collection';
 import { UserError } from '../../domain/UserError';
 import { addCopies, type CopyAddition } from '../collection/entryWrites';
 import type { Transaction } from '../database/database';
 import { imports, importUndoBatches } from '../database/schema/imports';
-import { entries } from '../database/schema/userData';
 import { listLocations } from '../locations/locationQueries';
 import { commitMutations } from '../sync/commitMutations';
-import { runWithDeferredIndexes } from './deferredIndexes';
+import { assertEntryCountLimit, assertQuantityLimits } from './entryLimits';
 import type { ImportRecord } from './importHistory';
+import { writeEntryBatches } from './writeEntryBatches';
 
 interface CollectionImport {
   fileName: string;
@@ -25,9 +22,8 @@ interface CollectionImport {
   rows: readonly IncludedRow[];
 }
 
-// The server rejects an account's rows past these numbers.
+/** The server rejects an account's locations past this number. */
 const MAX_LOCATION_COUNT = 10_000;
-const MAX_ENTRY_COUNT = 1_000_000;
 
 /** Location ids by lower-case name. */
 type LocationIds = Map<string, string>;
@@ -56,11 +52,15 @@ async function ensureLocations(
   return { locationIds, undoDrafts: await commitMutations(tx, drafts) };
 }
 
-function buildAddition(row: IncludedRow, locationIds: LocationIds): CopyAddition {
+function buildRowKey(row: IncludedRow, locationIds: LocationIds): EntryKey {
   const { printing, finish, condition, language, location } = row;
   const locationId = (location && locationIds.get(location.name.toLowerCase())) ?? null;
+  return { cardId: printing.cardId, finish, condition, language, locationId };
+}
+
+function buildAddition(row: IncludedRow, key: EntryKey): CopyAddition {
   return {
-    key: { cardId: printing.cardId, finish, condition, language, locationId },
+    key,
     quantity: row.quantity,
     details: {
       isPrintingCertain: row.isPrintingCertain,
@@ -72,40 +72,11 @@ function buildAddition(row: IncludedRow, locationIds: LocationIds): CopyAddition
   };
 }
 
-/** Names the row that would take an existing entry past the limit, so that the user can skip it. */
-async function assertQuantityLimits(
-  tx: Transaction,
-  rows: readonly IncludedRow[],
-  locationIds: LocationIds,
-): Promise<void> {
-  const maxQuantity = maxBy(rows, row => row.quantity)?.quantity ?? 0;
-  const largeEntries = await tx
-    .select()
-    .from(entries)
-    .where(gt(entries.quantity, MAX_ENTRY_QUANTITY - maxQuantity));
-  const quantities = new Map(largeEntries.map(entry => [entry.id, entry.quantity]));
-  const cardIds = new Set(largeEntries.map(entry => entry.cardId));
-  for (const row of rows.filter(({ printing }) => cardIds.has(printing.cardId))) {
-    const ownedQuantity = quantities.get(getEntryId(buildAddition(row, locationIds).key)) ?? 0;
-    if (ownedQuantity + row.quantity > MAX_ENTRY_QUANTITY) {
-      throw new UserError(
-        `Line ${row.lineNumber} would give you more than ${formatInteger(MAX_ENTRY_QUANTITY)} copies of ${row.printing.name} in one entry.`,
-      );
-    }
-  }
-}
-
 function compareCardIds({ printing: left }: IncludedRow, { printing: right }: IncludedRow): number {
   if (left.cardId === right.cardId) {
     return 0;
   }
   return left.cardId < right.cardId ? -1 : 1;
-}
-
-/** Includes deleted entries, as the server's limit does. */
-async function countStoredEntries(tx: Transaction): Promise<number> {
-  const [row] = await tx.select({ entryCount: count() }).from(entries);
-  return row?.entryCount ?? 0;
 }
 
 /** Adds the rows to the collection and records the import, so that `undoImport` can reverse it. */
@@ -122,27 +93,21 @@ export async function importCollection(
     throw new Error('INSERT INTO imports returned no row.');
   }
   const storeUndoBatch = async (drafts: MutationDraft[]): Promise<void> => {
-    await tx.insert(importUndoBatches).values({ importId: record.id, drafts });
+    await tx
+      .insert(importUndoBatches)
+      .values({ importId: record.id, drafts: drafts.map(packDraft) });
   };
 
   const { locationIds, undoDrafts } = await ensureLocations(tx, rows);
   await storeUndoBatch(undoDrafts);
   // In the order of the printing indexes, each batch touches few of their pages.
   const mergedRows = mergeRows(rows).sort(compareCardIds);
-  await assertQuantityLimits(tx, mergedRows, locationIds);
-  const writeEntries = (): Promise<void> =>
-    forEachBatch(mergedRows, onProgress, async batch => {
-      const additions = batch.map(row => buildAddition(row, locationIds));
-      await storeUndoBatch(await addCopies(tx, additions));
-    });
-  // Rebuilding an index also processes the existing entries, so it pays only for a larger import.
-  const isBulkLoad = mergedRows.length > (await countStoredEntries(tx));
-  await (isBulkLoad ? runWithDeferredIndexes(tx, writeEntries) : writeEntries());
-
-  if ((await countStoredEntries(tx)) > MAX_ENTRY_COUNT) {
-    throw new UserError(
-      `An account holds at most ${formatInteger(MAX_ENTRY_COUNT)} entries, and this file would take yours past that.`,
-    );
-  }
+  const getKey = (row: IncludedRow): EntryKey => buildRowKey(row, locationIds);
+  await assertEntryCountLimit(tx, mergedRows, getKey);
+  await assertQuantityLimits(tx, mergedRows, getKey);
+  await writeEntryBatches(tx, mergedRows, onProgress, async batch => {
+    const additions = batch.map(row => buildAddition(row, getKey(row)));
+    await storeUndoBatch(await addCopies(tx, additions));
+  });
   return record;
 }

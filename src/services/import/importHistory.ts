@@ -1,9 +1,10 @@
 import { desc, eq } from 'drizzle-orm';
-import { forEachBatch } from '../../domain/import/batches';
 import type { ProgressCallback } from '../../domain/import/types';
+import { unpackDraft } from '../../domain/sync/packedDrafts';
 import type { Queryable, Transaction } from '../database/database';
 import { imports, importUndoBatches } from '../database/schema/imports';
 import { commitMutations } from '../sync/commitMutations';
+import { writeEntryBatches } from './writeEntryBatches';
 
 export type ImportRecord = typeof imports.$inferSelect;
 
@@ -24,13 +25,10 @@ export async function undoImport(
     .from(importUndoBatches)
     .where(isOfImport)
     .orderBy(desc(importUndoBatches.id));
-  await forEachBatch(
-    batches.flatMap(batch => batch.drafts),
-    onProgress,
-    async drafts => {
-      await commitMutations(tx, drafts);
-    },
-  );
+  const drafts = batches.flatMap(batch => batch.drafts);
+  await writeEntryBatches(tx, drafts, onProgress, async batch => {
+    await commitMutations(tx, batch.map(unpackDraft));
+  });
   await tx.delete(importUndoBatches).where(isOfImport);
   await tx.delete(imports).where(eq(imports.id, importId));
 }

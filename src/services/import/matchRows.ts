@@ -1,3 +1,4 @@
+import flatMap from 'lodash-es/flatMap';
 import groupBy from 'lodash-es/groupBy';
 import { forEachBatch } from '../../domain/import/batches';
 import { buildImportRow, enforceQuantityLimits } from '../../domain/import/importRows';
@@ -5,12 +6,12 @@ import {
   buildQuery,
   listCollectorNumbers,
   matchByIdentifier,
-  matchByName,
   type PrintingQuery,
 } from '../../domain/import/matchPrinting';
 import { SetResolver } from '../../domain/import/SetResolver';
 import type {
   CandidatePrinting,
+  CardReference,
   ImportRow,
   PrintingMatch,
   ProgressCallback,
@@ -22,26 +23,20 @@ import {
   listCandidatesByNumber,
   listCandidatesByTcgplayerId,
   listSetIdentities,
+  type NumberPair,
 } from './candidateQueries';
 import { NameLookup } from './NameLookup';
 
 type CandidateGetter = (query: PrintingQuery) => CandidatePrinting[];
 
-/** What the batches of one file share. */
-interface MatchContext {
-  setResolver: SetResolver;
-  nameLookup: NameLookup;
-  printingsById: Map<string, CandidatePrinting>;
-}
-
-/** Adds the printings that `queries` name by id and that `printingsById` lacks. */
+/** Adds the printings that `rows` name by id and that `printingsById` lacks. */
 async function loadByCardId(
   db: Queryable,
-  queries: PrintingQuery[],
-  printingsById: MatchContext['printingsById'],
+  rows: SourceRow[],
+  printingsById: Map<string, CandidatePrinting>,
 ): Promise<void> {
-  const cardIds = queries
-    .map(query => query.reference.cardId)
+  const cardIds = rows
+    .map(row => row.reference.cardId)
     .filter(cardId => cardId !== '' && !printingsById.has(cardId));
   for (const printing of await listCandidatesByCardId(db, cardIds)) {
     printingsById.set(printing.cardId, printing);
@@ -57,48 +52,48 @@ async function loadByTcgplayerId(
   return query => printingsById[Number(query.reference.tcgplayerId)] ?? [];
 }
 
-function listNumberPairs(query: PrintingQuery): [string, string][] {
+function listNumberPairs(query: PrintingQuery): NumberPair[] {
   const numbers = listCollectorNumbers(query);
-  return query.setCodes.flatMap(setCode =>
-    numbers.map<[string, string]>(number => [setCode, number]),
-  );
+  const pairs: NumberPair[] = [];
+  for (const setCode of query.setCodes) {
+    for (const number of numbers) {
+      pairs.push([setCode, number]);
+    }
+  }
+  return pairs;
 }
 
 async function loadByNumber(db: Queryable, queries: PrintingQuery[]): Promise<CandidateGetter> {
-  const printings = await listCandidatesByNumber(db, queries.flatMap(listNumberPairs));
-  const printingsByNumber = new Map(
-    printings.map(printing => [
+  const printingsByNumber = new Map<string, CandidatePrinting>();
+  for (const printing of await listCandidatesByNumber(db, flatMap(queries, listNumberPairs))) {
+    printingsByNumber.set(
       `${printing.setCode}/${printing.collectorNumber.toLowerCase()}`,
       printing,
-    ]),
-  );
+    );
+  }
   return query =>
-    listNumberPairs(query).flatMap(pair => printingsByNumber.get(pair.join('/')) ?? []);
+    listNumberPairs(query)
+      .map(pair => printingsByNumber.get(`${pair[0]}/${pair[1]}`))
+      .filter(printing => printing !== undefined);
 }
 
-/** Matches by id, then by set and number, then by set and name, then by name. */
-async function matchBatch(
+/** Matches by TCGplayer's id, then by set and number, then by set and name, then by name. */
+async function matchQueries(
   db: Queryable,
   queries: PrintingQuery[],
-  { setResolver, nameLookup, printingsById }: MatchContext,
-): Promise<(PrintingMatch | null)[]> {
-  const matches = new Map<PrintingQuery, PrintingMatch>();
+  nameLookup: NameLookup,
+): Promise<Map<CardReference, PrintingMatch>> {
+  const matches = new Map<CardReference, PrintingMatch>();
   let pendingQueries = queries;
   const matchPending = (findMatch: (query: PrintingQuery) => PrintingMatch | null): void => {
     pendingQueries = pendingQueries.filter(query => {
       const match = findMatch(query);
       if (match) {
-        matches.set(query, match);
+        matches.set(query.reference, match);
       }
       return !match;
     });
   };
-
-  await loadByCardId(db, pendingQueries, printingsById);
-  matchPending(query => {
-    const printing = printingsById.get(query.reference.cardId);
-    return printing ? { printing, isCertain: true } : null;
-  });
 
   const getByTcgplayerId = await loadByTcgplayerId(db, pendingQueries);
   matchPending(query => matchByIdentifier(query, getByTcgplayerId(query)));
@@ -107,36 +102,37 @@ async function matchBatch(
   matchPending(query => matchByIdentifier(query, getByNumber(query)));
 
   await nameLookup.loadNames(pendingQueries.map(query => query.reference.name));
-  matchPending(query =>
-    matchByName(query, nameLookup.getCandidateGroups(query.reference.name), setResolver),
-  );
+  matchPending(query => nameLookup.findMatch(query));
 
   // The name is unknown, which casts doubt on the number unless the card is in another language.
   matchPending(query => {
     const [printing] = [...getByTcgplayerId(query), ...getByNumber(query)];
     return printing ? { printing, isCertain: query.isTranslated } : null;
   });
-  return queries.map(query => matches.get(query) ?? null);
+  return matches;
 }
 
+/** Matches each row by its printing's id, or else by its other columns. */
 export async function matchRows(
   db: Queryable,
   sourceRows: readonly SourceRow[],
   onProgress: ProgressCallback,
 ): Promise<ImportRow[]> {
   const setResolver = new SetResolver(await listSetIdentities(db));
-  const context: MatchContext = {
-    setResolver,
-    nameLookup: new NameLookup(db),
-    printingsById: new Map(),
-  };
+  const nameLookup = new NameLookup(db, setResolver);
+  const printingsById = new Map<string, CandidatePrinting>();
   const rows: ImportRow[] = [];
   await forEachBatch(sourceRows, onProgress, async batch => {
-    const queries = batch.map(row => buildQuery(row, setResolver));
-    const matches = await matchBatch(db, queries, context);
-    batch.forEach((row, index) =>
-      rows.push(buildImportRow(row, matches[index] ?? null, rows.length)),
-    );
+    await loadByCardId(db, batch, printingsById);
+    const queries = batch
+      .filter(row => !printingsById.has(row.reference.cardId))
+      .map(row => buildQuery(row, setResolver));
+    const matches = await matchQueries(db, queries, nameLookup);
+    for (const row of batch) {
+      const printing = printingsById.get(row.reference.cardId);
+      const match = printing ? { printing, isCertain: true } : matches.get(row.reference);
+      rows.push(buildImportRow(row, match ?? null, rows.length));
+    }
   });
   return enforceQuantityLimits(rows);
 }

@@ -1,6 +1,5 @@
-import { v4 as uuidV4 } from 'uuid';
 import { applyMutation } from '../../domain/sync/mutationRules';
-import type { Mutation, MutationDraft } from '../../domain/sync/mutations';
+import type { MutationDraft } from '../../domain/sync/mutations';
 import { prepareDraft } from '../../domain/sync/prepareDraft';
 import { getRowIds } from '../../domain/sync/rowIds';
 import { TABLE_NAMES, type SyncedRow, type TableName } from '../../domain/sync/syncedRows';
@@ -8,7 +7,7 @@ import { buildUndoDrafts } from '../../domain/sync/undoDrafts';
 import { UserError } from '../../domain/UserError';
 import type { Transaction } from '../database/database';
 import { readStoredValue } from '../database/storedValues';
-import { appendToOutbox, listNamedRowIds } from './outbox';
+import { appendToOutbox, listNamedRowIds, type OutboxItem } from './outbox';
 import { readRows, writeRows } from './syncedTables';
 import { CLOCK_OFFSET } from './syncValues';
 
@@ -37,7 +36,7 @@ export async function commitMutations(
   const serverTime = Math.round(tx.startedAt + (await readStoredValue(tx, CLOCK_OFFSET)));
 
   const changedRows = createRowMaps();
-  const mutations: Mutation[] = [];
+  const outboxItems: OutboxItem[] = [];
   const undoGroups: MutationDraft[][] = [];
   for (const { draft, table, rowId, targetRowId } of edits) {
     const row = currentRows[table].get(rowId);
@@ -45,7 +44,7 @@ export async function commitMutations(
     const before = { row, targetRow };
     const preparedDraft = prepareDraft(draft, before);
     const updatedAt = Math.max(serverTime, row?.updatedAt ?? 0, targetRow?.updatedAt ?? 0);
-    const mutation = { id: uuidV4(), rowId, targetRowId, updatedAt, ...preparedDraft };
+    const mutation = { rowId, targetRowId, updatedAt, ...preparedDraft };
     const outcome = applyMutation(mutation, before, updatedAt);
     // `prepareDraft` checked the limits and `updatedAt` is not stale, so only a row can be missing.
     if (outcome.status !== 'applied') {
@@ -58,13 +57,13 @@ export async function commitMutations(
       currentRows[table].set(changedRow.id, changedRow);
       changedRows[table].set(changedRow.id, changedRow);
     }
-    mutations.push(mutation);
+    outboxItems.push({ rowId, targetRowId, updatedAt, draft: preparedDraft });
     undoGroups.push(buildUndoDrafts(preparedDraft, before, outcome.changedRows));
   }
 
   for (const tableName of TABLE_NAMES) {
     await writeRows(tx, tableName, [...changedRows[tableName].values()]);
   }
-  await appendToOutbox(tx, mutations);
+  await appendToOutbox(tx, outboxItems);
   return undoGroups.reverse().flat();
 }

@@ -1,27 +1,24 @@
 import { sql } from 'drizzle-orm';
 import chunk from 'lodash-es/chunk';
 import snakeCase from 'lodash-es/snakeCase';
-import { v4 as uuidV4 } from 'uuid';
-import type { Mutation } from '../../domain/sync/mutations';
 import { buildRowUpsert } from '../../domain/sync/rowUpsert';
 import { TABLE_NAMES, type SyncedRow, type TableName } from '../../domain/sync/syncedRows';
 import type { Transaction } from '../database/database';
 import { outbox } from '../database/schema/outbox';
 import { writeStoredValue } from '../database/storedValues';
-import { appendToOutbox } from './outbox';
+import { appendToOutbox, type OutboxItem } from './outbox';
 import { readRows } from './syncedTables';
 import { KNOWN_VERSION, SYNC_CURSOR } from './syncValues';
 
 const ROWS_PER_READ = 2000;
 
 /** It keeps the row's own `updatedAt`, so a later edit from another device still wins. */
-function buildUpload(tableName: TableName, row: SyncedRow): Mutation {
+function buildUpload(tableName: TableName, row: SyncedRow): OutboxItem {
   return {
-    id: uuidV4(),
     rowId: row.id,
     targetRowId: null,
     updatedAt: row.updatedAt,
-    ...buildRowUpsert(tableName, row),
+    draft: buildRowUpsert(tableName, row),
   };
 }
 
@@ -31,7 +28,7 @@ function buildUpload(tableName: TableName, row: SyncedRow): Mutation {
  */
 export async function queueFullUpload(tx: Transaction): Promise<void> {
   // The uploads replace the pending upserts, which the server would reject for a row that it lacks.
-  await tx.delete(outbox).where(sql`${outbox.mutation} ->> 'type' = 'upsert'`);
+  await tx.delete(outbox).where(sql`${outbox.draft} ->> 'type' = 'upsert'`);
   for (const tableName of TABLE_NAMES) {
     const table = sql.identifier(snakeCase(tableName));
     const rowIds = (await tx.values<[string]>(sql`SELECT id FROM ${table}`)).flat();

@@ -1,36 +1,50 @@
 import { count, lte, sql } from 'drizzle-orm';
-import chunk from 'lodash-es/chunk';
-import type { Mutation } from '../../domain/sync/mutations';
+import { v4 as uuidV4 } from 'uuid';
+import type { Mutation, MutationDraft, RowIds } from '../../domain/sync/mutations';
+import { packDraft, unpackDraft } from '../../domain/sync/packedDrafts';
 import type { TableName } from '../../domain/sync/syncedRows';
 import type { Queryable, Transaction } from '../database/database';
+import { insertRows } from '../database/insertRows';
 import { outbox } from '../database/schema/outbox';
-import { ROWS_PER_STATEMENT } from './syncedTables';
+
+/** A draft with the row ids and the time of its mutation. */
+export interface OutboxItem extends RowIds {
+  updatedAt: number;
+  draft: MutationDraft;
+}
 
 export interface OutboxBatch {
   mutations: Mutation[];
   lastSequence: number;
 }
 
-export async function appendToOutbox(tx: Transaction, mutations: Mutation[]): Promise<void> {
-  for (const batch of chunk(mutations, ROWS_PER_STATEMENT)) {
-    await tx.run(sql`
-      WITH batch AS MATERIALIZED (SELECT value FROM json_each(${JSON.stringify(batch)}))
-      INSERT INTO ${outbox} (row_id, target_row_id, mutation)
-      SELECT value ->> 'rowId', value ->> 'targetRowId', value FROM batch`);
-  }
+/** Queues a mutation with a new id for each of `items`. */
+export function appendToOutbox(tx: Transaction, items: readonly OutboxItem[]): Promise<void> {
+  return insertRows(tx, {
+    table: outbox,
+    fieldNames: ['id', 'rowId', 'targetRowId', 'updatedAt', 'draft'],
+    rows: items.map(({ rowId, targetRowId, updatedAt, draft }) => [
+      uuidV4(),
+      rowId,
+      targetRowId,
+      updatedAt,
+      JSON.stringify(packDraft(draft)),
+    ]),
+  });
 }
 
 /** Returns the oldest `limit` mutations, or null when the outbox is empty. */
 export async function readOutboxBatch(db: Queryable, limit: number): Promise<OutboxBatch | null> {
-  const rows = await db
-    .select({ sequence: outbox.sequence, mutation: outbox.mutation })
-    .from(outbox)
-    .orderBy(outbox.sequence)
-    .limit(limit);
+  const rows = await db.select().from(outbox).orderBy(outbox.sequence).limit(limit);
+  const mutations = rows.map(({ id, rowId, targetRowId, updatedAt, draft }) => ({
+    id,
+    rowId,
+    targetRowId,
+    updatedAt,
+    ...unpackDraft(draft),
+  }));
   const lastRow = rows.at(-1);
-  return lastRow
-    ? { mutations: rows.map(row => row.mutation), lastSequence: lastRow.sequence }
-    : null;
+  return lastRow ? { mutations, lastSequence: lastRow.sequence } : null;
 }
 
 export async function removeOutboxBatch(tx: Transaction, batch: OutboxBatch): Promise<void> {

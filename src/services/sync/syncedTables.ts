@@ -1,8 +1,9 @@
-import { getTableColumns, sql } from 'drizzle-orm';
-import chunk from 'lodash-es/chunk';
+import { getTableColumns } from 'drizzle-orm';
 import snakeCase from 'lodash-es/snakeCase';
 import type { SyncedRow, TableName } from '../../domain/sync/syncedRows';
+import type { SqlValue } from '../../platform/sqlDriver';
 import type { Queryable, Transaction } from '../database/database';
+import { insertRows } from '../database/insertRows';
 import { buildInListSql } from '../database/printingSql';
 import {
   deckCards,
@@ -15,8 +16,9 @@ import {
 
 const TABLES = { entries, locations, decks, deckCards, wantedItems, settings };
 
-/** Bounds the size of one JSON parameter. */
-export const ROWS_PER_STATEMENT = 2000;
+function toSqlValue(value: SqlValue | boolean): SqlValue {
+  return typeof value === 'boolean' ? Number(value) : value;
+}
 
 export async function readRows(
   db: Queryable,
@@ -34,23 +36,17 @@ export async function writeRows(
   rows: readonly SyncedRow[],
 ): Promise<void> {
   const table = TABLES[tableName];
-  const fieldNames = Object.keys(getTableColumns(table)) as (keyof SyncedRow)[];
+  const fieldNames = Object.keys(getTableColumns(table));
   const updatedNames = fieldNames.filter(name => name !== 'id').map(snakeCase);
-  const columns = sql.raw(fieldNames.map(snakeCase).join(', '));
-  const values = sql.raw(fieldNames.map((_name, index) => `value ->> ${index}`).join(', '));
-  const oldValues = sql.raw(updatedNames.join(', '));
-  const newValues = sql.raw(updatedNames.map(name => `excluded.${name}`).join(', '));
-  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
-    const tuples = batch.map(row => fieldNames.map(name => row[name]));
-    // `json_each` would serialize `value` again for each field, so it is materialized once.
-    // SQLite's grammar needs a WHERE clause between SELECT and ON CONFLICT.
-    await tx.run(sql`
-      WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(tuples)}))
-      INSERT INTO ${table} (${columns})
-      SELECT ${values} FROM batch WHERE true
-      ON CONFLICT (id) DO UPDATE SET (${oldValues}) = (${newValues})
-      WHERE (${oldValues}) IS NOT (${newValues})`);
-  }
+  const oldValues = updatedNames.join();
+  const newValues = updatedNames.map(name => `excluded.${name}`).join();
+  await insertRows(tx, {
+    table,
+    fieldNames,
+    rows: rows.map(row => fieldNames.map(name => toSqlValue(row[name as keyof SyncedRow]))),
+    conflictClause: `ON CONFLICT (id) DO UPDATE SET (${oldValues}) = (${newValues})
+      WHERE (${oldValues}) IS NOT (${newValues})`,
+  });
 }
 
 export async function deleteRows(

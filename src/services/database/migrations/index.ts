@@ -1,4 +1,5 @@
 import { createCatalogue } from './createCatalogue';
+import { createDerivedEntries } from './createDerivedEntries';
 import { createImports } from './createImports';
 import { createOwnedEntries } from './createOwnedEntries';
 import { createOutbox } from './createOutbox';
@@ -6,6 +7,7 @@ import { createScanner } from './createScanner';
 import { createStoredValues } from './createStoredValues';
 import { createUserData } from './createUserData';
 import { createValuation } from './createValuation';
+import { splitOutboxColumns } from './splitOutboxColumns';
 
 /**
  * Each migration is a list of single statements. `PRAGMA user_version` holds the number applied,
@@ -20,4 +22,6 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   createImports,
   createScanner,
   createValuation,
+  splitOutboxColumns,
+  createDerivedEntries,
 ];

@@ -1,5 +1,5 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { MutationDraft } from '../../../domain/sync/mutations';
+import type { PackedDraft } from '../../../domain/sync/packedDrafts';
 
 /** The collection imports that were made on this device and have not been undone. */
 export const imports = sqliteTable('imports', {
@@ -14,5 +14,5 @@ export const imports = sqliteTable('imports', {
 export const importUndoBatches = sqliteTable('import_undo_batches', {
   id: integer().primaryKey(),
   importId: integer().notNull(),
-  drafts: text({ mode: 'json' }).$type<MutationDraft[]>().notNull(),
+  drafts: text({ mode: 'json' }).$type<PackedDraft[]>().notNull(),
 });
