@@ -144,7 +144,9 @@ export async function listAlternativeNames(db: Queryable): Promise<AlternativeNa
   const multiFacedCards = await db
     .select({ name: cards.name, oracleId: cards.oracleId, cardId: sql<null>`NULL` })
     .from(cards)
-    .where(like(cards.name, '% // %'));
+    .where(like(cards.name, '% // %'))
+    // Of cards that share a face's name, the first one is matched.
+    .orderBy(sql`rowid`);
   const retitledPrintings = await db
     .select({
       name: sql<string>`coalesce(${printings.flavorName}, ${printings.printedName})`,
