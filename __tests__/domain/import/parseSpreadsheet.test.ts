@@ -201,3 +201,18 @@ test('a Cardmarket file has numbered languages and seven grades', async () => {
     },
   ]);
 });
+
+test.each([
+  ['a decimal point', '1000.0;231206.0;3.0;20230423.0'],
+  ['commas', '1,000;231,206;3;20,230,423'],
+  ['points', '1.000;231.206;3;20.230.423'],
+  ['spaces', '1 000;231 206;3;20 230 423'],
+])(
+  'ids, codes and dates that were formatted as numbers with %s are restored',
+  async (_format, cells) => {
+    const header = 'Name;Collector Number;Product ID;Language;Added';
+    expect(await parseValues([header, `Opt;${cells}`])).toEqual(
+      await parseValues([header, 'Opt;1000;231206;3;20230423']),
+    );
+  },
+);

@@ -4,6 +4,12 @@ import { CURRENCY_SYMBOLS } from './vocabulary';
 const AMOUNT_PATTERN = /^[^\d.,#/]{0,5}?([.,]?\d[\d.,]*)[^\d.,%]{0,5}$/;
 const THREE_DECIMALS_OR_GROUP_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const GROUPED_INTEGER_PATTERN = /^(\d*|\d{1,3}([.,]\d{3})+)$/;
+const FORMATTED_INTEGER_PATTERN = /^(\d{1,3}(?:[.,\s'’]\d{3})+|\d+)(?:[.,]0+)?$/;
+
+/** Restores an id or a code that a spreadsheet formatted as a number: "1,206" or "1206.0". */
+export function removeNumberFormat(text: string): string {
+  return FORMATTED_INTEGER_PATTERN.exec(text)?.[1]?.replace(/\D/g, '') ?? text;
+}
 
 /** Returns the digits and separators of an amount, without its currency and spacing. */
 function extractDigits(text: string): string | undefined {

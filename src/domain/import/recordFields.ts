@@ -1,6 +1,7 @@
 import { unescapeFormula } from '../formulaEscape';
 import type { CsvRecord } from './csvRecords';
 import type { Header } from './header';
+import { removeNumberFormat } from './numbers';
 import type { Field } from './vocabulary';
 
 const MISSING_VALUE_PATTERN = /^(-|–|—|#?n\/a|nan|null)$/i;
@@ -32,18 +33,18 @@ export function readFieldTexts({ cells }: CsvRecord, { columnIndexes }: Header):
     quantity: readValue(cells, columnIndexes.quantity),
     foilQuantity: readValue(cells, columnIndexes.foilQuantity),
     cardId: readValue(cells, columnIndexes.cardId),
-    tcgplayerId: readValue(cells, columnIndexes.tcgplayerId),
+    tcgplayerId: removeNumberFormat(readValue(cells, columnIndexes.tcgplayerId)),
     setCode: readValue(cells, columnIndexes.setCode),
     setName: readValue(cells, columnIndexes.setName),
-    collectorNumber: readValue(cells, columnIndexes.collectorNumber),
+    collectorNumber: removeNumberFormat(readValue(cells, columnIndexes.collectorNumber)),
     finish: readValue(cells, columnIndexes.finish),
     condition: readValue(cells, columnIndexes.condition),
-    language: readValue(cells, columnIndexes.language),
+    language: removeNumberFormat(readValue(cells, columnIndexes.language)),
     location: readText(cells, columnIndexes.location),
     locationType: readValue(cells, columnIndexes.locationType),
     purchasePrice: readValue(cells, columnIndexes.purchasePrice),
     currency: readValue(cells, columnIndexes.currency),
-    addedAt: readValue(cells, columnIndexes.addedAt),
+    addedAt: removeNumberFormat(readValue(cells, columnIndexes.addedAt)),
     note: readText(cells, columnIndexes.note),
     proxy: readValue(cells, columnIndexes.proxy),
     checkPrinting: readValue(cells, columnIndexes.checkPrinting),

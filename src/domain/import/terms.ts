@@ -16,7 +16,6 @@ import {
 // Each parser returns undefined for a value that it does not recognize.
 
 const CHECK_MARK_PATTERN = /[✓✔☑✅★*]/;
-const WHOLE_NUMBER_PATTERN = /^\d+([.,]0+)?$/;
 const NON_FINISH_FLAGS_PATTERN = /^(signed|altered(art)?|proxy|misprint|prerelease|promo)+$/;
 
 export function parseBoolean(text: string): boolean | undefined {
@@ -65,8 +64,8 @@ export function parseCondition(text: string, isSevenGrade: boolean): Condition |
 
 /** Returns null for a blank cell. */
 export function parseLanguage(text: string): Language | null | undefined {
-  if (WHOLE_NUMBER_PATTERN.test(text)) {
-    return NUMBERED_LANGUAGES[parseInt(text, 10) - 1];
+  if (/^[\d.,]+$/.test(text)) {
+    return NUMBERED_LANGUAGES[Number(text) - 1];
   }
   return text === '' ? null : LANGUAGE_SPELLINGS.get(toVocabularyKey(text));
 }
