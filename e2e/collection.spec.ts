@@ -101,6 +101,7 @@ test.describe('sorting and filters', () => {
     await collection.applyFilter('Colour', 'Red');
     await expect.poll(() => collection.listNames()).toEqual(['Ragavan, Nimble Pilferer']);
     await collection.applyFilter('Finish', 'Foil');
+    await expect(collection.getTotal()).toBeHidden();
     await app.getButton('Show all cards').click();
 
     await expect(collection.getRows()).toHaveCount(3);

@@ -39,7 +39,7 @@ test('collection', async ({ app, page }) => {
   await captureScreen(page, 'collection-selection');
   await app.getButton('Move').click();
   await expect(app.getButton('New location')).toBeInViewport();
-  await captureState(page, 'location-picker');
+  await captureScreen(page, 'location-picker');
 });
 
 test('collection status', async ({ app, page }) => {

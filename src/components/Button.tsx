@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { ColorName } from '../theme/palettes';
 import { useAppTheme } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
@@ -20,6 +21,7 @@ export interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: keyof typeof VARIANT_COLORS;
+  /** Omitted at large text sizes, where the label needs its space. */
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -38,6 +40,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
   const { background, foreground } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -50,7 +53,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden size={16} color={colors[foreground]} />
       ) : (
-        icon && <Icon name={icon} size={18} color={foreground} />
+        icon && !isLargeText && <Icon name={icon} size={18} color={foreground} />
       )}
       <AppText variant="name" color={foreground} style={styles.label}>
         {label}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsShortLayout } from '../hooks/useIsShortLayout';
 import { makeStyles } from '../theme/makeStyles';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -19,17 +20,20 @@ interface EmptyStateProps {
 /** Centers itself in the free space. Its parent scrolls, so that large text stays reachable. */
 export function EmptyState({ title, message, icon, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  // A short layout gives the illustration's space to the buttons.
+  const isShort = useIsShortLayout();
   return (
     <View style={styles.container}>
-      <View style={styles.illustration}>
-        {icon ? (
-          <View style={styles.iconCircle}>
-            <Icon name={icon} size={34} color="onSurfaceVariant" />
-          </View>
-        ) : (
-          <Logo width={136} />
-        )}
-      </View>
+      {icon === undefined && (
+        <View style={styles.illustration}>
+          <Logo width={isShort ? 72 : 136} />
+        </View>
+      )}
+      {icon !== undefined && !isShort && (
+        <View style={[styles.illustration, styles.iconCircle]}>
+          <Icon name={icon} size={34} color="onSurfaceVariant" />
+        </View>
+      )}
       <AppText role="heading" variant="header" style={styles.text}>
         {title}
       </AppText>
@@ -77,5 +81,5 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.surfaceVariant,
   },
   text: { maxWidth: 300, textAlign: 'center' },
-  actions: { width: '100%', maxWidth: 310, gap: SPACING.xs, marginTop: SPACING.lg },
+  actions: { width: '100%', maxWidth: 310, gap: SPACING.sm, marginTop: SPACING.lg },
 }));

@@ -36,7 +36,7 @@ export function StackHeader({ title, children }: Partial<HeaderProps>): ReactEle
       <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText role="heading" variant="header" numberOfLines={1}>
+          <AppText role="heading" variant="header" numberOfLines={1} style={styles.stackTitle}>
             {title}
           </AppText>
         )}
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs,
     pointerEvents: 'box-none',
   },
+  stackTitle: { marginRight: SPACING.sm },
   tabHeader: { paddingLeft: SPACING.lg },
   title: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', pointerEvents: 'none' },
 });

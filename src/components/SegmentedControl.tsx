@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { makeStyles } from '../theme/makeStyles';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -10,6 +11,8 @@ const COMPACT_INSET = 7;
 export interface Segment<Value> {
   value: Value;
   label: string;
+  /** A second line, such as a count. */
+  caption?: string;
   accessibilityLabel?: string;
 }
 
@@ -33,11 +36,14 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  // Four segments would otherwise wrap as three and one.
+  const hasTwoColumns = useIsLargeText() && segments.length === 4;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
       <View style={[styles.track, isCompact && styles.compactTrack]} />
       {segments.map(segment => {
         const isSelected = segment.value === value;
+        const color = isSelected ? 'onSurface' : 'onSurfaceVariant';
         return (
           <Touchable
             key={segment.value}
@@ -45,7 +51,11 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             aria-label={segment.accessibilityLabel ?? segment.label}
             onPress={() => !isSelected && onChange(segment.value)}
-            style={[styles.segment, isCompact && styles.compactSegment]}
+            style={[
+              styles.segment,
+              isCompact && styles.compactSegment,
+              hasTwoColumns && styles.halfSegment,
+            ]}
           >
             <View
               style={[
@@ -54,13 +64,14 @@ export function SegmentedControl<Value extends string>({
                 isSelected && styles.selectedThumb,
               ]}
             >
-              <AppText
-                variant="label"
-                color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
-                style={styles.label}
-              >
+              <AppText variant="label" color={color} style={styles.label}>
                 {segment.label}
               </AppText>
+              {segment.caption !== undefined && (
+                <AppText variant="caption" color={color} isNumeric style={styles.label}>
+                  {segment.caption}
+                </AppText>
+              )}
             </View>
           </Touchable>
         );
@@ -77,6 +88,7 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.surfaceVariant,
   },
   segment: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  halfSegment: { minWidth: '50%' },
   thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs, borderRadius: 9 },
   compactTrack: { marginVertical: COMPACT_INSET, borderRadius: 10 },
   compactSegment: { paddingVertical: COMPACT_INSET + 3 },

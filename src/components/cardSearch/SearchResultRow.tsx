@@ -33,7 +33,7 @@ export function SearchResultRow({
     return (
       <PanelItem isFirst isLast={false} style={styles.card}>
         <View style={styles.cardLine}>
-          <AppText role="heading" variant="header" numberOfLines={3} style={styles.cardText}>
+          <AppText role="heading" variant="header" numberOfLines={3} style={styles.cardName}>
             {row.card.name}
           </AppText>
           <ManaCost manaCost={row.card.manaCost} />
@@ -102,6 +102,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  cardName: { flexGrow: 1, flexBasis: '60%' },
   cardText: { flexShrink: 1 },
   lastRow: { marginBottom: SPACING.md },
   addButton: { marginLeft: -SPACING.sm, marginRight: 2 },

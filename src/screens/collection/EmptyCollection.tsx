@@ -12,7 +12,7 @@ import { SPACING } from '../../theme/tokens';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { TotalPanel } from './TotalPanel';
 
-/** Below this height, at the default text size, the total and the large mark would push the scan button out of view. */
+/** Below this height, at the default text size, the total would push the scan button out of view. */
 const MIN_FULL_LAYOUT_HEIGHT = 480;
 
 export function CollectionSkeleton(): ReactElement {
@@ -49,7 +49,6 @@ export function EmptyCollection({ totals }: { totals: CollectionTotals }): React
         <>
           {!isCompact && <TotalPanel totals={totals} />}
           <EmptyState
-            icon={isCompact ? 'line-scan' : undefined}
             title="Your binder is empty"
             message="Point your camera at a card to see what it's worth."
           >
