@@ -30,6 +30,22 @@ test('acceptance 2: a scanned card shows its name and price and joins the collec
   await expect(collection.getTotal()).toHaveText('$1.42');
 });
 
+test('on a short phone, the toast opens the list that has the corrections', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const { scanner } = await openScanner(app);
+  await scanner.scanCard(BOLT);
+  await expectAccessible(page);
+
+  await scanner.pressInToast(/Lightning Bolt/);
+
+  await expect(
+    scanner.getReviewItem('Lightning Bolt').getByRole('button', { name: 'Printing' }),
+  ).toBeVisible();
+});
+
 test('acceptance 3: Undo removes the entry that the scan added', async ({ app }) => {
   const { scanner, collection } = await openScanner(app);
   await scanner.scanCard(BOLT);

@@ -44,7 +44,7 @@ test('without a catalogue', async ({ app, page }) => {
   await page.route(DOWNLOAD_URL_PATTERN, route => released.then(() => route.abort()));
   await app.submitSignIn(await app.createAccount('empty'));
   await app.openTab('Scanner');
-  await expect(app.getText(/^Getting the card catalogue/)).toBeVisible();
+  await expect(app.getText(/^Downloading the card catalogue/)).toBeVisible();
   await captureState(page, 'scanner-downloading');
   releaseDownload();
   await expect(app.getText("Couldn't download the card catalogue")).toBeVisible();

@@ -1,12 +1,23 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { ScrollView, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { makeStyles } from '../../theme/makeStyles';
 import { Chip } from '../Chip';
 
 /** A chip that stays legible over any camera picture. */
-export function CameraChip(props: Omit<ComponentProps<typeof Chip>, 'style'>): ReactElement {
+export function CameraChip({
+  icon,
+  ...props
+}: Omit<ComponentProps<typeof Chip>, 'style'>): ReactElement {
   const styles = useStyles();
-  return <Chip {...props} style={[styles.chip, !props.isSelected && styles.unselectedChip]} />;
+  const isLargeText = useIsLargeText();
+  return (
+    <Chip
+      {...props}
+      icon={isLargeText ? undefined : icon}
+      style={[styles.chip, !props.isSelected && styles.unselectedChip]}
+    />
+  );
 }
 
 interface CameraChipRowProps {

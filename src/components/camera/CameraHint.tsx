@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import type { RecognitionPhase } from '../../hooks/camera';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -9,6 +9,8 @@ import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ProgressBar } from '../ProgressBar';
+
+const PANEL_WIDTH = 240;
 
 /** Says what the scanner is waiting for. It is absent while a card is in view or the search has timed out. */
 export function CameraHint({ phase }: { phase: RecognitionPhase }): ReactElement | null {
@@ -41,7 +43,7 @@ export function NotRecognizedHint({ onSearch }: { onSearch(): void }): ReactElem
   const styles = useStyles();
   return (
     <View aria-live="polite" style={styles.bar}>
-      <AppText variant="name" style={styles.barText}>
+      <AppText variant="label" style={styles.barText}>
         Not recognised, hold steady or search
       </AppText>
       <Button label="Search" variant="tonal" onPress={onSearch} />
@@ -82,7 +84,7 @@ function DownloadHint(): ReactElement {
   }
   return (
     <HintPanel
-      title={`Getting the card catalogue, ${Math.floor(downloadProgress * 100)}%`}
+      title={`Downloading the card catalogue · ${Math.floor(downloadProgress * 100)}%`}
       message="It downloads once. After that, scanning works offline."
     >
       {progressBar}
@@ -98,8 +100,16 @@ interface HintPanelProps {
 
 function HintPanel({ title, message, children }: HintPanelProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
-    <View aria-live="polite" style={[styles.panel, children === undefined && styles.passivePanel]}>
+    <View
+      aria-live="polite"
+      style={[
+        styles.panel,
+        { maxWidth: PANEL_WIDTH * fontScale },
+        children === undefined && styles.passivePanel,
+      ]}
+    >
       <AppText variant="name" style={styles.text}>
         {title}
       </AppText>
@@ -115,7 +125,6 @@ function HintPanel({ title, message, children }: HintPanelProps): ReactElement {
 
 const useStyles = makeStyles(colors => ({
   panel: {
-    maxWidth: 240,
     gap: SPACING.sm,
     padding: SPACING.md,
     borderRadius: RADIUS.medium,

@@ -9,6 +9,7 @@ import {
   useKeepAwake,
   type RecognitionHandlers,
 } from '../../hooks/camera';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { makeStyles } from '../../theme/makeStyles';
 import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
@@ -24,7 +25,7 @@ interface CardCameraProps extends RecognitionHandlers {
   /** Keeps the picture live and ignores it, for example while a sheet is open. */
   isPaused?: boolean;
   setCodeFilter?: string | null;
-  /** Controls between the torch and the search button, and in the row below them. */
+  /** Controls between the torch and the search button, and in the row below them. A short layout has one row. */
   primaryControls?: ReactNode;
   secondaryControls?: ReactNode;
   /** Shown below the guide, in space that is reserved for it. */
@@ -48,6 +49,7 @@ export function CardCamera({
   const styles = useStyles();
   const { TextReader, crashReporter } = usePlatform();
   const { top } = useSafeAreaInsets();
+  const hasSecondRow = !useIsShortLayout() && secondaryControls !== undefined;
   const isVisible = useIsScreenVisible();
   const permissionStatus = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -79,6 +81,17 @@ export function CardCamera({
     if (hasFailed) {
       return <CameraFailed onRetry={() => setHasFailed(false)} onSearch={onSearch} />;
     }
+    const secondaryChips = (
+      <>
+        <CameraChip
+          label={`${zoom}×`}
+          accessibilityLabel={`Zoom: ${zoom}×`}
+          isSelected={zoom > 1}
+          onPress={() => setZoomIndex(zoomIndex + 1)}
+        />
+        {secondaryControls}
+      </>
+    );
     return (
       <>
         <View style={StyleSheet.absoluteFill}>
@@ -98,7 +111,10 @@ export function CardCamera({
             backgroundColor={isTorchOn ? 'primary' : 'cameraOverlay'}
             onPress={() => setIsTorchOn(!isTorchOn)}
           />
-          <CameraChipRow style={styles.primaryControls}>{primaryControls}</CameraChipRow>
+          <CameraChipRow style={styles.primaryControls}>
+            {primaryControls}
+            {!hasSecondRow && secondaryChips}
+          </CameraChipRow>
           <IconButton
             icon="magnify"
             label="Search by name"
@@ -106,15 +122,9 @@ export function CardCamera({
             onPress={onSearch}
           />
         </View>
-        <CameraChipRow contentStyle={styles.secondaryControls}>
-          <CameraChip
-            label={`${zoom}×`}
-            accessibilityLabel={`Zoom: ${zoom}×`}
-            isSelected={zoom > 1}
-            onPress={() => setZoomIndex(zoomIndex + 1)}
-          />
-          {secondaryControls}
-        </CameraChipRow>
+        {hasSecondRow && (
+          <CameraChipRow contentStyle={styles.secondaryControls}>{secondaryChips}</CameraChipRow>
+        )}
         <CardGuide
           isLocked={phase === 'locked'}
           footer={

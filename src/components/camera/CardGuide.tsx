@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useAppTheme } from '../../theme/theme';
 import { CARD_ASPECT_RATIO, SPACING } from '../../theme/tokens';
 
@@ -8,8 +9,9 @@ const CORNER_THICKNESS = 4;
 const CORNER_RADIUS = 16;
 /** The space below the guide that keeps a toast from covering the card. */
 const TOAST_HEIGHT = 130;
-/** On a small phone the guide keeps this height, and the toast overlaps it. */
-const MIN_GUIDE_HEIGHT = 260;
+const COMPACT_TOAST_HEIGHT = 80;
+/** The guide keeps this height even if the toast then overlaps it. */
+const MIN_GUIDE_HEIGHT = 200;
 const CORNER_NAMES = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const;
 
 interface CardGuideProps {
@@ -23,9 +25,11 @@ interface CardGuideProps {
 /** Fills the free space with a card's outline. Touches pass through to the camera, which focuses on tap. */
 export function CardGuide({ isLocked, children, footer }: CardGuideProps): ReactElement {
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
+  const toastHeight = (useIsShortLayout() ? COMPACT_TOAST_HEIGHT : TOAST_HEIGHT) * fontScale;
   const [area, setArea] = useState({ width: 0, height: 0 });
   const height = Math.min(
-    Math.max(area.height - TOAST_HEIGHT, Math.min(area.height, MIN_GUIDE_HEIGHT)),
+    Math.max(area.height - toastHeight, Math.min(area.height, MIN_GUIDE_HEIGHT)),
     area.width / CARD_ASPECT_RATIO,
   );
   const borderColor = isLocked ? colors.success : colors.onSurface;
@@ -39,7 +43,7 @@ export function CardGuide({ isLocked, children, footer }: CardGuideProps): React
           <View key={name} style={[styles.corner, styles[name], { borderColor }]} />
         ))}
       </View>
-      <View style={[styles.overlay, styles.hint, { height }]}>{children}</View>
+      <View style={[styles.overlay, styles.hint, { minHeight: height }]}>{children}</View>
       <View style={[styles.overlay, styles.footer]}>{footer}</View>
     </View>
   );

@@ -8,6 +8,7 @@ import { formatCents } from '../../domain/formatting';
 import { FINISH_LABELS, LANGUAGE_LABELS, UNCERTAIN_PRINTING_LABEL } from '../../domain/labels';
 import { getLineValueCents } from '../../domain/pricing';
 import { useWrite } from '../../hooks/useDatabaseMutation';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ScanItem } from '../../services/scanner/scanSessionQueries';
 import {
   addScanCopy,
@@ -35,6 +36,7 @@ export function ScanItemView({ item, onChoosePrinting, badges }: ScanItemViewPro
     width / fontScale >= MIN_SET_NAME_WINDOW_WIDTH
       ? `${printing.setName} #${printing.collectorNumber}`
       : undefined;
+  const isLargeText = useIsLargeText();
   const { finishes } = printing;
   const nextFinish = finishes[(finishes.indexOf(finish) + 1) % finishes.length] ?? finish;
   const finishLabel = FINISH_LABELS[finish === 'nonfoil' ? nextFinish : finish];
@@ -54,10 +56,14 @@ export function ScanItemView({ item, onChoosePrinting, badges }: ScanItemViewPro
         </PrintingLine>
       </PrintingRow>
       <View style={styles.actions}>
-        <Chip icon="swap-horizontal" label="Printing" onPress={() => onChoosePrinting(item)} />
+        <Chip
+          icon={isLargeText ? undefined : 'swap-horizontal'}
+          label="Printing"
+          onPress={() => onChoosePrinting(item)}
+        />
         {finishes.length > 1 && (
           <Chip
-            icon="creation-outline"
+            icon={isLargeText ? undefined : 'creation-outline'}
             label={finishLabel}
             accessibilityLabel={`Finish: ${FINISH_LABELS[finish]}`}
             isSelected={finish !== 'nonfoil'}

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { PanelItem } from '../../components/Panel';
 import { QueryView } from '../../components/QueryView';
@@ -7,6 +8,7 @@ import { Sheet } from '../../components/Sheet';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useScanItems } from '../../hooks/scanner';
 import type { ScanMode } from '../../services/database/schema/scanner';
+import { SPACING } from '../../theme/tokens';
 import { ScanItemView, type ScanItemViewProps } from './ScanItemView';
 
 interface ScanListProps extends Pick<ScanItemViewProps, 'onChoosePrinting'> {
@@ -38,6 +40,7 @@ function ScanList({ mode, onChoosePrinting }: ScanListProps): ReactElement {
       {items => (
         <FlashList
           data={items}
+          contentContainerStyle={styles.list}
           keyExtractor={item => String(item.id)}
           maintainVisibleContentPosition={{ disabled: true }}
           onEndReached={() => itemsQuery.fetchNextPage({ cancelRefetch: false })}
@@ -45,7 +48,7 @@ function ScanList({ mode, onChoosePrinting }: ScanListProps): ReactElement {
             <EmptyState
               icon="line-scan"
               title="Nothing scanned yet"
-              message="Hold a card in the frame and it appears here."
+              message="Cards that you scan appear here."
             />
           }
           renderItem={({ item, index }) => (
@@ -58,3 +61,5 @@ function ScanList({ mode, onChoosePrinting }: ScanListProps): ReactElement {
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({ list: { paddingHorizontal: SPACING.xs } });

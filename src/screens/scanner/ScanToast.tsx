@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
 import { Panel } from '../../components/Panel';
 import { formatInteger } from '../../domain/formatting';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import type { ScanItem } from '../../services/scanner/scanSessionQueries';
+import { CompactScanItem } from './CompactScanItem';
 import { ScanItemView, type ScanItemViewProps } from './ScanItemView';
 
 function OwnershipBadge({ item }: { item: ScanItem }): ReactElement {
@@ -17,10 +19,20 @@ function OwnershipBadge({ item }: { item: ScanItem }): ReactElement {
   );
 }
 
-export function ScanToast(props: Omit<ScanItemViewProps, 'badges'>): ReactElement {
+interface ScanToastProps extends Omit<ScanItemViewProps, 'badges'> {
+  onReview(): void;
+}
+
+export function ScanToast({ item, onChoosePrinting, onReview }: ScanToastProps): ReactElement {
+  const isCompact = useIsShortLayout();
+  const badges = <OwnershipBadge item={item} />;
   return (
     <Panel testID="scan-toast" aria-live="polite" isPadded={false}>
-      <ScanItemView {...props} badges={<OwnershipBadge item={props.item} />} />
+      {isCompact ? (
+        <CompactScanItem item={item} badges={badges} onReview={onReview} />
+      ) : (
+        <ScanItemView item={item} badges={badges} onChoosePrinting={onChoosePrinting} />
+      )}
     </Panel>
   );
 }

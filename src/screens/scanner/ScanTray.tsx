@@ -6,6 +6,7 @@ import { CardImage } from '../../components/CardImage';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { formatCents, formatCount, formatInteger } from '../../domain/formatting';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import type { ScanMode } from '../../services/database/schema/scanner';
 import {
   LATEST_ITEM_COUNT,
@@ -28,6 +29,7 @@ export function ScanTray({ mode, summary, onReview, onFinish }: ScanTrayProps): 
   const styles = useStyles();
   const { copyCount = 0, valueCents = 0, uncertainCount = 0, latestItems = [] } = summary ?? {};
   const countText = formatCount(copyCount, 'card');
+  const thumbnailCount = useIsShortLayout() ? 1 : LATEST_ITEM_COUNT;
   const isPriceCheck = mode === 'priceCheck';
   return (
     <View style={styles.tray}>
@@ -38,7 +40,7 @@ export function ScanTray({ mode, summary, onReview, onFinish }: ScanTrayProps): 
         style={styles.summary}
       >
         <View style={styles.thumbnails}>
-          {Array.from({ length: LATEST_ITEM_COUNT }, (_, index) => {
+          {Array.from({ length: thumbnailCount }, (_, index) => {
             const item = latestItems[index];
             return item ? (
               <CardImage key={item.id} card={item.printing} width={THUMBNAIL_WIDTH} />

@@ -63,7 +63,15 @@ export function ScannerScreen(): ReactElement {
           setCodeFilter={settings.setCodeFilter}
           primaryControls={<PrimaryControls settings={settings} onOpenSheet={setSheetName} />}
           secondaryControls={<SecondaryControls settings={settings} onOpenSheet={setSheetName} />}
-          toast={toastItem && <ScanToast item={toastItem} onChoosePrinting={setPickerItem} />}
+          toast={
+            toastItem && (
+              <ScanToast
+                item={toastItem}
+                onChoosePrinting={setPickerItem}
+                onReview={() => setSheetName('review')}
+              />
+            )
+          }
           onSearch={() => openSearch()}
           onUnmatchedText={(title, frame) => {
             if (!isOnline && settings.mode === 'collection') {
