@@ -38,12 +38,16 @@ function CardSearch({ initialQuery, onSelect }: CardSearchProps): ReactElement {
             ListEmptyComponent={
               <EmptyState
                 icon="magnify"
-                title="No card matches"
+                title="No cards found"
                 message="Try a part of its English name."
               />
             }
             renderItem={({ item }) => (
-              <PrintingRow printing={item} onPress={() => onSelect(item.oracleId)}>
+              <PrintingRow
+                printing={item}
+                style={styles.row}
+                onPress={() => onSelect(item.oracleId)}
+              >
                 <AppText variant="meta">{item.typeLine}</AppText>
               </PrintingRow>
             )}
@@ -67,4 +71,5 @@ export function CardSearchSheet({
 
 const styles = StyleSheet.create({
   field: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+  row: { paddingHorizontal: SPACING.xs },
 });

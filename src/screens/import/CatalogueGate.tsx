@@ -15,24 +15,30 @@ export function CatalogueGate({ children }: { children: ReactNode }): ReactNode 
   if (state.isComplete) {
     return children;
   }
+  const canRetry = isOnline && state.hasRefreshFailed && !state.isRefreshing;
+  const onlineTitle = canRetry
+    ? "Couldn't download the card catalogue"
+    : 'The card catalogue is still downloading';
   return (
     <ScreenScrollView>
       <EmptyState
         icon={isOnline ? 'cloud-download-outline' : 'cloud-off-outline'}
-        title="The card catalogue is still downloading"
+        title={isOnline ? onlineTitle : 'Connect to get the card catalogue'}
         message={
           isOnline
             ? 'Your file is matched against it, so you can import as soon as it is complete.'
-            : 'Connect to finish this one download. After that, importing works offline.'
+            : 'It downloads once. After that, importing works offline.'
         }
       >
-        <ProgressBar label="Catalogue download" progress={state.downloadProgress} />
-        {isOnline && state.hasRefreshFailed && (
+        {canRetry ? (
           <Button
             label="Retry"
-            variant="text"
+            icon="refresh"
+            variant="tonal"
             onPress={() => catalogue.refresh({ isForced: true })}
           />
+        ) : (
+          <ProgressBar label="Catalogue download" progress={state.downloadProgress} />
         )}
       </EmptyState>
     </ScreenScrollView>

@@ -95,7 +95,8 @@ export function PreviewList({
           label="Rows"
           segments={groups.map(({ key, label }) => ({
             value: key,
-            label: `${label} ${formatInteger(summary[key].length)}`,
+            label,
+            caption: formatInteger(summary[key].length),
             accessibilityLabel: `${label}, ${formatCount(summary[key].length, 'row')}`,
           }))}
           value={group.key}

@@ -90,6 +90,11 @@ interface RowEditorProps {
   onDismiss(): void;
 }
 
+/** Adds a zero-width space after each delimiter, so that a CSV line wraps between its cells. */
+function insertBreakPoints(sourceText: string): string {
+  return sourceText.replace(/[,;]/g, '$&\u200B');
+}
+
 /** The sheets in which the user corrects, includes or skips one row of a preview. */
 export function RowEditor({ row, onSave, onDismiss }: RowEditorProps): ReactElement {
   const [step, setStep] = useState(DETAILS_STEP);
@@ -131,8 +136,8 @@ export function RowEditor({ row, onSave, onDismiss }: RowEditorProps): ReactElem
     case 'details':
       return (
         <Sheet isVisible title={`Line ${row.lineNumber}`} onDismiss={onDismiss}>
-          <AppText variant="meta" numberOfLines={4} selectable>
-            {row.sourceText}
+          <AppText variant="meta" numberOfLines={4}>
+            In your file: {insertBreakPoints(row.sourceText)}
           </AppText>
           {message !== null && (
             <Banner
