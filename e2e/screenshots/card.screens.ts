@@ -60,16 +60,16 @@ test('a card with many entries', async ({ app, page }) => {
     await splitCopy(app, condition);
   }
   await splitCopy(app, 'Foil');
-  await app.getButton('Show all 6 entries').scrollIntoViewIfNeeded();
+  await app.getButton('Show all copies').scrollIntoViewIfNeeded();
   await captureState(page, 'card-entries');
-  await app.getButton('Show all 6 entries').click();
+  await app.getButton('Show all copies').click();
   await captureScreen(page, 'card-entries-sheet');
 });
 
 test('unowned cards', async ({ app, page }) => {
   await app.start();
   await openPrinting(app, 'Lightning Bolt');
-  await captureState(page, 'card-unowned');
+  await captureScreen(page, 'card-unowned');
   await app.getButton(/\d printings/).click();
   await captureScreen(page, 'card-printings');
   await app.restart();

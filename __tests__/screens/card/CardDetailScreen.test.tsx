@@ -79,7 +79,7 @@ test('a card with 100 entries mounts only the rows near the viewport', async () 
   }
   renderCardDetail(entries[0]!);
 
-  fireEvent.press(await screen.findByText('Show all 100 entries'));
+  fireEvent.press(await screen.findByText('Show all copies'));
 
   await waitFor(() => expect(screen.getAllByText('1 copy').length).toBeGreaterThan(5));
   expect(screen.getAllByText('1 copy').length).toBeLessThan(35);

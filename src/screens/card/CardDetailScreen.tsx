@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { QueryView } from '../../components/QueryView';
+import { ErrorState } from '../../components/EmptyState';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { useCardDetail } from '../../hooks/card';
 import type { StackScreenProps } from '../../navigation/routes';
 import { CardDetailContent } from './CardDetailContent';
 import { CardDetailSkeleton } from './CardDetailSkeleton';
+import { CardHeader } from './CardHeader';
 import { MissingPrinting } from './MissingPrinting';
 
 export function CardDetailScreen({
@@ -22,17 +23,23 @@ export function CardDetailScreen({
       />
     );
   }
+  if (detailQuery.isPending) {
+    return (
+      <Screen>
+        <CardHeader title="" isCollapsed={false} />
+        <CardDetailSkeleton />
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <StackHeader />
       <ScreenScrollView>
-        <QueryView
-          query={detailQuery}
-          errorTitle="Couldn't load this card"
-          skeleton={<CardDetailSkeleton />}
-        >
-          {() => <MissingPrinting cardId={route.params.cardId} entryId={route.params.entryId} />}
-        </QueryView>
+        {detailQuery.isError ? (
+          <ErrorState title="Couldn't load this card" onRetry={() => detailQuery.refetch()} />
+        ) : (
+          <MissingPrinting cardId={route.params.cardId} entryId={route.params.entryId} />
+        )}
       </ScreenScrollView>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CardImage } from '../../components/CardImage';
 import { Gradient } from '../../components/Gradient';
@@ -9,18 +9,25 @@ import { getCardTint } from '../../theme/cardColors';
 import { useAppTheme } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 
-export const HERO_CARD_WIDTH = 200;
+const MAX_CARD_WIDTH = 200;
+/** The card's width as a share of the window's height, which keeps the price in view on a short phone. */
+const CARD_WIDTH_RATIO = 0.24;
 const MAX_ENLARGED_WIDTH = 420;
 
 interface CardHeroProps extends Pick<CardDetail, 'card' | 'printing'> {
   isFlipped: boolean;
 }
 
+export function useHeroCardWidth(): number {
+  return Math.min(MAX_CARD_WIDTH, Math.round(useWindowDimensions().height * CARD_WIDTH_RATIO));
+}
+
 /** The card on a gradient of its color. A tap enlarges it to the width of the screen. */
 export function CardHero({ card, printing, isFlipped }: CardHeroProps): ReactElement {
   const { colors, dark: isDark } = useAppTheme();
   const { top } = useSafeAreaInsets();
-  const [containerWidth, setContainerWidth] = useState(HERO_CARD_WIDTH);
+  const cardWidth = useHeroCardWidth();
+  const [containerWidth, setContainerWidth] = useState(cardWidth);
   const [isEnlarged, setIsEnlarged] = useState(false);
   const tint = getCardTint(card.colors);
   const backFace = isFlipped && printing.backImageUrl !== null ? card.faces[1] : undefined;
@@ -40,7 +47,7 @@ export function CardHero({ card, printing, isFlipped }: CardHeroProps): ReactEle
         onPress={() => setIsEnlarged(!isEnlarged)}
         style={styles.card}
       >
-        <CardImage card={shownFace} width={isEnlarged ? enlargedWidth : HERO_CARD_WIDTH} />
+        <CardImage card={shownFace} width={isEnlarged ? enlargedWidth : cardWidth} />
       </Touchable>
     </View>
   );

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  name: { flexShrink: 1, fontFamily: FONT_FAMILIES.bold },
+  name: { flexGrow: 1, flexBasis: '60%', fontFamily: FONT_FAMILIES.bold },
   printingLine: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',

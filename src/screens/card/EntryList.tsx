@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import sortBy from 'lodash-es/sortBy';
 import sumBy from 'lodash-es/sumBy';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { FinishBadge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { PanelItem } from '../../components/Panel';
@@ -47,10 +47,11 @@ export function EntryList({ entries, selectedEntryId, onSelect }: EntryListProps
   const sortedEntries = sortEntries(entries);
   const title = `All your copies · ${formatInteger(sumBy(entries, 'quantity'))}`;
 
-  function renderRow(entry: CollectionEntry): ReactElement {
+  function renderRow(entry: CollectionEntry, style?: ViewStyle): ReactElement {
     return (
       <EntryRow
         entry={entry}
+        style={style}
         isSelected={entry.id === selectedEntryId}
         onPress={() => {
           setIsSheetVisible(false);
@@ -70,11 +71,7 @@ export function EntryList({ entries, selectedEntryId, onSelect }: EntryListProps
       ))}
       {entries.length > INLINE_ROW_COUNT && (
         <PanelItem isFirst={false} isLast>
-          <Button
-            variant="text"
-            label={`Show all ${formatInteger(entries.length)} entries`}
-            onPress={() => setIsSheetVisible(true)}
-          />
+          <Button variant="text" label="Show all copies" onPress={() => setIsSheetVisible(true)} />
         </PanelItem>
       )}
       <Sheet
@@ -86,7 +83,7 @@ export function EntryList({ entries, selectedEntryId, onSelect }: EntryListProps
         <FlashList
           data={sortedEntries}
           keyExtractor={entry => entry.id}
-          renderItem={({ item }) => renderRow(item)}
+          renderItem={({ item }) => renderRow(item, styles.sheetRow)}
         />
       </Sheet>
     </View>
@@ -96,10 +93,11 @@ export function EntryList({ entries, selectedEntryId, onSelect }: EntryListProps
 interface EntryRowProps {
   entry: CollectionEntry;
   isSelected: boolean;
+  style?: ViewStyle;
   onPress(): void;
 }
 
-function EntryRow({ entry, isSelected, onPress }: EntryRowProps): ReactElement | null {
+function EntryRow({ entry, isSelected, style, onPress }: EntryRowProps): ReactElement | null {
   const styles = useStyles();
   const { printing } = entry;
   return (
@@ -110,7 +108,7 @@ function EntryRow({ entry, isSelected, onPress }: EntryRowProps): ReactElement |
         value={formatCents(entry.lineValueCents)}
         valueCaption={formatCount(entry.quantity, 'copy', 'copies')}
         accessibilityState={{ selected: isSelected }}
-        style={isSelected && styles.selectedRow}
+        style={[style, isSelected && styles.selectedRow]}
         onPress={onPress}
       >
         <PrintingLine
@@ -133,5 +131,6 @@ function EntryRow({ entry, isSelected, onPress }: EntryRowProps): ReactElement |
 
 const useStyles = makeStyles(colors => ({
   list: { marginTop: -SPACING.sm },
+  sheetRow: { paddingHorizontal: SPACING.xs },
   selectedRow: { backgroundColor: colors.primaryContainer },
 }));

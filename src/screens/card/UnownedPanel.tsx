@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Panel } from '../../components/Panel';
@@ -7,7 +7,7 @@ import type { PrintingSummary } from '../../domain/types/catalogue';
 import { useEdit } from '../../hooks/useDatabaseMutation';
 import { buildDefaultEntryKey } from '../../services/card/entryEdits';
 import { addCopies } from '../../services/collection/entryWrites';
-import { SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { CopyAttributeControls } from '../../components/CopyAttributeControls';
 
 interface UnownedPanelProps {
@@ -20,24 +20,33 @@ export function UnownedPanel({ printing, hasOtherPrintings }: UnownedPanelProps)
   const [key, setKey] = useState(() => buildDefaultEntryKey(printing));
   return (
     <Panel style={styles.panel}>
-      <AppText variant="name">
-        {hasOtherPrintings ? "You don't own this printing" : 'Not in your collection'}
-      </AppText>
+      <View style={styles.heading}>
+        <AppText variant="name" style={styles.title}>
+          {hasOtherPrintings ? "You don't own this printing" : 'Not in your collection'}
+        </AppText>
+        <Button
+          label="Add"
+          accessibilityLabel="Add to collection"
+          style={styles.button}
+          icon="plus"
+          variant="tonal"
+          onPress={() =>
+            runEdit(tx => addCopies(tx, [{ key, quantity: 1 }]), `Added ${printing.name}`)
+          }
+        />
+      </View>
       <CopyAttributeControls
         entryKey={key}
         finishes={printing.finishes}
         onChange={change => setKey({ ...key, ...change })}
       />
-      <Button
-        label="Add to collection"
-        icon="plus"
-        variant="tonal"
-        onPress={() =>
-          runEdit(tx => addCopies(tx, [{ key, quantity: 1 }]), `Added ${printing.name}`)
-        }
-      />
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ panel: { gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  panel: { gap: SPACING.sm, paddingTop: SPACING.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+  button: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg },
+});
