@@ -166,13 +166,13 @@ test.each([
   [['Count,Thing,Foil', '1,Opt,'], 'says which card a row is'],
   [['Count,Name', '1,"Opt', '1,Shock'], 'quotation mark on line 2'],
   [['Name,Qty,Foils', 'Opt,4,1', 'Shock,4,3'], '“Foils” holds numbers of copies'],
-  [['Nom;Quantit\uFFFD', 'Opt;4'], 'isn’t UTF-8'],
+  [['Nom;Quantit\uFFFD', 'Opt;4'], "isn't UTF-8"],
   [['Fire // Ice,3,APC', 'Opt,2,ELD'], 'no header row'],
   [['4\tOpt\tELD'], 'no header row'],
   [['%PDF-1.4', '1 0 obj'], 'PDF'],
   [['Count,Name'], 'no cards'],
   [[' '], 'nothing in this file'],
-  [['C\0o\0u\0n\0t\0'], 'isn’t UTF-8'],
+  [['C\0o\0u\0n\0t\0'], "isn't UTF-8"],
   [['PK\u0003\u0004'], 'workbook'],
 ])('%j is refused with its cause', async (lines, expectedMessage) => {
   await expect(parseLines(lines)).rejects.toThrow(expectedMessage);

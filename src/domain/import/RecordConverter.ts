@@ -103,7 +103,7 @@ export class RecordConverter {
     if (text !== '') {
       row.quantity = this.parseQuantity(text) ?? null;
       if (row.quantity === null) {
-        row.exclusion ??= createProblem(`“${text}” isn’t a clear number of copies.`);
+        row.exclusion ??= createProblem(`“${text}” isn't a clear number of copies.`);
       }
     } else if (this.getHeaderKey('foilQuantity')) {
       row.quantity = 0;
@@ -132,7 +132,7 @@ export class RecordConverter {
       (condition === undefined && 'condition') ||
       (language === undefined && 'language');
     if (unknownField) {
-      row.exclusion ??= createProblem(`“${texts[unknownField]}” isn’t a known ${unknownField}.`);
+      row.exclusion ??= createProblem(`“${texts[unknownField]}” isn't a known ${unknownField}.`);
     }
 
     // Shops write the finish into the name, "Najeela (Foil Etched)", or the condition, "NM Foil".
@@ -154,7 +154,7 @@ export class RecordConverter {
     // Apps without a currency column write 0.00 where no price was entered.
     const isPlaceholder = cents === 0 && currencyText === '';
     if (cents === undefined || (cents ?? 0) > MAX_PRICE_CENTS) {
-      row.warning = `“${priceText}” isn’t a price, so it is left out.`;
+      row.warning = `“${priceText}” isn't a price, so it is left out.`;
     } else if (cents !== null && !isPlaceholder) {
       row.purchasePriceCents = cents;
       row.purchaseCurrency =
@@ -164,7 +164,7 @@ export class RecordConverter {
     const dateText = texts.addedAt;
     row.addedAt = this.parseDate(dateText) ?? null;
     if (row.addedAt === null && dateText !== '') {
-      row.warning = `“${dateText}” isn’t a date, so today is used.`;
+      row.warning = `“${dateText}” isn't a date, so today is used.`;
     }
   }
 
@@ -182,7 +182,7 @@ export class RecordConverter {
     }
     row.note = truncateText(note, MAX_NOTE_LENGTH) || null;
     if (locationName.length > MAX_LOCATION_NAME_LENGTH || note.length > MAX_NOTE_LENGTH) {
-      row.warning = `Shortened: a location’s name holds ${MAX_LOCATION_NAME_LENGTH} characters and a note ${MAX_NOTE_LENGTH}.`;
+      row.warning = `Shortened: a location's name holds ${MAX_LOCATION_NAME_LENGTH} characters and a note ${MAX_NOTE_LENGTH}.`;
     }
   }
 
@@ -190,7 +190,7 @@ export class RecordConverter {
     const text = texts.foilQuantity;
     const foilQuantity = text === '' ? 0 : this.parseQuantity(text);
     if (foilQuantity === undefined) {
-      row.exclusion ??= createProblem(`“${text}” isn’t a clear number of foil copies.`);
+      row.exclusion ??= createProblem(`“${text}” isn't a clear number of foil copies.`);
     }
     if (!foilQuantity) {
       return [row];

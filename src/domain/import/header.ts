@@ -73,7 +73,7 @@ export function validateHeader(header: Header): void {
   const damagedLabel = labels.find(label => label.includes('\uFFFD'));
   if (damagedLabel) {
     throw new UserError(
-      `The column name “${damagedLabel}” is damaged because this file isn’t UTF-8. Save it as “CSV UTF-8” first.`,
+      `The column name “${damagedLabel}” is damaged because this file isn't UTF-8. Save it as “CSV UTF-8” first.`,
     );
   }
   if (!identifiesCards(header)) {

@@ -17,7 +17,7 @@ import type {
 } from './types';
 
 const NOT_FOUND = createProblem('Card not found.');
-const NOT_A_DECK_CARD = createSetAside('A token or another card that isn’t part of a deck.');
+const NOT_A_DECK_CARD = createSetAside("A token or another card that isn't part of a deck.");
 const SKIPPED = createSetAside('You skipped this row.');
 
 export interface ImportSummary extends PricedTotal {
@@ -69,7 +69,7 @@ export function buildImportRow(
     !!requestedFinish && (requestedFinish === 'nonfoil') !== (finish === 'nonfoil');
   const finishWarning =
     finish && isFoilChanged && !source.section
-      ? `This printing doesn’t exist as ${FINISH_LABELS[requestedFinish]}, so it is imported as ${FINISH_LABELS[finish]}.`
+      ? `This printing doesn't exist as ${FINISH_LABELS[requestedFinish]}, so it is imported as ${FINISH_LABELS[finish]}.`
       : null;
   // Spreading `source` into an object of another shape is many times slower than listing its fields.
   return {

@@ -30,7 +30,7 @@ function validateText(text: string): void {
     throw new UserError('This is a PDF. Export your cards as CSV or plain text instead.');
   }
   if (text.includes('\0')) {
-    throw new UserError('This file isn’t UTF-8 text. Save it as “CSV UTF-8” or plain text first.');
+    throw new UserError("This file isn't UTF-8 text. Save it as “CSV UTF-8” or plain text first.");
   }
   if (text.trim() === '') {
     throw new UserError('There is nothing in this file.');
@@ -82,7 +82,7 @@ export async function parseFile(
     throw new UserError('This file has headings but no cards.');
   }
   if (text.includes('\uFFFD')) {
-    file.notices.unshift('Accented letters are damaged because the file wasn’t saved as UTF-8.');
+    file.notices.unshift("Accented letters are damaged because the file wasn't saved as UTF-8.");
   }
   return file;
 }

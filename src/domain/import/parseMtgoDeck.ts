@@ -16,7 +16,7 @@ function convertElement(element: CardsElement, index: number): SourceRow {
   row.reference.name = name;
   row.quantity = parseQuantity(quantity) ?? null;
   if (row.quantity === null) {
-    row.exclusion = createProblem(`“${quantity}” isn’t a clear number of copies.`);
+    row.exclusion = createProblem(`“${quantity}” isn't a clear number of copies.`);
   } else if (row.quantity === 0) {
     row.exclusion = ZERO_QUANTITY;
   }

@@ -46,7 +46,7 @@ async function ensureLocations(
   }
   if (locationIds.size > MAX_LOCATION_COUNT) {
     throw new UserError(
-      `You can have at most ${formatInteger(MAX_LOCATION_COUNT)} boxes and binders, and this file’s location column names more.`,
+      `You can have at most ${formatInteger(MAX_LOCATION_COUNT)} boxes and binders, and this file's location column names more.`,
     );
   }
   return { locationIds, undoDrafts: await commitMutations(tx, drafts) };
