@@ -31,7 +31,7 @@ export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactE
 
   return (
     <AccountFormScreen
-      title="Create an account"
+      title="Create account"
       introduction="It's free, and keeps your cards backed up and in sync on every phone you use."
     >
       <FormTextField

@@ -6,6 +6,7 @@ import { PrintingLine, PrintingRow } from '../../components/PrintingRow';
 import { formatCents, formatLineQuantity, formatPrintingCode } from '../../domain/formatting';
 import { UNCERTAIN_PRINTING_LABEL } from '../../domain/labels';
 import { getLineValueCents } from '../../domain/pricing';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { TradeLine } from '../../services/trade/tradeQueries';
 
 export function TradeLineRow({
@@ -16,12 +17,14 @@ export function TradeLineRow({
   onPress(): void;
 }): ReactElement {
   const { printing, key, quantity, unitPriceCents, unownedQuantity } = line;
+  // With large text the caption takes a line of its own, and the scan toast would cover the guide.
+  const hasCaption = !useIsLargeText() || quantity > 1;
   const locationNames = uniq(line.removals.flatMap(removal => removal.entry.locationName ?? []));
   return (
     <PrintingRow
       printing={printing}
       value={formatCents(getLineValueCents(unitPriceCents, quantity))}
-      valueCaption={formatLineQuantity(quantity, unitPriceCents)}
+      valueCaption={hasCaption ? formatLineQuantity(quantity, unitPriceCents) : undefined}
       onPress={onPress}
     >
       <PrintingLine printing={printing} text={`${formatPrintingCode(printing)} · ${key.condition}`}>
