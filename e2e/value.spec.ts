@@ -101,7 +101,7 @@ test('the charts and Insights are accessible, and show their last data offline',
   await app.setOnline(false);
   await app.restart();
 
-  await visitValueScreens(() => expect(app.getButton('Try again')).toBeHidden());
+  await visitValueScreens(() => expect(app.getButton('Retry')).toBeHidden());
   await selectSegment(page, '1 year');
   await expect(app.getText('Go online to see gainers and losers for this period.')).toBeVisible();
 });
@@ -114,7 +114,7 @@ test('a failed request can be retried, and the chart then moves nothing', async 
   const expectedBox = await panel.boundingBox();
 
   await page.unrouteAll();
-  await app.getButton('Try again').click();
+  await app.getButton('Retry').click();
 
   await expect(getChart(page, 'Total value')).toBeVisible();
   expect(await panel.boundingBox()).toEqual(expectedBox);

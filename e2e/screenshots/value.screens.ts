@@ -37,7 +37,7 @@ test('too little history, failed requests and offline', async ({ app, page }) =>
 
   await mockValuationResponses(page, { status: 500 });
   await collection.getRow('Sheoldred').click();
-  await expect(app.getButton('Try again')).toBeVisible();
+  await expect(app.getButton('Retry')).toBeVisible();
   await captureState(page, 'value-card-error');
   await app.setOnline(false);
   await captureState(page, 'value-card-offline');

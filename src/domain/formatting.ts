@@ -4,6 +4,8 @@ import { isSameYear } from 'date-fns/isSameYear';
 
 const USD_FORMAT = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
 const INTEGER_FORMAT = new Intl.NumberFormat('en-US');
+/** A no-break space keeps "7:33 PM" on one line. */
+const TIME_FORMAT = 'h:mm\u00A0a';
 
 /** Formats cents as "$1,234.50", and a null price as a dash. */
 export function formatCents(cents: number | null): string {
@@ -34,9 +36,12 @@ export function formatUnpricedCount(copyCount: number): string {
 /** Formats `timestamp` with the precision that its distance from `currentTime` requires. */
 export function formatTimestamp(timestamp: number, currentTime: number): string {
   if (isSameDay(timestamp, currentTime)) {
-    return format(timestamp, 'h:mm a');
+    return format(timestamp, TIME_FORMAT);
   }
-  return format(timestamp, isSameYear(timestamp, currentTime) ? 'MMM d, h:mm a' : 'MMM d, yyyy');
+  return format(
+    timestamp,
+    isSameYear(timestamp, currentTime) ? `MMM d, ${TIME_FORMAT}` : 'MMM d, yyyy',
+  );
 }
 
 /** Formats a printing's identifier: "DMU #107". */

@@ -69,7 +69,7 @@ function ChartNotice({ icon, message, onRetry }: ChartNoticeProps): ReactElement
       <AppText variant="meta" style={styles.message}>
         {message}
       </AppText>
-      {onRetry && <Button label="Try again" variant="text" onPress={onRetry} />}
+      {onRetry && <Button label="Retry" variant="text" onPress={onRetry} />}
     </View>
   );
 }

@@ -5,13 +5,12 @@ import { AppText } from '../../components/AppText';
 import { Badge, FinishBadge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { PrintingLine, PrintingRow } from '../../components/PrintingRow';
-import { formatCents } from '../../domain/formatting';
+import { formatCents, formatLineQuantity } from '../../domain/formatting';
 import { UNCERTAIN_PRINTING_LABEL } from '../../domain/labels';
 import { CheckMark } from './CheckMark';
 import {
   buildTouchableProps,
   formatEntryMetadata,
-  formatEntryQuantity,
   PLACEHOLDER_PRINTING,
   type EntryItemProps,
 } from './entryDisplay';
@@ -26,7 +25,7 @@ export const EntryRow = memo(function EntryRow(props: EntryItemProps): ReactElem
       printing={printing}
       leading={isSelected !== undefined && <CheckMark isChecked={isSelected} />}
       value={formatCents(entry.lineValueCents)}
-      valueCaption={formatEntryQuantity(entry)}
+      valueCaption={formatLineQuantity(entry.quantity, entry.unitPriceCents)}
       {...buildTouchableProps(props)}
     >
       <PrintingLine printing={printing} text={formatEntryMetadata(entry)}>

@@ -1,10 +1,5 @@
 import type { TouchableProps } from '../../components/Touchable';
-import {
-  formatCents,
-  formatCount,
-  formatInteger,
-  formatPrintingCode,
-} from '../../domain/formatting';
+import { formatCents, formatCount, formatPrintingCode } from '../../domain/formatting';
 import {
   CONDITION_LABELS,
   FINISH_LABELS,
@@ -53,13 +48,6 @@ export function formatEntryMetadata({ printing, condition, language }: Collectio
   ]
     .filter(Boolean)
     .join(' · ');
-}
-
-/** Formats "2 × $74.10", or the number of copies when there is nothing to multiply. */
-export function formatEntryQuantity({ quantity, unitPriceCents }: CollectionEntry): string {
-  return quantity > 1 && unitPriceCents !== null
-    ? `${formatInteger(quantity)} × ${formatCents(unitPriceCents)}`
-    : formatCount(quantity, 'copy', 'copies');
 }
 
 function buildAccessibilityLabel(entry: CollectionEntry): string {
