@@ -206,6 +206,7 @@ test.each([
   ['a decimal point', '1000.0;231206.0;3.0;20230423.0'],
   ['commas', '1,000;231,206;3;20,230,423'],
   ['points', '1.000;231.206;3;20.230.423'],
+  ['commas and three decimals', '1,000.000;231,206.000;3;20,230,423.000'],
   ['spaces', '1 000;231 206;3;20 230 423'],
 ])(
   'ids, codes and dates that were formatted as numbers with %s are restored',

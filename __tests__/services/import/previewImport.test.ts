@@ -67,6 +67,7 @@ function describeMatch({ printing, isPrintingCertain }: ImportRow) {
 test.each([
   ['a set and number', '1,Lightning Bolt,M11,0149/249,', 'm11 149'],
   ['a set and number without a name', '1,,m11,149,', 'm11 149'],
+  ['a number with a text prefix and decimals', "1,,m11,'149.0,", 'm11 149'],
   ['a set and name', '1,lightning bolt,Magic 2011,,', 'm11 149'],
   ['another spelling of the set', '1,Lightning Bolt,2011 Core Set,,', 'm11 149'],
   ['a retired set code', '1,Lightning Bolt,PLIST,848,', 'plst M11-149'],

@@ -19,11 +19,11 @@ export interface NamedCandidate {
   nameRank: number;
 }
 
-/** Turns "#0149" and "149/249" into "149", and "47a/47b" into "47". */
+/** Turns "#0149", "149/249" and "'149.0" into "149", and "47a/47b" into "47". */
 function normalizeCollectorNumber(text: string): string {
   return text
     .toLowerCase()
-    .replace(/a\/\d+b$|\s*\/.*/, '')
+    .replace(/a\/\d+b$|\s*\/.*|[.,]0+$/, '')
     .replace(/^[#']?0*(?=\w)/, '')
     .replace(/\*$/, '★');
 }

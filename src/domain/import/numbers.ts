@@ -4,7 +4,8 @@ import { CURRENCY_SYMBOLS } from './vocabulary';
 const AMOUNT_PATTERN = /^[^\d.,#/]{0,5}?([.,]?\d[\d.,]*)[^\d.,%]{0,5}$/;
 const THREE_DECIMALS_OR_GROUP_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const GROUPED_INTEGER_PATTERN = /^(\d*|\d{1,3}([.,]\d{3})+)$/;
-const FORMATTED_INTEGER_PATTERN = /^(\d{1,3}(?:[.,\s'’]\d{3})+|\d+)(?:[.,]0+)?$/;
+/** All groups have the same separator, so the ".000" of "1,206.000" is a fraction. */
+const FORMATTED_INTEGER_PATTERN = /^(\d{1,3}([.,\s'’])\d{3}(?:\2\d{3})*|\d+)(?:[.,]0+)?$/;
 
 /** Restores an id or a code that a spreadsheet formatted as a number: "1,206" or "1206.0". */
 export function removeNumberFormat(text: string): string {

@@ -64,7 +64,7 @@ export function parseCondition(text: string, isSevenGrade: boolean): Condition |
 
 /** Returns null for a blank cell. */
 export function parseLanguage(text: string): Language | null | undefined {
-  if (/^[\d.,]+$/.test(text)) {
+  if (/^\d+$/.test(text)) {
     return NUMBERED_LANGUAGES[Number(text) - 1];
   }
   return text === '' ? null : LANGUAGE_SPELLINGS.get(toVocabularyKey(text));
