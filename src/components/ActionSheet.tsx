@@ -9,10 +9,7 @@ export interface SheetAction extends Pick<
   onPress(): void;
 }
 
-interface ActionSheetProps extends Pick<
-  SheetProps,
-  'isVisible' | 'title' | 'description' | 'onDismiss'
-> {
+interface ActionSheetProps extends Pick<SheetProps, 'isVisible' | 'title' | 'onDismiss'> {
   actions: readonly SheetAction[];
 }
 
