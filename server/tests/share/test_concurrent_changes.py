@@ -7,7 +7,7 @@ from sqlmodel import select
 
 from ninepocket.auth.models import User
 from ninepocket.database import get_engine, open_session
-from ninepocket.share import binder
+from ninepocket.share import binder, snapshots
 from ninepocket.share.service import revoke_link
 from tests.share.conftest import BINDER_PATH
 from tests.support.accounts import delete_account
@@ -17,25 +17,24 @@ from tests.support.valuation import add_copies, import_prices
 @pytest.fixture(autouse=True)
 def own_two_cards(client, user, tmp_path, share_binder, monkeypatch):
     """With a snapshot, and an edit after it."""
-    monkeypatch.setattr(binder, "MIN_SNAPSHOT_LINE_COUNT", 1)
+    monkeypatch.setattr(snapshots, "MIN_ENTRY_COUNT", 1)
     import_prices(tmp_path, 0, Opt="1.00", Shock="2.00")
     add_copies(client, user, "Opt", 3)
-    client.get(BINDER_PATH)
     add_copies(client, user, "Shock", 1)
 
 
 @pytest.fixture
 def get_page_during(client, monkeypatch):
     """Commit a change after the view has chosen its snapshot, and before it reads any line."""
-    find_changed_card_ids = binder.find_changed_card_ids
+    list_changed_card_ids = binder.list_changed_card_ids
 
     def get_page(commit_change):
-        def find_ids_and_commit_change(*arguments):
-            card_ids = find_changed_card_ids(*arguments)
+        def list_ids_and_commit_change(*arguments):
+            card_ids = list_changed_card_ids(*arguments)
             commit_change()
             return card_ids
 
-        monkeypatch.setattr(binder, "find_changed_card_ids", find_ids_and_commit_change)
+        monkeypatch.setattr(binder, "list_changed_card_ids", list_ids_and_commit_change)
         return client.get(BINDER_PATH).text
 
     return get_page

@@ -7,6 +7,7 @@ from datetime import UTC, datetime
 from ninepocket.catalogue.feed_source import CatalogueImportError, FeedSource
 from ninepocket.catalogue.importer import import_catalogue
 from ninepocket.settings import get_settings
+from ninepocket.share.snapshots import update_all_snapshots
 from ninepocket.valuation.collection_values import record_collection_values
 
 
@@ -41,6 +42,7 @@ def main(command_line: list[str]) -> None:
         sys.exit(f"Import failed; the catalogue is unchanged. {error}")
     print(f"Imported {result.printing_count} printings as of {result.feed_time.isoformat()}.")
     print(f"Recorded the values of {record_collection_values()} collections.")
+    update_all_snapshots()
 
 
 if __name__ == "__main__":

@@ -5,6 +5,7 @@ from celery import shared_task
 from ninepocket.catalogue.feed_source import CatalogueImportError, FeedSource
 from ninepocket.catalogue.importer import import_catalogue
 from ninepocket.settings import get_settings
+from ninepocket.share.snapshots import update_all_snapshots
 from ninepocket.valuation.tasks import record_daily_values
 
 RETRY_DELAY_SECONDS = 600
@@ -22,3 +23,4 @@ def import_configured_feed() -> None:
     )
     logger.info("Imported %d printings as version %d", result.printing_count, result.version)
     record_daily_values.delay()
+    update_all_snapshots()

@@ -14,13 +14,12 @@ from sqlmodel import Session, select
 from ninepocket.catalogue.names import normalize_name
 from ninepocket.catalogue.queries import get_latest_import
 from ninepocket.database import configure_collection_planner
-from ninepocket.share.snapshots import COMPUTED_LINES_SQL, SNAPSHOT_LINES_SQL, find_changed_card_ids
+from ninepocket.share.line_sql import COMPUTED_LINES_SQL, SNAPSHOT_LINES_SQL
+from ninepocket.share.snapshots import find_snapshot, list_changed_card_ids
 from ninepocket.sync.models import UserSettings
 
 PAGE_SIZE = 60
 MAX_SEARCH_LENGTH = 200
-# The cost of computing a smaller binder does not justify storing it.
-MIN_SNAPSHOT_LINE_COUNT = 2000
 
 SortOrder = Literal["value", "name", "set", "recent"]
 
@@ -53,7 +52,7 @@ WITH lines AS MATERIALIZED (
     SELECT coalesce(sum(quantity), 0)::bigint AS card_count,
         coalesce(sum(quantity * unit_cents), 0)::bigint AS value_cents,
         coalesce(sum(quantity) FILTER (WHERE unit_cents IS NULL), 0)::bigint AS unpriced_count,
-        count(*) AS line_count, count(*) FILTER (WHERE is_match) AS match_count
+        count(*) FILTER (WHERE is_match) AS match_count
     FROM lines
 ), page AS MATERIALIZED (
     SELECT * FROM lines WHERE is_match
@@ -85,7 +84,6 @@ class BinderTotals(BaseModel):
     card_count: int
     value_cents: int
     unpriced_count: int
-    line_count: int
     match_count: int
 
 
@@ -115,11 +113,6 @@ class Binder:
     prices_as_of: datetime | None
     totals: BinderTotals
     lines: list[BinderLine]
-    is_from_snapshot: bool
-
-    @property
-    def needs_snapshot(self) -> bool:
-        return not self.is_from_snapshot and self.totals.line_count >= MIN_SNAPSHOT_LINE_COUNT
 
     @property
     def page_count(self) -> int:
@@ -128,7 +121,8 @@ class Binder:
 
 def load_binder(session: Session, user_id: UUID, query: BinderQuery) -> Binder:
     """`session` must be REPEATABLE READ, so that the statements see one state of the binder."""
-    changed_card_ids = find_changed_card_ids(session, user_id)
+    snapshot = find_snapshot(session, user_id)
+    changed_card_ids = list_changed_card_ids(session, snapshot) if snapshot else None
     totals, lines = select_page(session, user_id, query, changed_card_ids)
     latest_import = get_latest_import(session)
     return Binder(
@@ -138,7 +132,6 @@ def load_binder(session: Session, user_id: UUID, query: BinderQuery) -> Binder:
         prices_as_of=latest_import.feed_time if latest_import else None,
         totals=totals,
         lines=add_printing_details(session, lines),
-        is_from_snapshot=changed_card_ids is not None,
     )
 
 

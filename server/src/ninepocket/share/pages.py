@@ -1,13 +1,12 @@
 from typing import Annotated
 
-from fastapi import BackgroundTasks, Query, Response
+from fastapi import Query, Response
 from fastapi.responses import RedirectResponse
 
 from ninepocket.database import DatabaseSession
 from ninepocket.settings import CurrentSettings
 from ninepocket.share.binder import MAX_SEARCH_LENGTH, BinderQuery, SortOrder, load_binder
 from ninepocket.share.service import find_link_owner_id, get_binder_url
-from ninepocket.share.snapshots import refresh_snapshot
 from ninepocket.web.pages import PAGE_HEADERS, create_page_router, render_message, render_page
 
 SORT_LABELS: dict[SortOrder, str] = {
@@ -26,7 +25,6 @@ def show_binder(
     query: Annotated[BinderQuery, Query()],
     session: DatabaseSession,
     settings: CurrentSettings,
-    background_tasks: BackgroundTasks,
 ) -> Response:
     # `load_binder` needs this level, which must be set before the first statement.
     session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
@@ -37,8 +35,6 @@ def show_binder(
         )
 
     binder = load_binder(session, owner_id, query)
-    if binder.needs_snapshot:
-        background_tasks.add_task(refresh_snapshot, owner_id)
     if query.page > binder.page_count:
         return RedirectResponse(query.build_link(page=binder.page_count), headers=PAGE_HEADERS)
 

@@ -8,7 +8,7 @@ from ninepocket.auth.users import lock_user
 from ninepocket.errors import ApiError
 from ninepocket.settings import ApiSettings
 from ninepocket.share.models import ShareLink, UsedShareId
-from ninepocket.share.snapshots import delete_snapshot
+from ninepocket.share.snapshots import delete_snapshot, update_snapshot
 
 
 def get_binder_url(settings: ApiSettings, share_id: str) -> str:
@@ -35,6 +35,7 @@ def activate_link(session: Session, user_id: UUID, share_id: str) -> ShareLink:
         claim_share_id(session, share_id)
         link = ShareLink(share_id=share_id, user_id=user_id)
         session.add(link)
+        update_snapshot(session, user_id)
     return link
 
 

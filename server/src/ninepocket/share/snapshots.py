@@ -1,7 +1,6 @@
-"""A binder's lines: computed from the entries, or read from a snapshot of that result.
+"""Stores the lines of large shared binders, which take most of a page's time to compute.
 
-Grouping a large collection and joining it to the catalogue takes most of a page's time. With a
-snapshot, only the printings whose entries changed after it are computed.
+Sharing, pushes and feed imports update the snapshot. A page that finds none computes its lines.
 """
 
 from uuid import UUID
@@ -12,56 +11,44 @@ from sqlmodel import Session, col, delete, select
 from ninepocket.auth.models import User
 from ninepocket.catalogue.queries import get_catalogue_version
 from ninepocket.database import configure_collection_planner, open_session
+from ninepocket.share.line_sql import (
+    CHANGED_LINES_SQL,
+    CHANGED_PRINTING_KEYS_SQL,
+    COMPUTED_LINES_SQL,
+    LINE_COLUMNS_SQL,
+)
 from ninepocket.share.models import BinderSnapshot, BinderSnapshotLine, ShareLink
 from ninepocket.sync.models import Entry
-from ninepocket.valuation.price_sql import build_price_sql
 
-# Past this number of changed entries, a snapshot is replaced.
+# The cost of computing a smaller binder does not justify storing it.
+MIN_ENTRY_COUNT = 2000
+# Pages compute the edits after a snapshot. Past this number, a push stores them.
 MAX_CHANGED_ENTRY_COUNT = 1000
 
-LINE_COLUMNS_SQL = """printing_key, card_key, set_rank, name_rank, unit_cents, finish, condition,
-    language, quantity, added_at"""
+# IS TRUE makes the subquery one hash table, whatever the statistics say of the user's rows.
+DELETE_CHANGED_LINES = text(f"""
+    DELETE FROM binder_snapshot_lines
+    WHERE user_id = :user_id AND (printing_key IN ({CHANGED_PRINTING_KEYS_SQL})) IS TRUE
+""")
 
 
-def build_computed_lines_sql(entry_filter: str) -> str:
-    """Select `LINE_COLUMNS_SQL`. Entries that differ only in location form one line.
-
-    The arguments of `min` are constant in a group; grouping by them would be slower.
-    """
-    return f"""
-        SELECT printing_key, min(card_key) AS card_key, min(set_rank) AS set_rank,
-            min(name_rank) AS name_rank, min({build_price_sql("printing_summaries")}) AS unit_cents,
-            finish, condition, language, sum(quantity) AS quantity, max(added_at) AS added_at
-        FROM entries JOIN printing_summaries USING (card_id)
-        WHERE user_id = :user_id AND quantity > 0 AND {entry_filter}
-        GROUP BY printing_key, finish, condition, language
-    """
-
-
-COMPUTED_LINES_SQL = build_computed_lines_sql("true")
-IS_CHANGED_SQL = "card_id = ANY (CAST(:changed_card_ids AS uuid[]))"
-SNAPSHOT_LINES_SQL = f"""
-    SELECT {LINE_COLUMNS_SQL} FROM binder_snapshot_lines
-    WHERE user_id = :user_id
-        AND printing_key NOT IN (SELECT printing_key FROM printing_summaries WHERE {IS_CHANGED_SQL})
-    UNION ALL {build_computed_lines_sql(IS_CHANGED_SQL)}
-"""
-INSERT_LINES_SQL = f"""
-    INSERT INTO binder_snapshot_lines (user_id, {LINE_COLUMNS_SQL})
-    SELECT :user_id, {LINE_COLUMNS_SQL} FROM ({COMPUTED_LINES_SQL}) AS lines
-"""
-
-
-def find_changed_card_ids(session: Session, user_id: UUID) -> list[UUID] | None:
-    """Return the printings edited after the user's snapshot, or None if no snapshot is usable."""
+def find_snapshot(session: Session, user_id: UUID) -> BinderSnapshot | None:
+    """Return the user's snapshot, unless it holds the prices of an earlier feed import."""
     snapshot = session.get(BinderSnapshot, user_id)
-    if snapshot is None or snapshot.catalogue_version != get_catalogue_version(session):
-        return None
-    statement = select(Entry.card_id).where(
-        Entry.user_id == user_id, Entry.version > snapshot.sync_version
-    )
-    card_ids = session.exec(statement.limit(MAX_CHANGED_ENTRY_COUNT + 1)).all()
-    return list(card_ids) if len(card_ids) <= MAX_CHANGED_ENTRY_COUNT else None
+    is_current = snapshot and snapshot.catalogue_version == get_catalogue_version(session)
+    return snapshot if is_current else None
+
+
+def list_changed_card_ids(session: Session, snapshot: BinderSnapshot) -> list[UUID]:
+    """Return the printing of each entry that was edited after `snapshot`."""
+    is_changed = Entry.version > snapshot.sync_version
+    statement = select(Entry.card_id).where(Entry.user_id == snapshot.user_id, is_changed)
+    return list(session.exec(statement))
+
+
+def is_large_collection(session: Session, user_id: UUID) -> bool:
+    statement = select(Entry.id).where(Entry.user_id == user_id, Entry.quantity > 0)
+    return session.exec(statement.offset(MIN_ENTRY_COUNT - 1).limit(1)).first() is not None
 
 
 def delete_snapshot(session: Session, user_id: UUID) -> None:
@@ -81,20 +68,56 @@ def try_lock_active_link(session: Session, user_id: UUID) -> bool:
     )
 
 
-def refresh_snapshot(user_id: UUID) -> None:
-    """Do nothing if sharing is off, or if another refresh is running or has just finished."""
-    with open_session() as session:
-        if not try_lock_active_link(session, user_id):
-            return
-        if find_changed_card_ids(session, user_id) is not None:
-            return
-        delete_snapshot(session, user_id)
-        # Read before the lines, so that a concurrent push or import counts as later than them.
-        snapshot = BinderSnapshot(
-            user_id=user_id,
-            sync_version=session.exec(select(User.sync_version).where(User.id == user_id)).one(),
-            catalogue_version=get_catalogue_version(session),
+def insert_lines(session: Session, lines_sql: str, parameters: dict[str, object]) -> None:
+    statement = text(f"""
+        INSERT INTO binder_snapshot_lines (user_id, {LINE_COLUMNS_SQL})
+        SELECT :user_id, {LINE_COLUMNS_SQL} FROM ({lines_sql}) AS lines
+    """)
+    configure_collection_planner(session)
+    session.connection().execute(statement, parameters)
+
+
+def replace_snapshot(session: Session, user_id: UUID, sync_version: int) -> None:
+    # Read before the lines, so that a concurrent import counts as later than them.
+    catalogue_version = get_catalogue_version(session)
+    delete_snapshot(session, user_id)
+    insert_lines(session, COMPUTED_LINES_SQL, {"user_id": user_id})
+    session.add(
+        BinderSnapshot(
+            user_id=user_id, sync_version=sync_version, catalogue_version=catalogue_version
         )
-        configure_collection_planner(session)
-        session.connection().execute(text(INSERT_LINES_SQL), {"user_id": user_id})
-        session.add(snapshot)
+    )
+
+
+def store_changed_lines(session: Session, snapshot: BinderSnapshot, sync_version: int) -> None:
+    card_ids = list_changed_card_ids(session, snapshot)
+    if len(card_ids) > MAX_CHANGED_ENTRY_COUNT:
+        parameters = {"user_id": snapshot.user_id, "changed_card_ids": card_ids}
+        session.connection().execute(DELETE_CHANGED_LINES, parameters)
+        insert_lines(session, CHANGED_LINES_SQL, parameters)
+        snapshot.sync_version = sync_version
+
+
+def update_snapshot(session: Session, user_id: UUID) -> None:
+    """Do nothing if sharing is off, or if another transaction is updating the snapshot."""
+    if not try_lock_active_link(session, user_id):
+        return
+    # Read before the entries, so that a concurrent push counts as later than the snapshot.
+    sync_version = session.exec(select(User.sync_version).where(User.id == user_id)).one()
+    if snapshot := find_snapshot(session, user_id):
+        store_changed_lines(session, snapshot, sync_version)
+    elif is_large_collection(session, user_id):
+        replace_snapshot(session, user_id, sync_version)
+
+
+def commit_snapshot_update(user_id: UUID) -> None:
+    with open_session() as session:
+        update_snapshot(session, user_id)
+
+
+def update_all_snapshots() -> None:
+    """Run after a feed import."""
+    with open_session() as session:
+        user_ids = session.exec(select(ShareLink.user_id).where(ShareLink.active)).all()
+    for user_id in user_ids:
+        commit_snapshot_update(user_id)

@@ -1,10 +1,12 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, Response, WebSocket
+from fastapi import APIRouter, BackgroundTasks, Depends, Query, Response, WebSocket
 
 from ninepocket.auth.dependencies import CurrentUser
 from ninepocket.database import DatabaseSession
 from ninepocket.settings import CurrentSettings
+from ninepocket.share.service import find_active_link
+from ninepocket.share.snapshots import commit_snapshot_update
 from ninepocket.sync.data_loss import verify_known_version
 from ninepocket.sync.live_updates import serve_live_updates
 from ninepocket.sync.mutations import MAX_TIMESTAMP
@@ -29,8 +31,16 @@ def pull_changes(
 
 
 @router.post("", dependencies=[Depends(verify_known_version)])
-def push_changes(body: PushRequest, user: CurrentUser, session: DatabaseSession) -> PushResponse:
-    return push_mutations(session, user.id, body.mutations)
+def push_changes(
+    body: PushRequest,
+    user: CurrentUser,
+    session: DatabaseSession,
+    background_tasks: BackgroundTasks,
+) -> PushResponse:
+    response = push_mutations(session, user.id, body.mutations)
+    if response.rows.entries and find_active_link(session, user.id):
+        background_tasks.add_task(commit_snapshot_update, user.id)
+    return response
 
 
 @router.websocket("/live")
