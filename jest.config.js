@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
@@ -18,6 +20,8 @@ const sharedOptions = {
 
 module.exports = {
   testTimeout: 30_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     {
       ...sharedOptions,

@@ -1,7 +1,8 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 const ROOT_DIRECTORY = process.cwd();
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build', 'bundles');
@@ -15,8 +16,9 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
 };
 
 const resolveModule = createRequire(path.join(ROOT_DIRECTORY, 'package.json')).resolve;
+const runProgram = promisify(execFile);
 
-function createBundle(platform: string, bundlePath: string): void {
+async function createBundle(platform: string, bundlePath: string): Promise<void> {
   const cliPath = path.join(path.dirname(resolveModule('react-native/package.json')), 'cli.js');
   const options = {
     platform,
@@ -29,8 +31,7 @@ function createBundle(platform: string, bundlePath: string): void {
     'sourcemap-output': `${bundlePath}.map`,
   };
   const optionArguments = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
-  execFileSync(process.execPath, [cliPath, 'bundle', ...optionArguments], {
-    stdio: 'inherit',
+  await runProgram(process.execPath, [cliPath, 'bundle', ...optionArguments], {
     // These bundles are only checked, so a reserved domain is a sufficient default.
     env: { API_BASE_URL: 'https://api.invalid', ...process.env },
   });
@@ -52,26 +53,30 @@ function assertNoDevelopmentModules(bundlePath: string): void {
   }
 }
 
-function compileBytecode(bundlePath: string, bytecodePath: string): void {
+async function compileBytecode(bundlePath: string, bytecodePath: string): Promise<void> {
   const relativePath = HERMESC_PATHS[process.platform];
   if (!relativePath) {
     throw new Error(`hermesc has no binary for platform "${process.platform}"`);
   }
   const packageDirectory = path.dirname(resolveModule('hermes-compiler/package.json'));
   const hermescPath = path.join(packageDirectory, 'hermesc', relativePath);
-  execFileSync(hermescPath, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath], {
-    stdio: 'inherit',
-  });
+  await runProgram(hermescPath, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
 }
 
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-for (const platform of PLATFORMS) {
+async function buildPlatform(platform: string): Promise<void> {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
   const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
-  createBundle(platform, bundlePath);
+  await createBundle(platform, bundlePath);
   assertNoDevelopmentModules(bundlePath);
-  compileBytecode(bundlePath, bytecodePath);
+  await compileBytecode(bundlePath, bytecodePath);
   console.log(
     `${platform}: ${(statSync(bytecodePath).size / 1e6).toFixed(1)} MB of Hermes bytecode`,
   );
 }
+
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+// Metro uses one core of a small machine, so the platforms build at the same time.
+Promise.all(PLATFORMS.map(buildPlatform)).catch((error: unknown) => {
+  console.error(error);
+  process.exitCode = 1;
+});
